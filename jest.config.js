@@ -1,0 +1,25 @@
+const esmPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'color[^/]*',
+  'gifted-charts-core',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'dev', 'test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 120000,
+  setupFiles: ['./test/support/setup.js'],
+  transform: {
+    '\\.ttf$':
+      require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')})/)`],
+};
