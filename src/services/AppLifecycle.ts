@@ -1,0 +1,6 @@
+import type {Unsubscribe} from '../domain/subscription';
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,12 @@
+export type FaultArea = 'bluetooth' | 'sync' | 'storage' | 'render' | 'service';
+
+/** Reports hold no token, request body or health data. */
+export interface CrashReporter {
+  setEnabled(isEnabled: boolean): void;
+  recordError(area: FaultArea, error: unknown): void;
+}
+
+export const noOpCrashReporter: CrashReporter = {
+  setEnabled() {},
+  recordError() {},
+};

@@ -1,0 +1,11 @@
+/** `denied` can be requested again; `blocked` changes only in the phone's settings. */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+export interface Permissions {
+  checkBluetooth(): Promise<PermissionStatus>;
+  requestBluetooth(): Promise<PermissionStatus>;
+  /** Opens this app's page in the phone's settings. */
+  openAppSettings(): Promise<void>;
+  /** Opens the closest place at which the user can switch Bluetooth on. */
+  openBluetoothSettings(): Promise<void>;
+}

@@ -1,0 +1,6 @@
+/** Encrypted storage for the access token. */
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
