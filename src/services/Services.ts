@@ -4,9 +4,17 @@ import type {DeviceConnector} from '../devices/DeviceConnector';
 import type {AppLifecycle} from './AppLifecycle';
 import type {Clock} from './Clock';
 import type {CrashReporter} from './CrashReporter';
+import type {Files} from './Files';
+import type {ForegroundService} from './ForegroundService';
+import type {Haptics} from './Haptics';
+import type {HealthExporter} from './HealthExporter';
+import type {ImagePicker} from './ImagePicker';
+import type {KeepAwake} from './KeepAwake';
 import type {KeyValueStore} from './KeyValueStore';
 import type {NetworkMonitor} from './NetworkMonitor';
+import type {Notifier} from './Notifier';
 import type {Permissions} from './Permissions';
+import type {ReminderScheduler} from './ReminderScheduler';
 import type {TokenStore} from './TokenStore';
 
 /** A gradient from the top left corner to the bottom right corner. */
@@ -26,5 +34,13 @@ export interface Services {
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
   crashReporter: CrashReporter;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  imagePicker: ImagePicker;
+  files: Files;
+  reminders: ReminderScheduler;
+  notifier: Notifier;
+  foregroundService: ForegroundService;
+  health: HealthExporter;
   Gradient: ComponentType<GradientProps>;
 }

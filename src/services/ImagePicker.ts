@@ -1,0 +1,22 @@
+/** React Native's FormData reads a local file from this description. */
+export interface FormDataFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+export interface PickedImage {
+  /** For `<Image source={{uri}}>`. */
+  uri: string;
+  sizeBytes: number;
+  /** The value for `FormData.append`. */
+  file: FormDataFile | Blob;
+}
+
+export interface ImagePicker {
+  /**
+   * Opens the photo library. Resolves to null when the user cancels. A HEIC
+   * photo arrives as JPEG.
+   */
+  pick(): Promise<PickedImage | null>;
+}
