@@ -1,3 +1,4 @@
+import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {DeviceConnector} from '../devices/DeviceConnector';
@@ -26,6 +27,8 @@ export interface GradientProps {
 /** Every phone capability that the app uses. The entry point supplies them. */
 export interface Services {
   serverUrl: string;
+  /** Replaces the network transport of the HTTP client. */
+  httpAdapter?: AxiosAdapter;
   clock: Clock;
   connector: DeviceConnector;
   permissions: Permissions;
