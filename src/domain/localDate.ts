@@ -1,4 +1,10 @@
-import {addDays, format, parseISO} from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  eachDayOfInterval,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
 
 /** A calendar date without a time zone, as `yyyy-MM-dd`. */
 export type LocalDate = string;
@@ -10,9 +16,20 @@ export interface DateRange {
 }
 
 export function toLocalDate(time: Date | number): LocalDate {
-  return format(time, 'yyyy-MM-dd');
+  return lightFormat(time, 'yyyy-MM-dd');
 }
 
 export function shiftLocalDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Every date of `range`, oldest first. */
+export function listDates({from, to}: DateRange): LocalDate[] {
+  return eachDayOfInterval({start: parseISO(from), end: parseISO(to)}).map(
+    toLocalDate,
+  );
+}
+
+export function countDays({from, to}: DateRange): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }

@@ -60,3 +60,8 @@ export function isVibrationMode(mode: string): mode is VibrationMode {
 export function calculateMinutePoints(durationSec: number): number {
   return Math.floor(durationSec / 60);
 }
+
+/** Orders workouts from the earliest start to the latest. */
+export function compareByStart(first: Workout, second: Workout): number {
+  return Date.parse(first.startedAt) - Date.parse(second.startedAt);
+}

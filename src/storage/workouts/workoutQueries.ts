@@ -1,0 +1,56 @@
+import {createEmptyActivity, type DailyActivity} from '../../domain/activity';
+import {
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '../../domain/localDate';
+import type {Workout, WorkoutKey} from '../../domain/workout';
+import {
+  calculateWorkoutPoints,
+  type WorkoutPoints,
+} from '../../domain/workoutPoints';
+import {readStreakDays} from './summaryCache';
+import {activityTable, dayTable} from './tables';
+import type {Transaction} from './Transaction';
+import {isInHistory} from './WorkoutEditor';
+
+export async function readWorkouts(
+  transaction: Transaction,
+  dates: LocalDate[],
+): Promise<Workout[]> {
+  const days = await transaction.getMany(dayTable, dates);
+  return [...days.values()].flatMap(day => day.workouts.filter(isInHistory));
+}
+
+export async function readWorkout(
+  transaction: Transaction,
+  {id, localDate}: WorkoutKey,
+): Promise<Workout | undefined> {
+  const workouts = await readWorkouts(transaction, [localDate]);
+  return workouts.find(workout => workout.id === id);
+}
+
+export async function readActivity(
+  transaction: Transaction,
+  range: DateRange,
+): Promise<DailyActivity[]> {
+  const dates = listDates(range);
+  const rollups = await transaction.getMany(activityTable, dates);
+  return dates.map(date => rollups.get(date) ?? createEmptyActivity(date));
+}
+
+export async function readPoints(
+  transaction: Transaction,
+  {id, localDate}: WorkoutKey,
+): Promise<WorkoutPoints | undefined> {
+  const day = await transaction.get(dayTable, localDate);
+  const workout = day?.workouts.find(candidate => candidate.id === id);
+  if (!isInHistory(workout)) {
+    return undefined;
+  }
+  const streakDays =
+    day?.goalWorkoutId === id
+      ? await readStreakDays(transaction, localDate)
+      : 0;
+  return calculateWorkoutPoints(workout, streakDays);
+}

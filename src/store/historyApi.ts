@@ -1,0 +1,138 @@
+import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {
+  miniSerializeError,
+  type Dispatch,
+  type SerializedError,
+} from '@reduxjs/toolkit';
+import type {DailyActivity} from '../domain/activity';
+import {calculateBadges, type Badge} from '../domain/badges';
+import type {DateRange, LocalDate} from '../domain/localDate';
+import type {Units} from '../domain/profile';
+import {getCurrentStreakDays, type LifetimeSummary} from '../domain/records';
+import type {Unsubscribe} from '../domain/subscription';
+import type {Workout, WorkoutKey} from '../domain/workout';
+import type {WorkoutPoints} from '../domain/workoutPoints';
+import type {
+  WorkoutCounts,
+  WorkoutRepository,
+} from '../storage/WorkoutRepository';
+
+type RepositoryCall = (workouts: WorkoutRepository) => Promise<unknown>;
+
+/** The user id is part of every cache key, so no user sees another's data. */
+type ForUser<Arguments = unknown> = Arguments & {userId: string};
+
+/** A missing result becomes `null`, because RTK Query reserves `undefined`. */
+const callRepository: BaseQueryFn<
+  RepositoryCall,
+  unknown,
+  SerializedError
+> = async (call, {extra}) => {
+  try {
+    const {workouts} = extra as {workouts: WorkoutRepository};
+    return {data: (await call(workouts)) ?? null};
+  } catch (error) {
+    return {error: miniSerializeError(error)};
+  }
+};
+
+/** Cached reads of the workout repository, which is the thunk argument `workouts`. */
+export const historyApi = createApi({
+  reducerPath: 'history',
+  baseQuery: callRepository,
+  tagTypes: ['Workouts', 'Activity'],
+  endpoints: build => ({
+    /** Oldest first. */
+    listWorkouts: build.query<Workout[], ForUser<DateRange>>({
+      query:
+        ({userId, ...range}) =>
+        workouts =>
+          workouts.list(userId, range),
+      providesTags: ['Workouts'],
+    }),
+    getWorkout: build.query<Workout | null, ForUser<WorkoutKey>>({
+      query:
+        ({userId, ...key}) =>
+        workouts =>
+          workouts.get(userId, key),
+      providesTags: ['Workouts'],
+    }),
+    getWorkoutPoints: build.query<WorkoutPoints | null, ForUser<WorkoutKey>>({
+      query:
+        ({userId, ...key}) =>
+        workouts =>
+          workouts.getPoints(userId, key),
+      providesTags: ['Workouts'],
+    }),
+    getWorkoutCounts: build.query<WorkoutCounts, ForUser>({
+      query:
+        ({userId}) =>
+        workouts =>
+          workouts.getCounts(userId),
+      providesTags: ['Workouts'],
+    }),
+    /** One rollup for every date of the range, oldest first. */
+    listActivity: build.query<DailyActivity[], ForUser<DateRange>>({
+      query:
+        ({userId, ...range}) =>
+        workouts =>
+          workouts.listActivity(userId, range),
+      providesTags: ['Activity'],
+    }),
+    getRecords: build.query<LifetimeSummary, ForUser>({
+      query:
+        ({userId}) =>
+        workouts =>
+          workouts.getSummary(userId),
+      providesTags: ['Activity'],
+    }),
+    getStreakDays: build.query<number, ForUser<{today: LocalDate}>>({
+      query:
+        ({userId, today}) =>
+        async workouts =>
+          getCurrentStreakDays(await workouts.getSummary(userId), today),
+      providesTags: ['Activity'],
+    }),
+    listBadges: build.query<Badge[], ForUser<{units: Units}>>({
+      query:
+        ({userId, units}) =>
+        async workouts =>
+          calculateBadges(await workouts.getSummary(userId), units),
+      providesTags: ['Activity'],
+    }),
+    deleteWorkout: build.mutation<null, ForUser<WorkoutKey>>({
+      query:
+        ({userId, ...key}) =>
+        workouts =>
+          workouts.delete(userId, key),
+    }),
+  }),
+});
+
+/** Refetches the affected queries after every change in `workouts`. */
+export function invalidateHistoryOnChange(
+  workouts: WorkoutRepository,
+  dispatch: Dispatch,
+): Unsubscribe {
+  return workouts.onChange(({cause, added, deleted}) => {
+    const hasActivityChanged =
+      cause === 'wipe' || added.length > 0 || deleted.length > 0;
+    dispatch(
+      historyApi.util.invalidateTags(
+        hasActivityChanged ? ['Workouts', 'Activity'] : ['Workouts'],
+      ),
+    );
+  });
+}
+
+export const {
+  useListWorkoutsQuery,
+  useGetWorkoutQuery,
+  useGetWorkoutPointsQuery,
+  useGetWorkoutCountsQuery,
+  useListActivityQuery,
+  useGetRecordsQuery,
+  useGetStreakDaysQuery,
+  useListBadgesQuery,
+  useDeleteWorkoutMutation,
+} = historyApi;
