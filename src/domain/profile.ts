@@ -21,11 +21,48 @@ export const profileSchema = z.object({
   units: z.enum(['km', 'mi']),
   goalSteps: z.int(),
   goalMinutes: z.int(),
+  leaderboardOptIn: z.boolean(),
+  communityRulesAccepted: z.boolean(),
   createdAt: z.iso.datetime({offset: true}),
 });
 
 export type UserProfile = z.infer<typeof profileSchema>;
 export type Units = UserProfile['units'];
+
+const {displayNameLength, weightKg, strideCm, goalSteps, goalMinutes} =
+  PROFILE_LIMITS;
+
+/** The fields that a user can change, within the limits that the server applies. */
+export const profileChangesSchema = z
+  .object({
+    displayName: z
+      .string()
+      .trim()
+      .refine(
+        name => [...name].length <= displayNameLength,
+        `Use ${displayNameLength} characters or fewer.`,
+      ),
+    /** The empty string removes the avatar. */
+    avatarUrl: z.string(),
+    weightKg: z.number().min(weightKg.min).max(weightKg.max),
+    strideCm: z.number().min(strideCm.min).max(strideCm.max),
+    units: profileSchema.shape.units,
+    goalSteps: z.int().min(goalSteps.min).max(goalSteps.max),
+    goalMinutes: z.int().min(goalMinutes.min).max(goalMinutes.max),
+    leaderboardOptIn: z.boolean(),
+    communityRulesAccepted: z.boolean(),
+  })
+  .partial();
+
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+export function applyProfileChanges(
+  profile: UserProfile,
+  changes: ProfileChanges,
+): UserProfile {
+  const {avatarUrl, ...fields} = {...profile, ...changes};
+  return avatarUrl ? {...fields, avatarUrl} : fields;
+}
 
 export function createGuestProfile(id: string, createdAt: Date): UserProfile {
   return {
@@ -37,6 +74,8 @@ export function createGuestProfile(id: string, createdAt: Date): UserProfile {
     units: 'km',
     goalSteps: 6000,
     goalMinutes: 60,
+    leaderboardOptIn: false,
+    communityRulesAccepted: false,
     createdAt: createdAt.toISOString(),
   };
 }
