@@ -1,6 +1,18 @@
 import {z} from 'zod';
 import {VIBRATION_MODES, type WorkoutMode} from './workout';
 
+export const MAX_DEVICE_NAME_LENGTH = 40;
+
+/** A device name as the user types it. */
+export const deviceNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(
+    MAX_DEVICE_NAME_LENGTH,
+    `Use at most ${MAX_DEVICE_NAME_LENGTH} characters.`,
+  );
+
 export const capabilitySchema = z.enum([
   'speed',
   'incline',
