@@ -1,0 +1,14 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+interface LayoutWidth {
+  /** Zero until the first layout. */
+  width: number;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Measures the view that receives `onLayout`. */
+export function useLayoutWidth(): LayoutWidth {
+  const [width, setWidth] = useState(0);
+  return {width, onLayout: event => setWidth(event.nativeEvent.layout.width)};
+}
