@@ -51,3 +51,10 @@ export function toRequestFailure(error: unknown): RequestFailure {
     ? {kind: 'refused', status, ...body}
     : {...SERVER_FAULT, status, code: body?.code};
 }
+
+/** Text for the user about an action that calls the server and writes to storage. */
+export function describeError(error: unknown): string {
+  return error instanceof RequestError
+    ? error.failure.message
+    : 'That couldn’t be saved on your phone. Please try again.';
+}

@@ -5,12 +5,16 @@ import {zWorkoutBatchResult, zWorkoutChanges} from './generated/zod.gen';
 
 export const MAX_BATCH_SIZE = 100;
 
+/** Rejects unless the response has one result a workout, in request order. */
 export async function postWorkoutBatch(
   http: AxiosInstance,
   workouts: WorkoutUpload[],
   signal?: AbortSignal,
 ): Promise<WorkoutResult[]> {
-  const {results} = await fetchJson(http, zWorkoutBatchResult, {
+  const schema = zWorkoutBatchResult.refine(({results}) =>
+    workouts.every(({id}, index) => results[index]?.id === id),
+  );
+  const {results} = await fetchJson(http, schema, {
     method: 'POST',
     url: '/workouts/batch',
     data: {workouts},

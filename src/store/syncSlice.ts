@@ -6,6 +6,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Workouts and deletions of the signed-in user that wait for upload. */
   pendingCount: number;
+  /** Workouts that the server refused. They stay on the phone. */
+  rejectedCount: number;
   /** Text for the user. Null once a sync succeeds. */
   lastError: string | null;
 }
@@ -14,6 +16,7 @@ const initialState: SyncStatus = {
   isOnline: true,
   isSyncing: false,
   pendingCount: 0,
+  rejectedCount: 0,
   lastError: null,
 };
 

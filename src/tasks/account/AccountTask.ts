@@ -1,0 +1,202 @@
+import type {AccessToken} from '../../api/AccessToken';
+import {
+  deleteUser,
+  postLogin,
+  postRegistration,
+  postResetConfirmation,
+  postResetRequest,
+} from '../../api/accountRequests';
+import type {
+  AuthSession,
+  Credentials,
+  PasswordResetConfirmation,
+} from '../../api/generated';
+import {toRequestFailure} from '../../api/RequestError';
+import {
+  profileChangesSchema,
+  type ProfileChanges,
+  type UserProfile,
+} from '../../domain/profile';
+import {createAccountState} from '../../storage/accountState';
+import {ProfileRepository} from '../../storage/ProfileRepository';
+import {refreshProfile, selectProfile} from '../../store/accountSlice';
+import {selectIsOnline} from '../../store/syncSlice';
+import {showToast} from '../../store/toastSlice';
+import {SyncTask} from '../sync/SyncTask';
+import type {TaskContext} from '../TaskContext';
+import {ActiveUser} from './ActiveUser';
+import {GuestMerge} from './GuestMerge';
+
+/**
+ * The account actions of the screens. One that changes the user waits until an
+ * active session ends. `describeError` turns any rejection into text for the user.
+ */
+export class AccountTask {
+  readonly sync: SyncTask;
+  private readonly profiles: ProfileRepository;
+  private readonly activeUser: ActiveUser;
+  private readonly guestMerge: GuestMerge;
+
+  constructor(
+    private readonly context: TaskContext,
+    accessToken: AccessToken,
+  ) {
+    const {storage, crashReporter} = context.services;
+    const state = createAccountState(storage);
+    const profiles = new ProfileRepository(storage);
+    const sync = new SyncTask(context, profiles);
+    this.profiles = profiles;
+    this.sync = sync;
+    this.activeUser = new ActiveUser(
+      context,
+      accessToken,
+      state,
+      profiles,
+      sync,
+    );
+    this.guestMerge = new GuestMerge(context, state, profiles, sync);
+    accessToken.onUnauthorized(() => {
+      this.handleUnauthorized().catch(error =>
+        crashReporter.recordError('storage', error),
+      );
+    });
+  }
+
+  /** Restores the user at launch, without waiting for the network. */
+  async load(): Promise<void> {
+    await this.activeUser.restore();
+    await this.guestMerge.resume();
+  }
+
+  continueAsGuest(): Promise<void> {
+    return this.activeUser.runChange(() => this.activeUser.activateGuest());
+  }
+
+  signIn(credentials: Credentials): Promise<void> {
+    const {http} = this.context;
+    return this.authenticate(() => postLogin(http, credentials));
+  }
+
+  register(credentials: Credentials): Promise<void> {
+    const {http} = this.context;
+    return this.authenticate(() => postRegistration(http, credentials), {
+      isNewAccount: true,
+    });
+  }
+
+  requestPasswordReset(email: string): Promise<void> {
+    return postResetRequest(this.context.http, {email});
+  }
+
+  /** Sets the new password and signs in. */
+  confirmPasswordReset(confirmation: PasswordResetConfirmation): Promise<void> {
+    const {http} = this.context;
+    return this.authenticate(() => postResetConfirmation(http, confirmation));
+  }
+
+  /**
+   * Resolves once the changes are stored on the phone. Follow it with
+   * `sync.syncNow()` where the server must know them before the next request.
+   */
+  async updateProfile(changes: ProfileChanges): Promise<void> {
+    const profile = await this.profiles.addChanges(
+      this.requireProfile().id,
+      profileChangesSchema.parse(changes),
+    );
+    this.context.store.dispatch(refreshProfile(profile));
+    this.sync.requestSync();
+  }
+
+  acceptGuestMerge(): Promise<void> {
+    return this.activeUser.runChange(() => this.guestMerge.accept());
+  }
+
+  declineGuestMerge(): Promise<void> {
+    return this.activeUser.runChange(() => this.guestMerge.decline());
+  }
+
+  /** Syncs first, and keeps on the phone only what could not be uploaded. */
+  signOut(): Promise<void> {
+    return this.activeUser.runChange(async () => {
+      const {id} = this.requireProfile({isGuest: false});
+      if (selectIsOnline(this.context.store.getState())) {
+        await this.sync.syncNow();
+      }
+      await this.activeUser.deactivate({userId: id, scope: 'synced'});
+    });
+  }
+
+  /** Erases the account on the server, then its data on the phone. */
+  deleteAccount(password: string): Promise<void> {
+    return this.activeUser.runChange(async () => {
+      const {id} = this.requireProfile({isGuest: false});
+      const wasRequested = await this.profiles.isDeletionRequested(id);
+      await this.profiles.setDeletionRequested(id, true);
+      try {
+        await deleteUser(this.context.http, {password});
+      } catch (error) {
+        if (toRequestFailure(error).kind === 'refused') {
+          await this.profiles.setDeletionRequested(id, wasRequested);
+        }
+        throw error;
+      }
+      await this.activeUser.deactivate({userId: id, scope: 'all'});
+    });
+  }
+
+  eraseGuestData(): Promise<void> {
+    return this.activeUser.runChange(() => {
+      const {id} = this.requireProfile({isGuest: true});
+      return this.activeUser.deactivate({userId: id, scope: 'all'});
+    });
+  }
+
+  private authenticate(
+    requestSession: () => Promise<AuthSession>,
+    {isNewAccount} = {isNewAccount: false},
+  ): Promise<void> {
+    return this.activeUser.runChange(async () => {
+      const session = await requestSession();
+      const merge = await this.guestMerge.plan(isNewAccount);
+      await this.activeUser.activateAccount(session, merge);
+      await this.guestMerge.resume();
+    });
+  }
+
+  /**
+   * Clears the token and keeps the data. After a deletion whose response was
+   * lost, the 401 is the confirmation, and the data is erased.
+   */
+  private async handleUnauthorized(): Promise<void> {
+    const {store} = this.context;
+    const profile = selectProfile(store.getState());
+    if (!profile || profile.isGuest) {
+      return;
+    }
+    await this.activeUser.clearTokenOrReport();
+    await this.activeUser.runChange(async () => {
+      if (selectProfile(store.getState())?.id !== profile.id) {
+        return;
+      }
+      if (await this.profiles.isDeletionRequested(profile.id)) {
+        await this.activeUser.deactivate({userId: profile.id, scope: 'all'});
+      } else {
+        await this.activeUser.deactivate();
+        store.dispatch(
+          showToast('Please sign in again. Your workouts are safe.'),
+        );
+      }
+    });
+  }
+
+  private requireProfile(expected?: {isGuest: boolean}): UserProfile {
+    const profile = selectProfile(this.context.store.getState());
+    if (!profile) {
+      throw new Error('the action requires a user, but profile is null');
+    }
+    if (expected && profile.isGuest !== expected.isGuest) {
+      throw new Error(`the action requires isGuest to be ${expected.isGuest}`);
+    }
+    return profile;
+  }
+}

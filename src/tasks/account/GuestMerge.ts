@@ -1,0 +1,106 @@
+import type {AccountState} from '../../storage/accountState';
+import type {ProfileRepository} from '../../storage/ProfileRepository';
+import type {StoredValue} from '../../storage/StoredValue';
+import {refreshProfile, setMergeOffer} from '../../store/accountSlice';
+import type {SyncTask} from '../sync/SyncTask';
+import type {TaskContext} from '../TaskContext';
+import {finishRemoval} from './finishRemoval';
+
+/** Moves the guest's data into the signed-in account. */
+export class GuestMerge {
+  constructor(
+    private readonly context: TaskContext,
+    private readonly state: StoredValue<AccountState>,
+    private readonly profiles: ProfileRepository,
+    private readonly sync: SyncTask,
+  ) {}
+
+  /**
+   * The merge to record for a sign-in. A guest in use who registers with no
+   * workouts has nothing to decide, and keeps their settings without a prompt.
+   */
+  async plan(isNewAccount: boolean): Promise<AccountState['merge']> {
+    const {guestId, activeUserId} = await this.state.read();
+    if (!guestId) {
+      return undefined;
+    }
+    if ((await this.countWorkouts(guestId)) > 0) {
+      return {isNewAccount, isAccepted: false};
+    }
+    return isNewAccount && activeUserId === guestId
+      ? {isNewAccount, isAccepted: true}
+      : undefined;
+  }
+
+  /** Finishes an accepted merge. One that is unanswered, or fails, is offered. */
+  async resume(): Promise<void> {
+    const {services, store} = this.context;
+    const {merge, guestId} = await this.state.read();
+    if (!merge || !guestId) {
+      return;
+    }
+    if (merge.isAccepted) {
+      try {
+        return await this.moveData();
+      } catch (error) {
+        services.crashReporter.recordError('storage', error);
+      }
+    }
+    const workoutCount = await this.countWorkouts(guestId);
+    if (workoutCount > 0) {
+      store.dispatch(setMergeOffer({workoutCount}));
+    }
+  }
+
+  async accept(): Promise<void> {
+    await this.state.update(state => ({
+      ...state,
+      merge: state.merge && {...state.merge, isAccepted: true},
+    }));
+    await this.moveData();
+    this.context.store.dispatch(setMergeOffer(null));
+  }
+
+  async decline(): Promise<void> {
+    await this.state.update(state => ({...state, merge: undefined}));
+    this.context.store.dispatch(setMergeOffer(null));
+  }
+
+  /** The guest is removed only after the copy, which keeps ids and so is safe to repeat. */
+  private async moveData(): Promise<void> {
+    const {workouts} = this.context;
+    const {merge, guestId, activeUserId: userId} = await this.state.read();
+    if (merge && guestId && userId) {
+      if (merge.isNewAccount) {
+        await this.copySettings(guestId, userId);
+      }
+      await workouts.forEachChunk(guestId, chunk =>
+        workouts.add(userId, chunk, 'merge'),
+      );
+      await this.state.update(() => ({
+        activeUserId: userId,
+        removal: {userId: guestId, scope: 'all'},
+      }));
+    }
+    await finishRemoval(this.context, this.state, this.profiles);
+  }
+
+  private async copySettings(guestId: string, userId: string): Promise<void> {
+    const {displayName, weightKg, strideCm, units, goalSteps, goalMinutes} =
+      await this.profiles.get(guestId);
+    const profile = await this.profiles.addChanges(userId, {
+      displayName,
+      weightKg,
+      strideCm,
+      units,
+      goalSteps,
+      goalMinutes,
+    });
+    this.context.store.dispatch(refreshProfile(profile));
+    this.sync.requestSync();
+  }
+
+  private async countWorkouts(userId: string): Promise<number> {
+    return (await this.context.workouts.getCounts(userId)).workoutCount;
+  }
+}

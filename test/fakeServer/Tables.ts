@@ -1,0 +1,99 @@
+import {randomUUID} from 'node:crypto';
+import type {
+  AuthSession,
+  Credentials,
+  PointsEntry,
+  User,
+  Workout,
+} from '../../src/api/generated';
+import type {Clock} from '../../src/services/Clock';
+
+export interface WorkoutRow {
+  revision: number;
+  isDeleted: boolean;
+  /** Absent in the tombstone of an id that was never uploaded. */
+  workout?: Workout;
+}
+
+/** One user's rows in every table. */
+export interface Account {
+  user: User;
+  password: string;
+  tokens: Set<string>;
+  resetCode?: string;
+  workouts: Map<string, WorkoutRow>;
+  /** Newest first. */
+  ledger: PointsEntry[];
+}
+
+export class Tables {
+  /** By e-mail address. */
+  readonly accounts = new Map<string, Account>();
+  private sequenceNumber = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  getTimestamp(): string {
+    return new Date(this.clock.now()).toISOString();
+  }
+
+  takeSequenceNumber(): number {
+    this.sequenceNumber += 1;
+    return this.sequenceNumber;
+  }
+
+  addAccount({email, password}: Credentials, fields?: Partial<User>): Account {
+    const account: Account = {
+      user: {
+        id: randomUUID(),
+        email,
+        displayName: '',
+        weightKg: 70,
+        strideCm: 70,
+        units: 'km',
+        goalSteps: 6000,
+        goalMinutes: 60,
+        leaderboardOptIn: false,
+        communityRulesAccepted: false,
+        createdAt: this.getTimestamp(),
+        updatedAt: this.getTimestamp(),
+        ...fields,
+      },
+      password,
+      tokens: new Set(),
+      workouts: new Map(),
+      ledger: [],
+    };
+    this.accounts.set(email, account);
+    return account;
+  }
+
+  findAccountByToken(token: string): Account | undefined {
+    return [...this.accounts.values()].find(({tokens}) => tokens.has(token));
+  }
+
+  createSession(account: Account): AuthSession {
+    const token = `token-${this.takeSequenceNumber()}`;
+    account.tokens.add(token);
+    return {token, user: account.user};
+  }
+
+  addPointsEntry(
+    account: Account,
+    entry: Pick<PointsEntry, 'amount' | 'reason' | 'refId'>,
+  ): void {
+    const createdAt = this.getTimestamp();
+    account.ledger.unshift({id: randomUUID(), createdAt, ...entry});
+  }
+}
+
+export function getBalance({ledger}: Account): number {
+  return ledger.reduce((balance, {amount}) => balance + amount, 0);
+}
+
+/** The workouts that are not deleted. */
+export function listWorkouts({workouts}: Account): Workout[] {
+  return [...workouts.values()].flatMap(({workout, isDeleted}) =>
+    workout && !isDeleted ? [workout] : [],
+  );
+}
