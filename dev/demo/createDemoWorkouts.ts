@@ -1,7 +1,9 @@
-import {addSeconds, set, subDays} from 'date-fns';
+import {set, subDays} from 'date-fns';
 import {v5 as createNameBasedUuid} from 'uuid';
 import type {WorkoutUpload} from '../../src/api/generated';
+import {zWorkoutUpload} from '../../src/api/generated/zod.gen';
 import {toLocalDate} from '../../src/domain/localDate';
+import {createSampleWorkout} from '../sampleWorkouts';
 
 export const DEMO_GOALS = {goalSteps: 8000, goalMinutes: 60};
 
@@ -48,73 +50,18 @@ function createWorkout(
   const durationSec =
     60 *
     Math.round(minMinutes + readFraction(id, 2) * (maxMinutes - minMinutes));
-  return {
-    id,
-    mode,
-    localDate,
-    startedAt: start.toISOString(),
-    endedAt: addSeconds(start, durationSec).toISOString(),
-    durationSec,
-    isPartial: false,
-    ...DEMO_GOALS,
-    ...(mode === 'burn'
-      ? createVibrationFigures(durationSec)
-      : createWalkFigures(mode, durationSec, readFraction(id, 3))),
-  };
+  return zWorkoutUpload.parse(
+    createSampleWorkout({
+      id,
+      mode,
+      startedAt: start.toISOString(),
+      durationSec,
+      ...DEMO_GOALS,
+    }),
+  );
 }
 
 /** Byte `byteIndex` (0 to 3) of a UUID, as a number from 0 to 1. */
 function readFraction(uuid: string, byteIndex: number): number {
   return parseInt(uuid.slice(byteIndex * 2, byteIndex * 2 + 2), 16) / 255;
-}
-
-type Figures = Omit<
-  WorkoutUpload,
-  | 'id'
-  | 'mode'
-  | 'localDate'
-  | 'startedAt'
-  | 'endedAt'
-  | 'durationSec'
-  | 'isPartial'
-  | keyof typeof DEMO_GOALS
->;
-
-function createVibrationFigures(durationSec: number): Figures {
-  return {
-    deviceId: 'demo-plate',
-    deviceName: 'Studio Plate',
-    type: 'vibration',
-    steps: 0,
-    distanceM: 0,
-    calories: durationSec * 0.05,
-    intensity: 7,
-    speedSamplesKmh: [],
-  };
-}
-
-function createWalkFigures(
-  mode: 'manual' | 'pet',
-  durationSec: number,
-  effort: number,
-): Figures {
-  const isPet = mode === 'pet';
-  const topSpeedKmh = isPet ? 2 + effort : 4 + effort * 1.5;
-  const speedSamplesKmh = [
-    0.5, 0.8, 0.9, 0.9, 1, 1, 1, 0.9, 1, 1, 0.8, 0.6,
-  ].map(factor => Math.round(factor * topSpeedKmh * 10) / 10);
-  const avgSpeedKmh =
-    speedSamplesKmh.reduce((sum, speed) => sum + speed) /
-    speedSamplesKmh.length;
-  const distanceM = Math.round((avgSpeedKmh * durationSec) / 3.6);
-  return {
-    deviceId: 'demo-pad',
-    deviceName: 'Office pad',
-    type: 'pad',
-    steps: isPet ? 0 : Math.round(distanceM / 0.7),
-    distanceM,
-    calories: isPet ? 0 : distanceM * 0.07,
-    avgSpeedKmh,
-    speedSamplesKmh,
-  };
 }

@@ -1,0 +1,70 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type {z} from 'zod';
+import {describeError, toRequestFailure} from '../../api/RequestError';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSessionActive} from '../../store/sessionSlice';
+
+/** Refusals that a user can correct, by the server's code. */
+const FIELD_ERRORS: Record<string, {field: string; message: string}> = {
+  invalid_credentials: {
+    field: 'password',
+    message: 'That e-mail address and password don’t match.',
+  },
+  email_taken: {
+    field: 'email',
+    message: 'This address already has an account. Sign in instead.',
+  },
+  invalid_reset_code: {
+    field: 'code',
+    message: 'That code is wrong or has expired. Check it, or send a new one.',
+  },
+};
+
+export interface Submission {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** True during a workout session, when the account cannot change. */
+  isBlocked: boolean;
+  /** A failure that belongs to no field. */
+  errorMessage?: string;
+}
+
+/** A form that shows the server's refusal beside the field at fault. */
+export function useAuthForm<Values extends Record<string, string>>(
+  schema: z.ZodType<Values, Values>,
+  defaultValues: DefaultValues<Values>,
+  onSubmit: (values: Values) => Promise<void>,
+): {form: UseFormReturn<Values>; submission: Submission} {
+  const form = useForm<Values>({resolver: zodResolver(schema), defaultValues});
+  const isBlocked = useAppSelector(selectIsSessionActive);
+  const {isSubmitting, errors} = form.formState;
+
+  function showError(error: unknown): void {
+    const {code = '', field: refusedField} = toRequestFailure(error);
+    const {field, message} = FIELD_ERRORS[code] ?? {
+      field: refusedField,
+      message: describeError(error),
+    };
+    if (field && field in defaultValues) {
+      form.setError(field as Path<Values>, {message}, {shouldFocus: true});
+    } else {
+      form.setError('root', {message});
+    }
+  }
+
+  function submit(): void {
+    // The keyboard's Go key submits even while the button is disabled.
+    if (!isSubmitting && !isBlocked) {
+      void form.handleSubmit(values => onSubmit(values).catch(showError))();
+    }
+  }
+
+  const errorMessage = errors.root?.message;
+  return {form, submission: {submit, isSubmitting, isBlocked, errorMessage}};
+}
