@@ -43,9 +43,9 @@ export class FakeHealthExporter implements HealthExporter {
     this.walks.set(walk.id, walk);
   }
 
-  async removeWalk(workoutId: string): Promise<void> {
+  async removeWalk(walk: HealthWalk): Promise<void> {
     this.checkWritable();
-    this.walks.delete(workoutId);
+    this.walks.delete(walk.id);
   }
 
   private checkWritable(): void {

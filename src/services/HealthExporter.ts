@@ -11,7 +11,10 @@ export type HealthWalk = Pick<
   'id' | 'startedAt' | 'endedAt' | 'steps' | 'distanceM' | 'calories'
 >;
 
-/** Write-only access to Apple Health or Health Connect. */
+/**
+ * Write-only access to Apple Health or Health Connect. Apple Health rejects
+ * changes while the phone is locked, so callers retry in the foreground.
+ */
 export interface HealthExporter {
   /** The name that users know the health store by. */
   readonly storeName: string;
@@ -22,6 +25,6 @@ export interface HealthExporter {
   openSettings(): Promise<void>;
   /** Idempotent: a repeat with the same `walk.id` leaves one walk. */
   writeWalk(walk: HealthWalk): Promise<void>;
-  /** Resolves also when no walk has `workoutId`. */
-  removeWalk(workoutId: string): Promise<void>;
+  /** Resolves also when the walk was never written. */
+  removeWalk(walk: HealthWalk): Promise<void>;
 }
