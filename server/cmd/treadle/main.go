@@ -1,0 +1,66 @@
+// Command treadle runs the API, the job worker and the migrations.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"treadle/server/internal/app"
+	"treadle/server/internal/config"
+)
+
+const usage = `usage: treadle COMMAND
+
+  migrate  apply the pending database migrations
+  serve    serve the HTTP API
+  worker   run background jobs`
+
+func main() {
+	if err := runCommand(os.Args[1:]); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(args []string) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	if len(args) != 1 {
+		return errors.New(usage)
+	}
+	switch args[0] {
+	case "migrate":
+		return app.Migrate(os.Getenv("DATABASE_URL"))
+	case "serve":
+		return runWithApp(func(server *app.App, settings config.Config, logger *slog.Logger) error {
+			return app.Serve(ctx, settings.ListenAddress(), server.Handler, logger)
+		})
+	case "worker":
+		return runWithApp(func(server *app.App, _ config.Config, _ *slog.Logger) error {
+			return server.Worker.Run(ctx)
+		})
+	default:
+		return errors.New(usage)
+	}
+}
+
+func runWithApp(run func(*app.App, config.Config, *slog.Logger) error) error {
+	settings, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	server, err := app.New(settings, logger, time.Now)
+	if err != nil {
+		return err
+	}
+	return errors.Join(run(server, settings, logger), server.Close())
+}

@@ -1,0 +1,64 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"treadle/server/internal/database"
+	"treadle/server/internal/validation"
+)
+
+// ProfileUpdate holds the profile fields to change. A nil field keeps its value.
+// openapi.yaml limits the numbers and the units.
+type ProfileUpdate struct {
+	DisplayName            *string
+	WeightKg               *float64
+	StrideCm               *float64
+	Units                  *string
+	GoalSteps              *int
+	GoalMinutes            *int
+	LeaderboardOptIn       *bool
+	CommunityRulesAccepted *bool
+}
+
+// UpdateProfile applies update and returns the changed user. It returns InvalidRequest.
+func (s *Service) UpdateProfile(ctx context.Context, userID string, update ProfileUpdate) (User, error) {
+	if update.DisplayName != nil {
+		update.DisplayName = new(strings.Join(strings.Fields(*update.DisplayName), " "))
+		if err := validation.CheckValue("displayName", *update.DisplayName, "max=40", "Use a name of at most 40 characters."); err != nil {
+			return User{}, err
+		}
+	}
+	var user User
+	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if user, err = LockUser(tx, userID); err != nil {
+			return err
+		}
+		update.applyTo(&user)
+		if err := tx.Select("*").Updates(&user).Error; err != nil {
+			return fmt.Errorf("update user %s: %w", userID, err)
+		}
+		return nil
+	})
+	return user, err
+}
+
+func (u ProfileUpdate) applyTo(user *User) {
+	assignIfSet(&user.DisplayName, u.DisplayName)
+	assignIfSet(&user.WeightKg, u.WeightKg)
+	assignIfSet(&user.StrideCm, u.StrideCm)
+	assignIfSet(&user.Units, u.Units)
+	assignIfSet(&user.GoalSteps, u.GoalSteps)
+	assignIfSet(&user.GoalMinutes, u.GoalMinutes)
+	assignIfSet(&user.LeaderboardOptIn, u.LeaderboardOptIn)
+	assignIfSet(&user.CommunityRulesAccepted, u.CommunityRulesAccepted)
+}
+
+func assignIfSet[T any](target, value *T) {
+	if value != nil {
+		*target = *value
+	}
+}

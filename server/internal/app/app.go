@@ -1,0 +1,108 @@
+// Package app wires the server from its configuration, for every entry point.
+package app
+
+import (
+	"errors"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"treadle/server/internal/account"
+	"treadle/server/internal/api"
+	"treadle/server/internal/config"
+	"treadle/server/internal/database"
+	"treadle/server/internal/jobs"
+	"treadle/server/internal/mail"
+	"treadle/server/internal/outbox"
+	"treadle/server/internal/ratelimit"
+	"treadle/server/internal/workout"
+	"treadle/server/migrations"
+)
+
+// redisTimeout keeps a Redis outage well below the phone's 10 s request timeout.
+const redisTimeout = time.Second
+
+// App is a wired server. Nothing runs until Handler is served or Worker is run.
+type App struct {
+	Handler http.Handler
+	Worker  *jobs.Worker
+	DB      *gorm.DB
+
+	redis   *redis.Client
+	limiter *ratelimit.Limiter
+}
+
+// New connects to MySQL, which must be migrated. Redis, SMTP and S3 may be unreachable.
+func New(settings config.Config, logger *slog.Logger, now func() time.Time) (*App, error) {
+	databaseSettings, err := database.ParseURL(settings.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	redisOptions, err := parseRedisURL(settings.RedisURL)
+	if err != nil {
+		return nil, err
+	}
+	db, err := database.Open(databaseSettings, now)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{DB: db, redis: redis.NewClient(redisOptions), limiter: ratelimit.New(settings.RateLimitFactor)}
+	if err := migrations.CheckApplied(db); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	// The database name separates the Redis keys of deployments that share a Redis server.
+	if err := app.wireServices(settings, logger, databaseSettings.DBName); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+// Close releases the connections. Call it after the handler and the worker have stopped.
+func (a *App) Close() error {
+	return errors.Join(a.limiter.Close(), a.redis.Close(), database.Close(a.DB))
+}
+
+func (a *App) wireServices(settings config.Config, logger *slog.Logger, redisNamespace string) error {
+	sender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
+	accounts := &account.Service{DB: a.DB, Mail: sender, Secret: []byte(settings.JWTSecret), BcryptCost: settings.BcryptCost}
+	a.Worker = &jobs.Worker{
+		DB:           a.DB,
+		Redis:        a.redis,
+		Queue:        redisNamespace,
+		PollInterval: settings.JobPollInterval,
+		Logger:       logger,
+		Handlers: map[outbox.Kind]jobs.Handler{
+			account.SendResetCodeJob: accounts.SendResetCode,
+		},
+	}
+	a.Handler, err = api.NewHandler(&api.Server{
+		Config:   settings,
+		Logger:   logger,
+		DB:       a.DB,
+		Redis:    a.redis,
+		Limiter:  a.limiter,
+		Accounts: accounts,
+		Workouts: &workout.Service{DB: a.DB},
+	})
+	return err
+}
+
+func parseRedisURL(redisURL string) (*redis.Options, error) {
+	// The parser's error is dropped because it can quote the password.
+	options, err := redis.ParseURL(redisURL)
+	if err != nil {
+		return nil, errors.New("REDIS_URL must have the form redis://user:password@host:port/number, or rediss:// for TLS")
+	}
+	options.DialTimeout = redisTimeout
+	options.ReadTimeout = redisTimeout
+	options.DialerRetries = 1
+	options.MaxRetries = 1
+	options.ContextTimeoutEnabled = true
+	return options, nil
+}

@@ -1,0 +1,39 @@
+// Package outbox records background jobs in the transaction that requires them. A job's row stays
+// until the job succeeds, so neither a Redis outage nor a loss of Redis data loses it.
+package outbox
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Kind selects the handler of a job.
+type Kind string
+
+// Job is one unit of background work.
+type Job struct {
+	ID   string
+	Kind Kind
+	// SubjectID identifies what the job acts on. It is never personal data.
+	SubjectID string
+	// UserID, if set, deletes the job together with that user's account.
+	UserID *string
+	// EnqueueAt is the time from which the relay passes the job to Redis.
+	EnqueueAt time.Time
+}
+
+// TableName implements gorm's schema.Tabler.
+func (Job) TableName() string { return "outbox_jobs" }
+
+// Add records job in the caller's transaction. It sets ID and EnqueueAt.
+func Add(tx *gorm.DB, job Job) error {
+	job.ID = uuid.NewString()
+	job.EnqueueAt = tx.NowFunc()
+	if err := tx.Create(&job).Error; err != nil {
+		return fmt.Errorf("insert %s job: %w", job.Kind, err)
+	}
+	return nil
+}

@@ -1,0 +1,21 @@
+CREATE TABLE users (
+  id CHAR(36) NOT NULL,
+  email VARCHAR(254) NOT NULL,
+  password_hash CHAR(60) NOT NULL,
+  token_version INT NOT NULL,
+  display_name VARCHAR(40) NOT NULL,
+  weight_kg DOUBLE NOT NULL,
+  stride_cm DOUBLE NOT NULL,
+  units VARCHAR(2) NOT NULL,
+  goal_steps INT NOT NULL,
+  goal_minutes INT NOT NULL,
+  leaderboard_opt_in BOOLEAN NOT NULL,
+  community_rules_accepted BOOLEAN NOT NULL,
+  points_balance INT NOT NULL DEFAULT 0,
+  workout_revision BIGINT NOT NULL DEFAULT 0,
+  created_at DATETIME(3) NOT NULL,
+  updated_at DATETIME(3) NOT NULL,
+  PRIMARY KEY (id),
+  UNIQUE KEY users_email (email),
+  CONSTRAINT users_points_balance CHECK (points_balance >= 0)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin
