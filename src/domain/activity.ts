@@ -1,3 +1,4 @@
+import {differenceInMinutes} from 'date-fns';
 import {z} from 'zod';
 import type {LocalDate} from './localDate';
 import {compareByStart, type Workout} from './workout';
@@ -78,4 +79,44 @@ export function findGoalWorkout(
     activity = addToActivity(activity, workout);
     return activity.goalMet;
   });
+}
+
+/**
+ * Steps for each of the 24 hours of a date. A workout's steps are spread evenly
+ * from its start to its end, and those after midnight count in the last hour.
+ */
+export function calculateHourlySteps(workouts: Workout[]): number[] {
+  return Array.from({length: 24}, (_, hour) =>
+    workouts.reduce(
+      (total, workout) => total + getStepsInHour(workout, hour),
+      0,
+    ),
+  );
+}
+
+function getStepsInHour(
+  {startedAt, endedAt, steps}: Workout,
+  hour: number,
+): number {
+  const start = new Date(startedAt);
+  const startMin = start.getHours() * 60 + start.getMinutes();
+  const lengthMin = Math.max(1, differenceInMinutes(new Date(endedAt), start));
+  const hourEndMin = hour === 23 ? Infinity : (hour + 1) * 60;
+  const overlapMin =
+    Math.min(startMin + lengthMin, hourEndMin) - Math.max(startMin, hour * 60);
+  return (Math.max(0, overlapMin) / lengthMin) * steps;
+}
+
+export type ActivityLevel = 0 | 1 | 2 | 3 | 4;
+
+/** 0 without activity, 4 with the goal met, and 1 to 3 by progress towards it. */
+export function getActivityLevel(day: DailyActivity): ActivityLevel {
+  if (!day.goals) {
+    return 0;
+  }
+  const progress = Math.max(
+    day.steps / day.goals.goalSteps,
+    day.activeMin / day.goals.goalMinutes,
+  );
+  return ([1, 2, 3] as const).find(level => progress < level / 3) ?? 4;
 }

@@ -33,3 +33,8 @@ export function listDates({from, to}: DateRange): LocalDate[] {
 export function countDays({from, to}: DateRange): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
+
+/** "9:02", in the phone's time zone. */
+export function formatTimeOfDay(timestamp: string): string {
+  return lightFormat(new Date(timestamp), 'H:mm');
+}

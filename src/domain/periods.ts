@@ -10,6 +10,7 @@ import {
   startOfMonth,
 } from 'date-fns';
 import type {DailyActivity} from './activity';
+import {formatCount} from './format';
 import {toLocalDate, type DateRange, type LocalDate} from './localDate';
 
 export type PeriodKind = 'day' | 'week' | 'month';
@@ -17,6 +18,8 @@ export type PeriodKind = 'day' | 'week' | 'month';
 export interface Period extends DateRange {
   kind: PeriodKind;
 }
+
+export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
 const ADD_PERIODS = {day: addDays, week: addWeeks, month: addMonths};
 
@@ -55,7 +58,7 @@ export function formatWeekdayDate(date: LocalDate, today: LocalDate): string {
   return formatDate(date, today, 'EEEE, d MMMM');
 }
 
-/** "Today", "Sunday, 13 June", "7 – 13 June", "28 Jun – 4 Jul" or "June 2027". */
+/** "Today", "Sunday, 13 June", "7 – 13 June" or "June 2027". */
 export function formatPeriod(
   {kind, from, to}: Period,
   today: LocalDate,
@@ -66,9 +69,26 @@ export function formatPeriod(
   if (kind === 'month') {
     return format(parseISO(from), 'MMMM yyyy');
   }
+  return formatDateRange({from, to}, today);
+}
+
+/** "13 June", "7 – 13 June" or "28 Jun – 4 Jul". */
+export function formatDateRange(
+  {from, to}: DateRange,
+  today: LocalDate,
+): string {
+  if (from === to) {
+    return formatDate(from, today);
+  }
   return from.slice(0, 7) === to.slice(0, 7)
     ? `${format(parseISO(from), 'd')} – ${formatDate(to, today)}`
     : `${formatDate(from, to, 'd MMM')} – ${formatDate(to, today, 'd MMM')}`;
+}
+
+/** The screen reader's text for a date in a chart or a calendar. */
+export function describeDay(day: DailyActivity, today: LocalDate): string {
+  const goal = day.goalMet ? ', goal met' : '';
+  return `${formatWeekdayDate(day.date, today)}, ${formatCount(day.steps, 'step')}${goal}`;
 }
 
 export interface PeriodTotals {

@@ -65,3 +65,13 @@ export function calculateMinutePoints(durationSec: number): number {
 export function compareByStart(first: Workout, second: Workout): number {
   return Date.parse(first.startedAt) - Date.parse(second.startedAt);
 }
+
+/** Keeps the order of `workouts`, within a group and between groups. */
+export function groupByDate(
+  workouts: Workout[],
+): {date: string; workouts: Workout[]}[] {
+  return [...new Set(workouts.map(workout => workout.localDate))].map(date => ({
+    date,
+    workouts: workouts.filter(workout => workout.localDate === date),
+  }));
+}

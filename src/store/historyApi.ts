@@ -7,6 +7,7 @@ import {
 import type {DailyActivity} from '../domain/activity';
 import {calculateBadges, type Badge} from '../domain/badges';
 import type {DateRange, LocalDate} from '../domain/localDate';
+import {shiftPeriod, type Period} from '../domain/periods';
 import type {Units} from '../domain/profile';
 import {getCurrentStreakDays, type LifetimeSummary} from '../domain/records';
 import type {Unsubscribe} from '../domain/subscription';
@@ -21,6 +22,36 @@ type RepositoryCall = (workouts: WorkoutRepository) => Promise<unknown>;
 
 /** The user id is part of every cache key, so no user sees another's data. */
 type ForUser<Arguments = unknown> = Arguments & {userId: string};
+
+export interface PeriodHistory {
+  period: Period;
+  workouts: Workout[];
+  days: DailyActivity[];
+  /** The rollups of the period before. */
+  previousDays: DailyActivity[];
+  /** False when the user has no workout in any period. */
+  hasAnyWorkout: boolean;
+}
+
+async function readPeriodHistory(
+  repository: WorkoutRepository,
+  userId: string,
+  period: Period,
+): Promise<PeriodHistory> {
+  const [workouts, days, previousDays, {workoutCount}] = await Promise.all([
+    repository.list(userId, period),
+    repository.listActivity(userId, period),
+    repository.listActivity(userId, shiftPeriod(period, -1)),
+    repository.getCounts(userId),
+  ]);
+  return {
+    period,
+    workouts,
+    days,
+    previousDays,
+    hasAnyWorkout: workoutCount > 0,
+  };
+}
 
 /** A missing result becomes `null`, because RTK Query reserves `undefined`. */
 const callRepository: BaseQueryFn<
@@ -48,6 +79,13 @@ export const historyApi = createApi({
         ({userId, ...range}) =>
         workouts =>
           workouts.list(userId, range),
+      providesTags: ['Workouts'],
+    }),
+    getPeriodHistory: build.query<PeriodHistory, ForUser<Period>>({
+      query:
+        ({userId, ...period}) =>
+        workouts =>
+          readPeriodHistory(workouts, userId, period),
       providesTags: ['Workouts'],
     }),
     getWorkout: build.query<Workout | null, ForUser<WorkoutKey>>({
@@ -127,6 +165,7 @@ export function invalidateHistoryOnChange(
 
 export const {
   useListWorkoutsQuery,
+  useGetPeriodHistoryQuery,
   useGetWorkoutQuery,
   useGetWorkoutPointsQuery,
   useGetWorkoutCountsQuery,

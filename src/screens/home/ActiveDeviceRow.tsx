@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {IconBadge} from '../../components/IconBadge';
+import {DEVICE_TYPE_APPEARANCE} from '../../components/modeAppearance';
+import type {Device} from '../../domain/device';
+import {spacing} from '../../theme/tokens';
+import {useConnectionAppearance} from './useConnectionAppearance';
+
+interface Props {
+  device: Device;
+  /** The button that opens the controls. */
+  children: ReactNode;
+}
+
+export function ActiveDeviceRow({device, children}: Props): ReactElement {
+  const {icon, label} = DEVICE_TYPE_APPEARANCE[device.type];
+  const connection = useConnectionAppearance();
+  return (
+    <View style={styles.row}>
+      <IconBadge icon={icon} />
+      <View accessible style={styles.titles}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {device.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {label} ·{' '}
+          <AppText variant="caption" color={connection.color}>
+            {connection.label}
+          </AppText>
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {ListRow} from '../../components/ListRow';
+import {DEVICE_TYPE_APPEARANCE} from '../../components/modeAppearance';
+import {useTasks} from '../../contexts/RuntimeContext';
+import type {Device} from '../../domain/device';
+import {useAppDispatch} from '../../store/hooks';
+import {showToast} from '../../store/toastSlice';
+
+/** A saved device that the app is not connecting to. */
+export function OtherDeviceRow({device}: {device: Device}): ReactElement {
+  const {devices} = useTasks();
+  const dispatch = useAppDispatch();
+  const {icon, label} = DEVICE_TYPE_APPEARANCE[device.type];
+
+  function switchDevice(): void {
+    devices
+      .switchDevice(device.id)
+      .catch(() =>
+        dispatch(showToast(`Couldn't switch to ${device.name}. Try again.`)),
+      );
+  }
+
+  return (
+    <ListRow
+      icon={icon}
+      title={device.name}
+      subtitle={label}
+      trailing={
+        <Button
+          label="Connect"
+          accessibilityLabel={`Connect to ${device.name}`}
+          variant="tonal"
+          size="pill"
+          onPress={switchDevice}
+        />
+      }
+    />
+  );
+}
