@@ -5,7 +5,7 @@ export const REMINDER_KINDS = ['move', 'goal', 'device'] as const;
 export const MAX_REMINDER_COUNT = 12;
 
 export const reminderSchema = z.object({
-  id: z.string(),
+  id: z.string().regex(/^[\w-]+$/),
   kind: z.enum(REMINDER_KINDS),
   /** Local time, as `HH:mm`. */
   time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time'),
@@ -16,6 +16,32 @@ export const reminderSchema = z.object({
 
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ReminderKind = Reminder['kind'];
+
+export const reminderListSchema = z
+  .array(reminderSchema)
+  .max(
+    MAX_REMINDER_COUNT,
+    `You can have up to ${MAX_REMINDER_COUNT} reminders`,
+  );
+
+/** One suggestion of each kind, all switched off. */
+export const DEFAULT_REMINDERS: Reminder[] = [
+  {
+    id: 'move',
+    kind: 'move',
+    time: '11:00',
+    days: [1, 2, 3, 4, 5],
+    enabled: false,
+  },
+  {
+    id: 'goal',
+    kind: 'goal',
+    time: '18:00',
+    days: [0, 1, 2, 3, 4, 5, 6],
+    enabled: false,
+  },
+  {id: 'device', kind: 'device', time: '10:00', days: [6], enabled: false},
+];
 
 /**
  * The first `count` occurrences after `afterMs`, in epoch milliseconds. Each is
