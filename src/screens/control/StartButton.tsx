@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {Button} from '../../components/Button';
+import {useServices, useTasks} from '../../contexts/RuntimeContext';
+import {isSupervisedMode, type Session} from '../../domain/session';
+import {selectConnectionState} from '../../store/devicesSlice';
+import {useAppSelector} from '../../store/hooks';
+import {selectSession, selectStopState} from '../../store/sessionSlice';
+
+const ACTION_APPEARANCE = {
+  start: {label: 'Start', icon: 'play'},
+  pause: {label: 'Pause', icon: 'pause'},
+  resume: {label: 'Resume', icon: 'play'},
+} as const;
+
+interface Props {
+  onStart: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * Start, then Pause or Resume. It is disabled until the device confirms each
+ * command, so that the second tap of a double tap has no effect.
+ */
+export function StartButton({onStart, style}: Props): ReactElement {
+  const {workout} = useTasks();
+  const {haptics} = useServices();
+  const session = useAppSelector(selectSession);
+  const isDeviceReady = useAppSelector(
+    state =>
+      selectConnectionState(state) === 'connected' &&
+      selectStopState(state) === 'none',
+  );
+  const action = getAction(session);
+  const handlers = {
+    start: onStart,
+    pause: () => workout.pause(),
+    resume: () => workout.resume(),
+  };
+  const isSettled =
+    !session || (action !== 'start' && !isInTransition(session));
+  return (
+    <Button
+      {...ACTION_APPEARANCE[action]}
+      size="belt"
+      isDisabled={!isDeviceReady || !isSettled}
+      onPress={() => {
+        haptics.tap();
+        handlers[action]();
+      }}
+      style={style}
+    />
+  );
+}
+
+function getAction(session: Session | null): keyof typeof ACTION_APPEARANCE {
+  if (!session || isSupervisedMode(session.mode)) {
+    return 'start';
+  }
+  return session.phase === 'paused' ? 'resume' : 'pause';
+}
+
+function isInTransition({phase, isReconnecting}: Session): boolean {
+  return phase === 'starting' || phase === 'pausing' || isReconnecting;
+}

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Figure} from '../../components/Figure';
+import {
+  formatDistance,
+  formatDuration,
+  formatInteger,
+} from '../../domain/format';
+import {selectProfile, selectUnits} from '../../store/accountSlice';
+import {useAppSelector} from '../../store/hooks';
+import {selectTotals} from '../../store/sessionSlice';
+import {spacing} from '../../theme/tokens';
+import {GoalProgress} from './GoalProgress';
+
+export function WalkFigures(): ReactElement {
+  const units = useAppSelector(selectUnits);
+  const profile = useAppSelector(selectProfile);
+  const totals = useAppSelector(selectTotals);
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <AppText isCentered variant="caption" color="textSecondary">
+          Time
+        </AppText>
+        <AppText isCentered variant="figureLarge">
+          {formatDuration(totals.durationSec)}
+        </AppText>
+      </View>
+      <View style={styles.figures}>
+        <Figure value={formatDistance(totals.distanceM, units)} label={units} />
+        <Figure value={formatInteger(totals.steps)} label="steps" />
+        <Figure value={formatInteger(totals.calories)} label="kcal" />
+      </View>
+      {profile && <GoalProgress profile={profile} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, paddingVertical: spacing.md},
+  figures: {flexDirection: 'row', gap: spacing.xs},
+});

@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {formatCount, formatInteger} from '../../domain/format';
+import type {WorkoutPoints} from '../../domain/workoutPoints';
+import {spacing} from '../../theme/tokens';
+
+interface Props {
+  points: WorkoutPoints;
+  isGuest: boolean;
+}
+
+export function PointsCard({points, isGuest}: Props): ReactElement {
+  const navigation = useNavigation();
+  const {minutePoints, goalPoints, streakPoints, streakDays} = points;
+  const lines = [
+    {label: formatCount(minutePoints, 'minute'), amount: minutePoints},
+    {label: 'Daily goal reached', amount: goalPoints},
+    {label: `${streakDays}-day streak`, amount: streakPoints},
+  ].filter(line => line.amount > 0);
+  return (
+    <Card backgroundColor="pointsCard" style={styles.card}>
+      <View style={styles.row}>
+        <Icon name="star" color="gold" />
+        <AppText variant="heading" color="onPointsCard" style={styles.label}>
+          {formatCount(points.totalPoints, 'point')}
+        </AppText>
+      </View>
+      {lines.map(({label, amount}) => (
+        <View accessible key={label} style={styles.row}>
+          <AppText color="onPointsCard" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong" color="onPointsCard">
+            {`+${formatInteger(amount)}`}
+          </AppText>
+        </View>
+      ))}
+      {isGuest && (
+        <View style={[styles.row, styles.guest]}>
+          <AppText
+            variant="caption"
+            color="onPointsCardSecondary"
+            style={styles.label}>
+            Sign in to collect your points and spend them on rewards.
+          </AppText>
+          <Button
+            label="Sign in"
+            variant="secondary"
+            size="pill"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  label: {flex: 1},
+  guest: {marginTop: spacing.xs},
+});
