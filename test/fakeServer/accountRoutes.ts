@@ -35,6 +35,7 @@ export const accountRoutes: Route[] = [
         throw new Refusal(403, {
           code: 'invalid_credentials',
           message: 'The e-mail address or password is incorrect.',
+          field: 'password',
         });
       }
       return tables.createSession(account);
@@ -63,7 +64,7 @@ export const accountRoutes: Route[] = [
       if (account?.resetCode !== code) {
         throw new Refusal(403, {
           code: 'invalid_reset_code',
-          message: 'The code is incorrect or has expired.',
+          message: 'That code is incorrect or has expired.',
           field: 'code',
         });
       }

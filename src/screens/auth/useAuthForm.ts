@@ -10,22 +10,6 @@ import {describeError, toRequestFailure} from '../../api/RequestError';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSessionActive} from '../../store/sessionSlice';
 
-/** Refusals that a user can correct, by the server's code. */
-const FIELD_ERRORS: Record<string, {field: string; message: string}> = {
-  invalid_credentials: {
-    field: 'password',
-    message: 'That e-mail address and password don’t match.',
-  },
-  email_taken: {
-    field: 'email',
-    message: 'This address already has an account. Sign in instead.',
-  },
-  invalid_reset_code: {
-    field: 'code',
-    message: 'That code is wrong or has expired. Check it, or send a new one.',
-  },
-};
-
 export interface Submission {
   submit: () => void;
   isSubmitting: boolean;
@@ -46,11 +30,8 @@ export function useAuthForm<Values extends Record<string, string>>(
   const {isSubmitting, errors} = form.formState;
 
   function showError(error: unknown): void {
-    const {code = '', field: refusedField} = toRequestFailure(error);
-    const {field, message} = FIELD_ERRORS[code] ?? {
-      field: refusedField,
-      message: describeError(error),
-    };
+    const {field} = toRequestFailure(error);
+    const message = describeError(error);
     if (field && field in defaultValues) {
       form.setError(field as Path<Values>, {message}, {shouldFocus: true});
     } else {
