@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {DeviceStatus} from './device';
+import type {DeviceStatus, DeviceType} from './device';
 
 export const MAX_SPEED_KMH = 25;
 export const MAX_STEPS_PER_SEC = 5;
@@ -38,18 +38,22 @@ export const readingSchema = z.object({
 export type Reading = z.infer<typeof readingSchema>;
 export type Motion = Reading['motion'];
 
-export function getMotion(status: DeviceStatus): Motion {
+export function getMotion(status: DeviceStatus, type: DeviceType): Motion {
   if (status.transition === 'countdown') {
     return 'countdown';
   }
   if (status.state !== 'running') {
     return 'stationary';
   }
-  return status.isVibrating ? 'vibration' : 'belt';
+  return status.isVibrating || type === 'vibration' ? 'vibration' : 'belt';
 }
 
 export function isMoving({motion}: Reading): boolean {
   return motion === 'belt' || motion === 'vibration';
+}
+
+export function isSlowing(previous: Reading | null, current: Reading): boolean {
+  return previous !== null && current.speedKmh < previous.speedKmh;
 }
 
 /** Some frames omit counters; each keeps its last value until it reappears. */
@@ -129,9 +133,9 @@ function calculateWrappedSec(
   // An undeclared wrap is that of a 99:59 display or of a 16-bit field.
   const wrapSec = current.elapsedWrapSec ?? (before < 6000 ? 6000 : 65536);
   const wrappedSec = wrapSec - before + after;
-  const availableSec = getGapSec(previous, current) + COUNTER_TOLERANCE_SEC;
-  const hasDistanceReset = hasDecreased(previous, current, 'distanceM');
-  return wrappedSec > 0 && wrappedSec <= availableSec && !hasDistanceReset
-    ? wrappedSec
-    : null;
+  const isPlausible =
+    wrappedSec <= COUNTER_TOLERANCE_SEC ||
+    Math.abs(wrappedSec - getGapSec(previous, current)) <=
+      COUNTER_TOLERANCE_SEC;
+  return wrappedSec > 0 && isPlausible ? wrappedSec : null;
 }

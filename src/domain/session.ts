@@ -45,6 +45,7 @@ export type EndReason =
   | 'pauseTimeout'
   | 'maxDuration'
   | 'linkLost'
+  | 'linkLostWhilePaused'
   /** The app was terminated; the workout comes from the checkpoint. */
   | 'recovered';
 
@@ -59,4 +60,13 @@ export interface EndedSession {
 /** Pet and vibration sessions never pause and never run without the app. */
 export function isSupervisedMode(mode: WorkoutMode): boolean {
   return mode === 'pet' || isVibrationMode(mode);
+}
+
+/** An interrupted session is saved as a partial workout. */
+export function isInterruption(reason: EndReason): boolean {
+  return (
+    reason === 'linkLost' ||
+    reason === 'linkLostWhilePaused' ||
+    reason === 'recovered'
+  );
 }

@@ -1,5 +1,5 @@
 import type {DeviceLink} from '../../devices/DeviceLink';
-import {createEmitter, type Unsubscribe} from '../../domain/subscription';
+import {createEmitter} from '../../domain/subscription';
 import {
   selectActiveDevice,
   selectBluetoothState,
@@ -24,12 +24,19 @@ export class DeviceConnection {
   /** Cancels the attempt, the retry delay or the disconnect subscription. */
   private cancelStep: () => void = () => {};
   private closing: Promise<void> = Promise.resolve();
-  private unsubscribeBluetooth?: Unsubscribe;
 
   constructor(
     private readonly context: TaskContext,
     private readonly savedDevices: SavedDevices,
-  ) {}
+  ) {
+    const {store, services} = context;
+    services.connector.onBluetoothState(state => {
+      store.dispatch(setBluetoothState(state));
+      if (this.isEnabled && !(this.link && state === 'on')) {
+        this.restart();
+      }
+    });
+  }
 
   /** Closes any link and connects to the device that is now active. */
   restart(): void {
@@ -53,7 +60,6 @@ export class DeviceConnection {
     this.savedDevices.recordConnection(deviceId, link.description);
     this.context.store.dispatch(setConnectionState('connected'));
     this.linkChanges.emit(link);
-    this.observeBluetooth();
   }
 
   private async connect(): Promise<void> {
@@ -66,11 +72,8 @@ export class DeviceConnection {
     };
     await this.closing;
     const device = selectActiveDevice(store.getState());
-    if (!device || isCancelled) {
-      return;
-    }
-    this.observeBluetooth();
-    if (selectBluetoothState(store.getState()) !== 'on' || isCancelled) {
+    const isBluetoothOn = selectBluetoothState(store.getState()) === 'on';
+    if (!device || !isBluetoothOn || isCancelled) {
       return;
     }
     store.dispatch(setConnectionState('connecting'));
@@ -113,20 +116,5 @@ export class DeviceConnection {
         .catch(error => services.crashReporter.recordError('bluetooth', error));
       this.linkChanges.emit(null);
     }
-  }
-
-  /** Deferred until a device is saved: on iOS it raises the permission prompt. */
-  private observeBluetooth(): void {
-    const {store, services} = this.context;
-    if (this.unsubscribeBluetooth) {
-      return;
-    }
-    this.unsubscribeBluetooth = services.connector.onBluetoothState(state => {
-      const hasChanged = state !== selectBluetoothState(store.getState());
-      store.dispatch(setBluetoothState(state));
-      if (hasChanged && this.isEnabled && !(this.link && state === 'on')) {
-        this.restart();
-      }
-    });
   }
 }
