@@ -1,0 +1,33 @@
+package api_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"treadle/server/internal/api/contract"
+	"treadle/server/internal/apitest"
+	"treadle/server/internal/apperror"
+	"treadle/server/internal/database"
+)
+
+func TestWithoutMySQLTheServerIsLiveButNotReady(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	require.NoError(t, database.Close(server.DB))
+
+	server.NewClient().Send(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusNoContent)
+	server.NewClient().Send(http.MethodGet, "/readyz", nil).RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
+}
+
+func TestWithoutRedisTheServerIsReadyAndReportsTheOutage(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.Env{"REDIS_URL": ""})
+
+	server.Services.Redis.Close()
+
+	assert.False(t, apitest.Decode[contract.Readiness](server.NewClient().Send(http.MethodGet, "/readyz", nil), http.StatusOK).IsRedisReachable)
+}

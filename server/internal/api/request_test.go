@@ -1,0 +1,105 @@
+package api_test
+
+import (
+	"encoding/json"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"treadle/server/internal/api/contract"
+	"treadle/server/internal/apitest"
+	"treadle/server/internal/apperror"
+)
+
+func TestAMalformedRequestIsRefusedWithItsCause(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).RegisterUser()
+	valid, err := json.Marshal(contract.WorkoutBatch{Workouts: []contract.WorkoutUpload{newShortWorkout(1)}})
+	require.NoError(t, err)
+	cases := []struct{ method, path, body, expectedCause string }{
+		{http.MethodPost, "/auth/login", `{"email": `, "unexpected EOF"},
+		{http.MethodPost, "/auth/login", `{email}`, "invalid character"},
+		{http.MethodPost, "/auth/login", ``, "required"},
+		{http.MethodPost, "/auth/login", `null`, "nullable"},
+		{http.MethodPost, "/auth/register", `{"email": "ada@treadle.test"}`, "password"},
+		{http.MethodPost, "/auth/register", `{"email": 1, "password": "12345678"}`, "email"},
+		{http.MethodDelete, "/account", ``, "required"},
+		{http.MethodPost, "/workouts/batch", `[]`, "object"},
+		{http.MethodPost, "/workouts/batch", strings.Replace(string(valid), `"steps":500`, `"steps":1e30`, 1), "steps"},
+		{http.MethodDelete, "/workouts/1", ``, "id"},
+		{http.MethodGet, "/workouts?cursor=x", ``, "cursor"},
+		{http.MethodGet, "/workouts?cursor=-1", ``, "cursor"},
+		{http.MethodGet, "/workouts?limit=501", ``, "limit"},
+		{http.MethodGet, "/points?cursor=99999999999999999999", ``, "cursor"},
+		{http.MethodGet, "/points?limit=0", ``, "limit"},
+	}
+	for _, c := range cases {
+		response := user.Do(user.NewRequest(c.method, c.path, strings.NewReader(c.body)))
+
+		actual := response.RequireError(http.StatusBadRequest, apperror.InvalidRequest)
+		assert.Contains(t, actual.Message, c.expectedCause, "%s %s %s", c.method, c.path, c.body)
+	}
+}
+
+func TestABodyThatIsNotJSONIsRefused(t *testing.T) {
+	t.Parallel()
+	guest := apitest.NewServer(t).NewClient()
+	request := guest.NewRequest(http.MethodPost, "/auth/login", strings.NewReader("email=ada"))
+	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
+
+	assert.Contains(t, guest.Do(request).RequireError(http.StatusBadRequest, apperror.InvalidRequest).Message, "Content-Type")
+}
+
+func TestABodyOverOneMegabyteIsRefusedWithOrWithoutALength(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.RegisterUser()
+	body := strings.Repeat(" ", 1<<20) + "{}"
+	for _, path := range []string{"/auth/login", "/workouts/batch"} {
+		for _, contentLength := range []int64{int64(len(body)), -1} {
+			request := user.NewRequest(http.MethodPost, path, strings.NewReader(body))
+			request.ContentLength = contentLength
+			// A recorder avoids the connection reset that can follow a response to an unread body.
+			recorder := httptest.NewRecorder()
+
+			server.App.Handler.ServeHTTP(recorder, request)
+
+			assert.Contains(t, []int{http.StatusBadRequest, http.StatusRequestEntityTooLarge}, recorder.Code)
+			assert.Contains(t, strings.ToLower(recorder.Body.String()), "too large", "%s with length %d", path, contentLength)
+		}
+	}
+}
+
+func TestAnUnknownRouteHasAnErrorBody(t *testing.T) {
+	t.Parallel()
+	guest := apitest.NewServer(t).NewClient()
+
+	guest.Send(http.MethodGet, "/unknown", nil).RequireError(http.StatusNotFound, apperror.NotFound)
+	guest.Send(http.MethodPut, "/me", nil).RequireError(http.StatusMethodNotAllowed, apperror.MethodNotAllowed)
+}
+
+func sendFromOrigin(t *testing.T, origin string) http.Header {
+	t.Helper()
+	guest := apitest.NewServer(t, apitest.Env{"ALLOWED_ORIGINS": "https://preview.treadle.test"}).NewClient()
+	request := guest.NewRequest(http.MethodGet, "/me", nil)
+	request.Header.Set("Origin", origin)
+	return guest.Do(request).Header
+}
+
+func TestAnAllowedOriginCanReadTheRenewalAndRetryHeaders(t *testing.T) {
+	t.Parallel()
+	header := sendFromOrigin(t, "https://preview.treadle.test")
+
+	assert.Equal(t, "https://preview.treadle.test", header.Get("Access-Control-Allow-Origin"))
+	assert.Equal(t, "X-Renewed-Token,Retry-After", header.Get("Access-Control-Expose-Headers"))
+}
+
+func TestAnotherOriginCannotReadResponses(t *testing.T) {
+	t.Parallel()
+
+	assert.Empty(t, sendFromOrigin(t, "https://other.test").Get("Access-Control-Allow-Origin"))
+}
