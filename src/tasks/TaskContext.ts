@@ -1,3 +1,4 @@
+import type {AxiosInstance} from 'axios';
 import type {Services} from '../services/Services';
 import type {WorkoutRepository} from '../storage/WorkoutRepository';
 import type {AppStore} from '../store/store';
@@ -7,4 +8,5 @@ export interface TaskContext {
   services: Services;
   store: AppStore;
   workouts: WorkoutRepository;
+  http: AxiosInstance;
 }

@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ColorName} from '../theme/colors';
+import {radius, spacing} from '../theme/tokens';
+import {useColors} from '../theme/useColors';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Icon, type IconName} from './Icon';
+
+const TONES = {
+  info: {icon: 'information', color: 'primary', fill: 'surfaceVariant'},
+  success: {icon: 'check-circle', color: 'success', fill: 'successSurface'},
+  warning: {icon: 'alert', color: 'warning', fill: 'warningSurface'},
+  error: {icon: 'alert-circle', color: 'error', fill: 'errorSurface'},
+} satisfies Record<string, {icon: IconName; color: ColorName; fill: ColorName}>;
+
+interface Props {
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: {label: string; onPress: () => void};
+}
+
+/** A message that stays in the layout for as long as it applies. */
+export function Banner({
+  tone = 'info',
+  icon = TONES[tone].icon,
+  title,
+  message,
+  action,
+}: Props): ReactElement {
+  const colors = useColors();
+  const {color, fill} = TONES[tone];
+  return (
+    <View style={[styles.banner, {backgroundColor: colors[fill]}]}>
+      <Icon name={icon} color={color} />
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.text}>
+        {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
+        <AppText variant={title ? 'caption' : 'body'}>{message}</AppText>
+      </View>
+      {action && (
+        <Button {...action} variant="text" size="pill" style={styles.action} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+  },
+  text: {flex: 1, paddingVertical: spacing.md},
+  action: {maxWidth: '40%', paddingHorizontal: spacing.xs},
+});

@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ColorName} from '../theme/colors';
+import {spacing} from '../theme/tokens';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+
+interface FigureProps {
+  value: string;
+  label: string;
+}
+
+/** A number above its unit. Figures in a row share its width. */
+export function Figure({value, label}: FigureProps): ReactElement {
+  return (
+    <View accessible aria-label={`${value} ${label}`} style={styles.figure}>
+      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText isCentered variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+interface FigureTileProps extends FigureProps {
+  icon: IconName;
+  iconColor?: ColorName;
+}
+
+/** A figure with an icon on its own card. Tiles in a row share its width. */
+export function FigureTile({
+  icon,
+  iconColor,
+  ...figure
+}: FigureTileProps): ReactElement {
+  return (
+    <Card style={styles.tile}>
+      <Icon name={icon} size={20} color={iconColor} />
+      <View style={styles.row}>
+        <Figure {...figure} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {flex: 1, alignItems: 'center'},
+  row: {flexDirection: 'row', alignSelf: 'stretch'},
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,32 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type {ReactElement} from 'react';
+import type {ColorName} from '../theme/colors';
+import {useColors} from '../theme/useColors';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control that contains it carries the accessibility label. */
+export function Icon({
+  name,
+  size = 22,
+  color = 'primary',
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+}

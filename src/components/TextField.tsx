@@ -1,0 +1,90 @@
+import {useState, type ReactElement} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native-paper';
+import {radius, spacing} from '../theme/tokens';
+import {AppText} from './AppText';
+
+interface Props<Values extends FieldValues, Output> extends Omit<
+  TextInputProps,
+  'label' | 'value' | 'error' | 'right'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  /** Shown below the field while it has no error. */
+  hint?: string;
+  /** Shown at the end of the field. */
+  unit?: string;
+  /** Hides the text, and adds a button that shows it. */
+  isPassword?: boolean;
+}
+
+/** A react-hook-form text field with its label above it and its error below. */
+export function TextField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  label,
+  hint,
+  unit,
+  isPassword = false,
+  ...inputProps
+}: Props<Values, Output>): ReactElement {
+  const {field, fieldState} = useController({control, name});
+  const [isRevealed, setIsRevealed] = useState(false);
+  const errorMessage = fieldState.error?.message;
+  const revealButton = (
+    <TextInput.Icon
+      icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+      accessibilityLabel={isRevealed ? 'Hide password' : 'Show password'}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="captionStrong" color="textSecondary">
+        {label}
+      </AppText>
+      <TextInput
+        ref={field.ref}
+        mode="outlined"
+        accessibilityLabel={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        error={fieldState.invalid}
+        secureTextEntry={isPassword && !isRevealed}
+        right={
+          isPassword ? revealButton : unit && <TextInput.Affix text={unit} />
+        }
+        outlineStyle={styles.outline}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+      />
+      {errorMessage ? (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="error">
+          {errorMessage}
+        </AppText>
+      ) : null}
+      {hint && !errorMessage ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.xs + 2},
+  outline: {borderRadius: radius.button},
+});

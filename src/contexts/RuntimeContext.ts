@@ -1,0 +1,21 @@
+import {createContext, useContext} from 'react';
+import type {Runtime, Tasks} from '../runtime';
+import type {Services} from '../services/Services';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime was called outside RuntimeContext');
+  }
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
+
+export function useTasks(): Tasks {
+  return useRuntime().tasks;
+}

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
+import {selectProfile} from '../store/accountSlice';
+import {useAppSelector} from '../store/hooks';
+import {authRoutes} from './authRoutes';
+import {deviceRoutes} from './deviceRoutes';
+import {historyRoutes} from './historyRoutes';
+import {profileRoutes} from './profileRoutes';
+import {Stack} from './Stack';
+import {TabNavigator} from './TabNavigator';
+
+/** A change of user changes `navigationKey`, which closes every open screen. */
+export function RootNavigator(): ReactElement {
+  const userId = useAppSelector(state => selectProfile(state)?.id);
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Group navigationKey={userId ?? 'signedOut'}>
+        {userId ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {deviceRoutes}
+            {historyRoutes}
+            {profileRoutes}
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {authRoutes}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,41 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LocalDate} from '../domain/localDate';
+import type {AuthParamList} from './authRoutes';
+import type {DeviceParamList} from './deviceRoutes';
+import type {HistoryParamList} from './historyRoutes';
+import type {ProfileParamList} from './profileRoutes';
+
+export type TabParamList = {
+  Home: undefined;
+  /** With `date`, History opens on that day. */
+  History: {date: LocalDate} | undefined;
+  Community: undefined;
+  Rewards: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AuthParamList &
+  DeviceParamList &
+  HistoryParamList &
+  ProfileParamList;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

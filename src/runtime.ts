@@ -1,0 +1,66 @@
+import {AccessToken} from './api/AccessToken';
+import {createHttpClient} from './api/createHttpClient';
+import type {Services} from './services/Services';
+import {createWorkoutRepository} from './storage/createWorkoutRepository';
+import {migrateStorage} from './storage/migrateStorage';
+import {invalidateHistoryOnChange} from './store/historyApi';
+import {createStore} from './store/store';
+import {AccountTask} from './tasks/account/AccountTask';
+import {GoalMonitor} from './tasks/background/GoalMonitor';
+import {startBackgroundTasks} from './tasks/background/startBackgroundTasks';
+import {DeviceTask} from './tasks/connection/DeviceTask';
+import {LaunchTask} from './tasks/LaunchTask';
+import {ReminderTask} from './tasks/reminders/ReminderTask';
+import {SettingsTask} from './tasks/SettingsTask';
+import type {TaskContext} from './tasks/TaskContext';
+import {WorkoutTask} from './tasks/workout/WorkoutTask';
+
+/** The tasks that screens call. */
+export interface Tasks {
+  launch: LaunchTask;
+  settings: SettingsTask;
+  account: AccountTask;
+  devices: DeviceTask;
+  workout: WorkoutTask;
+  reminders: ReminderTask;
+}
+
+export interface Runtime extends TaskContext {
+  tasks: Tasks;
+}
+
+function createTasks(context: TaskContext, accessToken: AccessToken): Tasks {
+  const settings = new SettingsTask(context);
+  const account = new AccountTask(context, accessToken);
+  const devices = new DeviceTask(context);
+  const workout = new WorkoutTask(context, devices);
+  const goalMonitor = new GoalMonitor(context);
+  const reminders = new ReminderTask(context, goalMonitor);
+  const launch = new LaunchTask(context, [
+    () => migrateStorage(context.services.storage),
+    () => settings.load(),
+    () => account.load(),
+    // The checkpoint is recovered before a device can connect and report.
+    () => workout.load(),
+    () => devices.load(),
+    () => startBackgroundTasks(context, {workout, reminders, goalMonitor}),
+  ]);
+  return {launch, settings, account, devices, workout, reminders};
+}
+
+/**
+ * Creates and starts everything that runs without a screen. The entry point
+ * calls it once, because the phone can run the app without mounting React.
+ */
+export function createRuntime(services: Services): Runtime {
+  const accessToken = new AccessToken(services.tokenStore);
+  const http = createHttpClient(services, accessToken);
+  const workouts = createWorkoutRepository(services.storage);
+  const store = createStore({workouts, http});
+  invalidateHistoryOnChange(workouts, store.dispatch);
+
+  const context = {services, store, workouts, http};
+  const tasks = createTasks(context, accessToken);
+  void tasks.launch.run();
+  return {...context, tasks};
+}
