@@ -1,0 +1,205 @@
+import type {DeviceStatus} from '../domain/device';
+import {createEmitter, type Unsubscribe} from '../domain/subscription';
+import type {BleCharacteristic, BleConnection} from '../services/BleTransport';
+import type {CancelTimer, Clock} from '../services/Clock';
+import {CommandQueue, type Poll} from './CommandQueue';
+import type {FrameLog} from './FrameLog';
+import {expandUuid, findCharacteristic} from './gatt';
+
+const DEVICE_INFORMATION_SERVICE = expandUuid('180a');
+/** As long as a paused session lasts, so that a resume by remote is recorded. */
+const KEEP_AWAKE_MS = 10 * 60 * 1000;
+const SETUP_ATTEMPT_COUNT = 5;
+
+/**
+ * One connection as a protocol sees it: logged I/O, the command queue and the
+ * latest status.
+ *
+ * Phones suspend timers in the background but still deliver Bluetooth events,
+ * so every notification drains the queue. That is not enough for a polled
+ * device, whose reply arrives before the next write slot. There the channel
+ * keeps one GATT read in flight, and each completion drains the queue.
+ */
+export class DeviceChannel {
+  readonly queue: CommandQueue;
+  status?: DeviceStatus;
+  statusTimeMs = 0;
+  private readonly statuses = createEmitter<DeviceStatus>();
+  private readonly notifications = createEmitter();
+  private readonly timers = new Map<string, CancelTimer>();
+  private wakeCharacteristic?: BleCharacteristic;
+  private isWakeReadPending = false;
+  private lastActivityMs: number;
+  private isClosed = false;
+
+  constructor(
+    private readonly connection: BleConnection,
+    readonly clock: Clock,
+    private readonly frameLog: FrameLog,
+    writeIntervalMs: number,
+  ) {
+    this.queue = new CommandQueue(clock, writeIntervalMs);
+    this.lastActivityMs = clock.now();
+  }
+
+  get characteristics(): BleCharacteristic[] {
+    return this.connection.characteristics;
+  }
+
+  /** Throws if the device lacks the characteristic. */
+  getCharacteristic(serviceUuid: string, uuid: string): BleCharacteristic {
+    const found = findCharacteristic(this.characteristics, serviceUuid, uuid);
+    if (!found) {
+      throw new Error(`service ${serviceUuid} lacks characteristic ${uuid}`);
+    }
+    return found;
+  }
+
+  async read(characteristic: BleCharacteristic): Promise<Uint8Array> {
+    const value = await this.connection.read(characteristic);
+    this.frameLog.record('read', characteristic.uuid, value);
+    return value;
+  }
+
+  /** Call it only from a queued command. The log receives `loggedValue`. */
+  write(
+    characteristic: BleCharacteristic,
+    value: Uint8Array,
+    loggedValue = value,
+  ): Promise<void> {
+    this.frameLog.record('write', characteristic.uuid, loggedValue);
+    const completion = this.connection.write(characteristic, value);
+    this.startWakeRead();
+    return completion;
+  }
+
+  subscribe(
+    characteristic: BleCharacteristic,
+    listener: (value: Uint8Array) => void,
+  ): void {
+    this.connection.subscribe(characteristic, value => {
+      if (!this.isClosed) {
+        this.frameLog.record('notify', characteristic.uuid, value);
+        listener(value);
+        this.notifications.emit();
+        this.queue.drain();
+      }
+    });
+  }
+
+  /** Runs a setup step in the next write slot, and resolves once it has run. */
+  runInSlot(step: () => Promise<unknown>, gapMs?: number): Promise<void> {
+    return new Promise(resolve => {
+      const write = (): Promise<unknown> => {
+        resolve();
+        return step();
+      };
+      this.queue.enqueue({key: 'setup', write, gapMs});
+    });
+  }
+
+  /**
+   * Repeats a query that moves nothing until `getReply` returns a value.
+   * Resolves to undefined after `attemptCount` unanswered attempts.
+   */
+  query<Reply>(
+    write: () => Promise<unknown>,
+    getReply: () => Reply | undefined,
+    attemptCount = SETUP_ATTEMPT_COUNT,
+  ): Promise<Reply | undefined> {
+    this.enableWakeReads();
+    return new Promise(resolve => {
+      let remainingCount = attemptCount;
+      const finish = (): void => {
+        unsubscribe();
+        this.queue.stopPolling();
+        resolve(getReply());
+      };
+      const unsubscribe = this.notifications.subscribe(() => {
+        if (getReply() !== undefined) {
+          finish();
+        }
+      });
+      this.queue.startPolling({
+        intervalMs: this.queue.writeIntervalMs,
+        write: () => {
+          if (remainingCount-- > 0) {
+            return write();
+          }
+          finish();
+          return undefined;
+        },
+      });
+    });
+  }
+
+  startPolling(poll: Poll): void {
+    this.enableWakeReads();
+    this.queue.startPolling(poll);
+  }
+
+  /** Replaces the timer named `key`. Closing the channel cancels it. */
+  setTimer(key: string, callback: () => void, delayMs: number): void {
+    this.timers.get(key)?.();
+    if (!this.isClosed) {
+      this.timers.set(key, this.clock.setTimeout(callback, delayMs));
+    }
+  }
+
+  reportStatus(status: DeviceStatus): void {
+    const isRunning = status.state === 'running';
+    // A paused console can keep reporting its last speed.
+    this.status = isRunning ? status : {...status, speedKmh: 0};
+    this.statusTimeMs = this.clock.now();
+    if (isRunning || status.transition) {
+      this.lastActivityMs = this.statusTimeMs;
+    }
+    this.statuses.emit(this.status);
+  }
+
+  onStatus(listener: (status: DeviceStatus) => void): Unsubscribe {
+    return this.statuses.subscribe(listener);
+  }
+
+  /** Ends every write, timer and notification. The connection stays as it is. */
+  close(): void {
+    this.isClosed = true;
+    this.queue.close();
+    this.timers.forEach(cancelTimer => cancelTimer());
+  }
+
+  private enableWakeReads(): void {
+    this.wakeCharacteristic = this.characteristics.find(
+      ({serviceUuid, isReadable}) =>
+        serviceUuid === DEVICE_INFORMATION_SERVICE && isReadable,
+    );
+  }
+
+  /** The value is discarded and not logged: it can be a serial number. */
+  private startWakeRead(): void {
+    const startMs = this.clock.now();
+    if (
+      !this.wakeCharacteristic ||
+      this.isWakeReadPending ||
+      this.isClosed ||
+      startMs - this.lastActivityMs > KEEP_AWAKE_MS
+    ) {
+      return;
+    }
+    this.isWakeReadPending = true;
+    this.connection.read(this.wakeCharacteristic).then(
+      () => {
+        this.queue.drain();
+        this.isWakeReadPending = false;
+        // A read that takes no time would loop without yielding.
+        if (this.clock.now() !== startMs) {
+          this.startWakeRead();
+        }
+      },
+      () => {
+        // The next write tries again.
+        this.isWakeReadPending = false;
+      },
+    );
+  }
+}

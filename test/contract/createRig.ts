@@ -1,0 +1,88 @@
+import type {DeviceModelId} from '../../dev/simulator/catalogue';
+import type {Quirks} from '../../dev/simulator/Quirks';
+import {SimulatedBleTransport} from '../../dev/simulator/SimulatedBleTransport';
+import {SuspendableClock} from '../../dev/standIns/SuspendableClock';
+import {createDeviceConnector} from '../../src/devices/createDeviceConnector';
+import type {ConnectionTarget} from '../../src/devices/DeviceConnector';
+import {isStationary} from '../../src/devices/MotionControl';
+import type {DeviceStatus} from '../../src/domain/device';
+import {createTestClock} from '../support/createTestClock';
+
+/** Long enough for the slowest handshake and a first status. */
+const CONNECT_MS = 4000;
+/** Long enough for the slowest start sequence, countdown and first target. */
+export const START_MS = 9000;
+/** Long enough for a write, the change of speed and a status. */
+export const SETTLE_MS = 6000;
+
+/** The real connector with one powered simulated device. */
+export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
+  const clock = createTestClock();
+  const appClock = new SuspendableClock(clock);
+  const transport = new SimulatedBleTransport(clock, [id]);
+  const device = transport.getDevice(id);
+  const connector = createDeviceConnector(transport, appClock);
+  device.overrideQuirks(quirks);
+
+  async function connect(target: Partial<ConnectionTarget> = {}) {
+    const connection = connector.connect(
+      {bleId: id, advertisedName: device.model.advertisedName, ...target},
+      new AbortController().signal,
+    );
+    const [link] = await Promise.all([connection, clock.advance(CONNECT_MS)]);
+    return link;
+  }
+
+  return {clock, appClock, transport, device, connector, connect};
+}
+
+export async function createConnectedRig(
+  id: DeviceModelId,
+  quirks: Partial<Quirks> = {},
+  target: Partial<ConnectionTarget> = {},
+) {
+  const rig = createRig(id, quirks);
+  const link = await rig.connect(target);
+  const statuses: DeviceStatus[] = [];
+  link.onStatus(status => statuses.push(status));
+  await rig.clock.advance(0);
+
+  return {
+    ...rig,
+    link,
+    statuses,
+    getStatus: () => statuses.at(-1),
+    getCommandNames: () => rig.device.commandLog.map(({cmd}) => cmd),
+    getSpeedTargets: () =>
+      rig.device.commandLog.flatMap(command =>
+        command.cmd === 'setSpeed' ? [command.value] : [],
+      ),
+    /** Repeats Stop once a second until a status confirms it, as callers do. */
+    async stopUntilConfirmed() {
+      for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++) {
+        const statusCount = statuses.length;
+        link.send({cmd: 'stop'});
+        await rig.clock.advance(1000);
+        if (statuses.length > statusCount && isStationary(statuses.at(-1))) {
+          break;
+        }
+      }
+      await rig.clock.advance(SETTLE_MS);
+    },
+  };
+}
+
+/** A belt that runs at about `speedKmh`, with an empty command log. */
+export async function createRunningRig(
+  id: DeviceModelId,
+  quirks: Partial<Quirks> = {},
+  speedKmh = 3.22,
+) {
+  const rig = await createConnectedRig(id, quirks);
+  rig.link.send({cmd: 'start'});
+  await rig.clock.advance(START_MS);
+  rig.link.send({cmd: 'setSpeed', value: speedKmh});
+  await rig.clock.advance(SETTLE_MS);
+  rig.device.commandLog.length = 0;
+  return rig;
+}
