@@ -4,12 +4,14 @@ import type {BleCharacteristic, BleConnection} from '../services/BleTransport';
 import type {CancelTimer, Clock} from '../services/Clock';
 import {CommandQueue, type Poll} from './CommandQueue';
 import type {FrameLog} from './FrameLog';
-import {expandUuid, findCharacteristic} from './gatt';
+import {expandUuid, findCharacteristic, type SerialProfile} from './gatt';
 
 const DEVICE_INFORMATION_SERVICE = expandUuid('180a');
 /** As long as a paused session lasts, so that a resume by remote is recorded. */
 const KEEP_AWAKE_MS = 10 * 60 * 1000;
 const SETUP_ATTEMPT_COUNT = 5;
+
+export type WriteFrame = (frame: Uint8Array) => Promise<void>;
 
 /**
  * One connection as a protocol sees it: logged I/O, the command queue and the
@@ -85,6 +87,16 @@ export class DeviceChannel {
         this.queue.drain();
       }
     });
+  }
+
+  /** Subscribes to `profile` and returns the function that writes to it. */
+  openSerialPort(
+    {serviceUuid, notifyUuid, writeUuid}: SerialProfile,
+    listener: (value: Uint8Array) => void,
+  ): WriteFrame {
+    const characteristic = this.getCharacteristic(serviceUuid, writeUuid);
+    this.subscribe(this.getCharacteristic(serviceUuid, notifyUuid), listener);
+    return frame => this.write(characteristic, frame);
   }
 
   /** Runs a setup step in the next write slot, and resolves once it has run. */

@@ -9,6 +9,8 @@ const START_WINDOW_MS = 10000;
 const DUPLICATE_START_WINDOW_MS = 5000;
 /** A pause that has had no effect for this long was lost. */
 const HALT_WINDOW_MS = 5000;
+const PAUSE_REPEAT_MS = 1500;
+const PAUSE_ATTEMPT_COUNT = 3;
 const STOP_COMPLETION_ATTEMPT_COUNT = 3;
 
 type HaltKind = 'pause' | 'stop';
@@ -95,6 +97,8 @@ export class MotionControl {
       this.completeStop();
     } else if (!this.isHalting()) {
       this.stopCompletionCount = 0;
+    } else if (isBeltRunning(status)) {
+      this.repeatIneffectivePause();
     }
     return {hasStarted};
   }
@@ -131,10 +135,13 @@ export class MotionControl {
   }
 
   private writeHalt(halt: PendingHalt): Promise<unknown> {
-    const speedKmh = this.channel.status?.speedKmh ?? 0;
+    const {status} = this.channel;
+    const speedKmh = status?.speedKmh ?? 0;
     const context = {
       attemptIndex: halt.attemptCount++,
-      isSlowing: speedKmh < (halt.speedAtLastWriteKmh ?? 0),
+      isSlowing:
+        status?.transition === 'decelerating' ||
+        speedKmh < (halt.speedAtLastWriteKmh ?? 0),
     };
     halt.speedAtLastWriteKmh = speedKmh;
     return halt.kind === 'stop'
@@ -162,6 +169,18 @@ export class MotionControl {
       this.halt(start.cancelledBy);
     }
     return !start.cancelledBy;
+  }
+
+  /** The caller repeats only Stop, and some pads need a stronger frame to pause. */
+  private repeatIneffectivePause(): void {
+    const halt = this.pendingHalt;
+    if (
+      halt?.kind === 'pause' &&
+      halt.attemptCount < PAUSE_ATTEMPT_COUNT &&
+      !this.isWithin(halt, PAUSE_REPEAT_MS)
+    ) {
+      this.halt('pause');
+    }
   }
 
   private completeStop(): void {

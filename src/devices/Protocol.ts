@@ -24,7 +24,7 @@ export interface StartStep {
 export interface StopContext {
   /** The number of earlier writes of this stop. */
   attemptIndex: number;
-  /** True when the speed has fallen since the previous write of this stop. */
+  /** True in a deceleration, or if the speed fell since the previous write. */
   isSlowing: boolean;
 }
 
@@ -45,8 +45,9 @@ export interface DeviceDriver {
   writeStop(context: StopContext): Promise<unknown>;
   /** Called when a stop has ended the motion. Undefined: nothing is left to do. */
   writeStopCompletion?(): Promise<unknown> | undefined;
-  writeSpeed(speedKmh: number): Promise<unknown>;
-  writeIncline?(inclinePercent: number): Promise<unknown>;
+  /** Undefined: the device cannot take a target now. */
+  writeSpeed(speedKmh: number): Promise<unknown> | undefined;
+  writeIncline?(inclinePercent: number): Promise<unknown> | undefined;
   writeIntensity?(intensity: number): Promise<unknown>;
 }
 

@@ -1,3 +1,4 @@
+import {encodeIntLE} from '../../../src/devices/bytes';
 import type {SerialProfile} from '../../../src/devices/gatt';
 import {KM_PER_MILE} from '../../../src/domain/units';
 import type {
@@ -70,4 +71,24 @@ export function createSerialCharacteristics({
 /** Returns the km/h at which the device runs for the wire value `target`. */
 export function interpretTarget(host: WireHost, target: number): number {
   return host.quirks.takesMphTargets ? target * KM_PER_MILE : target;
+}
+
+/** Returns the low `size` bytes of `value`, most significant first. */
+export function encodeIntBE(value: number, size: number): number[] {
+  return encodeIntLE(value, size).reverse();
+}
+
+/** Applies a frame that carries both targets; an unchanged incline is not logged. */
+export function executeCombinedTarget(
+  host: WireHost,
+  speedTenths: number,
+  inclinePercent: number,
+): void {
+  host.execute({
+    cmd: 'setSpeed',
+    value: interpretTarget(host, speedTenths / 10),
+  });
+  if (inclinePercent !== host.getState().inclinePercent) {
+    host.execute({cmd: 'setIncline', value: inclinePercent});
+  }
 }

@@ -62,6 +62,10 @@ export class BeltTracker {
   }
 
   handleEvent(event: MachineEvent): void {
+    if (event === this.haltEvent) {
+      // The reply to a repeated Stop must not postpone its confirmation.
+      return;
+    }
     const isMoving = Boolean(this.record?.speedKmh);
     if (event === 'paused' || event === 'stopped') {
       this.haltEvent = event;

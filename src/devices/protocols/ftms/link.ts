@@ -131,10 +131,9 @@ class FtmsDriver implements DeviceDriver {
   /** While a stop has no effect, repeats alternate between stop and pause. */
   writeStop({attemptIndex, isSlowing}: StopContext): Promise<unknown> {
     const {status} = this.channel;
-    const isEffective = isSlowing || status?.transition === 'decelerating';
     const usesPause = this.model.stopsOnlyWhenPaused
       ? !isStationary(status)
-      : attemptIndex % 2 === 1 && status?.state === 'running' && !isEffective;
+      : attemptIndex % 2 === 1 && status?.state === 'running' && !isSlowing;
     return this.writeCommand(usesPause ? codec.PAUSE_FRAME : codec.STOP_FRAME);
   }
 
