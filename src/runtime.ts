@@ -31,9 +31,9 @@ export interface Runtime extends TaskContext {
 
 function createTasks(context: TaskContext, accessToken: AccessToken): Tasks {
   const settings = new SettingsTask(context);
-  const account = new AccountTask(context, accessToken);
   const devices = new DeviceTask(context);
   const workout = new WorkoutTask(context, devices);
+  const account = new AccountTask(context, accessToken, workout);
   const goalMonitor = new GoalMonitor(context);
   const reminders = new ReminderTask(context, goalMonitor);
   const launch = new LaunchTask(context, [

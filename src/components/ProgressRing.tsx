@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-progress';
 import type {ColorName} from '../theme/colors';
 import {useColors} from '../theme/useColors';
-import {useReducedMotion} from './useReducedMotion';
+import {useAnimatedNumber} from './useAnimatedNumber';
+
+/** Smaller changes are invisible, and would animate on every device status. */
+const STEP_COUNT = 200;
 
 interface Props {
   /** From 0 to 1. Larger values fill the ring. */
@@ -23,7 +26,9 @@ export function ProgressRing({
   children,
 }: Props): ReactElement {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
+  const fill = useAnimatedNumber(
+    Math.ceil(Math.min(1, progress) * STEP_COUNT) / STEP_COUNT,
+  );
   return (
     <View style={[styles.center, {width: size, height: size}]}>
       <View
@@ -39,13 +44,13 @@ export function ProgressRing({
       />
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Circle
-          animated={!isMotionReduced}
-          progress={Math.min(1, progress)}
+          animated={false}
+          progress={fill}
           size={size}
           thickness={thickness}
           borderWidth={0}
           // A round cap would draw a dot at zero.
-          strokeCap={progress > 0 ? 'round' : 'butt'}
+          strokeCap={fill > 0 ? 'round' : 'butt'}
           color={colors[color]}
         />
       </View>

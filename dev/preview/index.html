@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
+    <title>Treadle preview</title>
+  </head>
+  <body>
+    <iframe src="./phone.html" title="Phone"></iframe>
+    <aside id="panel" aria-label="Simulator"></aside>
+    <script type="module" src="./panel/main.tsx"></script>
+  </body>
+</html>
