@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -10,6 +10,9 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {sizes, spacing} from '../../theme/tokens';
 import type {Submission} from './useAuthForm';
+
+/** A shorter window needs the icon's space for the fields and the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 720;
 
 interface Props {
   icon: IconName;
@@ -33,15 +36,20 @@ export function AuthForm({
   children,
   links,
 }: Props): ReactElement {
+  const {height} = useWindowDimensions();
   return (
     <Screen header={<ScreenHeader />}>
       <View style={styles.intro}>
-        <IconBadge
-          icon={icon}
-          size={sizes.beltControl}
-          color="onPrimary"
-          backgroundColor="primary"
-        />
+        {height >= MIN_HEIGHT_FOR_ICON && (
+          <View style={styles.icon}>
+            <IconBadge
+              icon={icon}
+              size={sizes.beltControl}
+              color="onPrimary"
+              backgroundColor="primary"
+            />
+          </View>
+        )}
         <AppText isCentered role="heading" variant="title">
           {title}
         </AppText>
@@ -68,11 +76,7 @@ export function AuthForm({
 }
 
 const styles = StyleSheet.create({
-  intro: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
+  intro: {gap: spacing.xs, paddingBottom: spacing.sm},
+  icon: {alignItems: 'center', paddingBottom: spacing.md},
   card: {gap: spacing.lg, padding: spacing.screen},
 });

@@ -22,7 +22,7 @@ export function CreateAccountScreen({
     <AuthForm
       icon="account-plus"
       title="Create your account"
-      message="Back up every workout, earn points and join the community."
+      message="Back up your workouts and earn points."
       submitLabel="Create account"
       submission={submission}
       links={

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {TextField} from '../../components/TextField';
 import {useTasks} from '../../contexts/RuntimeContext';
-import {RESET_CODE_LENGTH, resetRequestSchema} from '../../domain/credentials';
+import {resetRequestSchema} from '../../domain/credentials';
 import type {RootScreenProps} from '../../navigation/routes';
 import {AuthForm} from './AuthForm';
 import {EMAIL_FIELD} from './fieldProps';
@@ -26,7 +26,7 @@ export function ForgotPasswordScreen({
     <AuthForm
       icon="lock-reset"
       title="Forgot your password?"
-      message={`We’ll e-mail you a ${RESET_CODE_LENGTH}-digit code to set a new one.`}
+      message="We’ll e-mail you a code to set a new one."
       submitLabel="Send code"
       submission={submission}>
       <TextField

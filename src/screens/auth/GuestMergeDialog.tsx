@@ -25,7 +25,7 @@ function OfferDialog({workoutCount}: MergeOffer): ReactElement {
   return (
     <Dialog
       title="Bring your workouts along?"
-      message={`This phone has ${formatCount(workoutCount, 'guest workout')}. Add ${pronoun} to your account to back ${pronoun} up and collect the points, or keep ${pronoun} in guest mode.`}>
+      message={`This phone has ${formatCount(workoutCount, 'guest workout')}. Add ${pronoun} to your account to back ${pronoun} up and collect the points.`}>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       <Button
         label="Add to my account"

@@ -38,7 +38,7 @@ export function ResetPasswordScreen({
     <AuthForm
       icon="email-fast"
       title="Check your e-mail"
-      message={`If ${email} has an account, we’ve sent it a code that works for 30 minutes.`}
+      message={`If there’s an account for ${email}, a code is on its way.`}
       submitLabel="Set new password"
       submission={submission}
       links={
@@ -59,7 +59,7 @@ export function ResetPasswordScreen({
         control={form.control}
         name="code"
         label="Code"
-        placeholder={`${RESET_CODE_LENGTH} digits`}
+        hint={`${RESET_CODE_LENGTH} digits. It works for 30 minutes.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={() => form.setFocus('password')}

@@ -4,7 +4,6 @@ import {MIN_PASSWORD_LENGTH} from '../../domain/credentials';
 export const EMAIL_FIELD = {
   name: 'email',
   label: 'E-mail',
-  placeholder: 'name@example.com',
   inputMode: 'email',
   autoComplete: 'email',
   textContentType: 'username',

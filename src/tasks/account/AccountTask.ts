@@ -24,6 +24,7 @@ import {selectIsOnline} from '../../store/syncSlice';
 import {showToast} from '../../store/toastSlice';
 import {SyncTask} from '../sync/SyncTask';
 import type {TaskContext} from '../TaskContext';
+import type {WorkoutTask} from '../workout/WorkoutTask';
 import {ActiveUser} from './ActiveUser';
 import {GuestMerge} from './GuestMerge';
 
@@ -40,21 +41,21 @@ export class AccountTask {
   constructor(
     private readonly context: TaskContext,
     accessToken: AccessToken,
+    workoutTask: WorkoutTask,
   ) {
     const {storage, crashReporter} = context.services;
-    const state = createAccountState(storage);
-    const profiles = new ProfileRepository(storage);
-    const sync = new SyncTask(context, profiles);
-    this.profiles = profiles;
-    this.sync = sync;
-    this.activeUser = new ActiveUser(
-      context,
+    this.profiles = new ProfileRepository(storage);
+    this.sync = new SyncTask(context, this.profiles);
+    const accountContext = {
+      ...context,
       accessToken,
-      state,
-      profiles,
-      sync,
-    );
-    this.guestMerge = new GuestMerge(context, state, profiles, sync);
+      workoutTask,
+      state: createAccountState(storage),
+      profiles: this.profiles,
+      sync: this.sync,
+    };
+    this.activeUser = new ActiveUser(accountContext);
+    this.guestMerge = new GuestMerge(accountContext);
     accessToken.onUnauthorized(() => {
       this.handleUnauthorized().catch(error =>
         crashReporter.recordError('storage', error),

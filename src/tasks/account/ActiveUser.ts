@@ -1,17 +1,13 @@
 import {Mutex} from 'async-mutex';
 import {v4 as createUuid} from 'uuid';
-import type {AccessToken} from '../../api/AccessToken';
 import type {AuthSession} from '../../api/generated';
 import {serverApi} from '../../api/serverApi';
 import {toUserProfile} from '../../api/toUserProfile';
 import {createGuestProfile, type UserProfile} from '../../domain/profile';
 import type {AccountState} from '../../storage/accountState';
-import type {ProfileRepository} from '../../storage/ProfileRepository';
-import type {StoredValue} from '../../storage/StoredValue';
 import {setProfile} from '../../store/accountSlice';
-import type {SyncTask} from '../sync/SyncTask';
-import type {TaskContext} from '../TaskContext';
 import {waitUntilSessionEnds} from '../workout/waitUntilSessionEnds';
+import type {AccountContext} from './AccountContext';
 import {finishRemoval} from './finishRemoval';
 
 /**
@@ -21,19 +17,13 @@ import {finishRemoval} from './finishRemoval';
 export class ActiveUser {
   private readonly mutex = new Mutex();
 
-  constructor(
-    private readonly context: TaskContext,
-    private readonly accessToken: AccessToken,
-    private readonly state: StoredValue<AccountState>,
-    private readonly profiles: ProfileRepository,
-    private readonly sync: SyncTask,
-  ) {}
+  constructor(private readonly context: AccountContext) {}
 
   /** Runs one account change at a time, and none during a workout session. */
   runChange(change: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await waitUntilSessionEnds(this.context.store);
-      await finishRemoval(this.context, this.state, this.profiles);
+      await finishRemoval(this.context);
       await change();
     });
   }
@@ -41,7 +31,7 @@ export class ActiveUser {
   /** Shows the user of the previous launch. */
   async restore(): Promise<void> {
     await this.finishRemovalOrReport();
-    const {activeUserId, guestId} = await this.state.read();
+    const {activeUserId, guestId} = await this.context.state.read();
     if (activeUserId === undefined || activeUserId === guestId) {
       // The iOS keychain survives an uninstall, so it can hold an earlier install's token.
       await this.clearTokenOrReport();
@@ -49,18 +39,19 @@ export class ActiveUser {
       return this.deactivate();
     }
     if (activeUserId) {
-      await this.publish(await this.profiles.get(activeUserId));
+      await this.publish(await this.context.profiles.get(activeUserId));
     }
   }
 
   async activateGuest(): Promise<void> {
-    const {guestId} = await this.state.read();
-    const now = new Date(this.context.services.clock.now());
+    const {state, services, profiles} = this.context;
+    const {guestId} = await state.read();
+    const now = new Date(services.clock.now());
     const profile = guestId
-      ? await this.profiles.get(guestId)
-      : await this.profiles.saveBase(createGuestProfile(createUuid(), now));
+      ? await profiles.get(guestId)
+      : await profiles.saveBase(createGuestProfile(createUuid(), now));
     const {id} = profile;
-    await this.state.update(() => ({activeUserId: id, guestId: id}));
+    await state.update(() => ({activeUserId: id, guestId: id}));
     await this.publish(profile);
   }
 
@@ -68,25 +59,26 @@ export class ActiveUser {
     {token, user}: AuthSession,
     merge: AccountState['merge'],
   ): Promise<void> {
-    await this.sync.stop();
-    await this.accessToken.clear();
-    const profile = await this.profiles.saveBase(toUserProfile(user));
-    await this.state.update(state => ({
-      ...state,
+    const {sync, accessToken, profiles, state} = this.context;
+    await sync.stop();
+    await accessToken.clear();
+    const profile = await profiles.saveBase(toUserProfile(user));
+    await state.update(current => ({
+      ...current,
       activeUserId: user.id,
       merge,
     }));
-    await this.accessToken.set(token);
+    await accessToken.set(token);
     await this.publish(profile);
   }
 
   /** Returns to Welcome, then carries out `removal`. The next launch resumes it. */
   async deactivate(removal?: AccountState['removal']): Promise<void> {
-    await this.state.update(state => ({
+    await this.context.state.update(state => ({
       guestId: state.guestId === removal?.userId ? undefined : state.guestId,
       removal: removal ?? state.removal,
     }));
-    await this.sync.stop();
+    await this.context.sync.stop();
     await this.clearTokenOrReport();
     await this.publish(null);
     await this.finishRemovalOrReport();
@@ -94,18 +86,18 @@ export class ActiveUser {
 
   /** A failed removal is repeated at the next launch or sign-in. */
   clearTokenOrReport(): Promise<void> {
-    return this.accessToken.clear().catch(this.reportStorageError);
+    return this.context.accessToken.clear().catch(this.reportStorageError);
   }
 
   /** A failed read does not sign the user out: the next request reads again. */
   private async isTokenMissing(): Promise<boolean> {
-    return (await this.accessToken.get().catch(() => undefined)) === null;
+    return (
+      (await this.context.accessToken.get().catch(() => undefined)) === null
+    );
   }
 
   private finishRemovalOrReport(): Promise<void> {
-    return finishRemoval(this.context, this.state, this.profiles).catch(
-      this.reportStorageError,
-    );
+    return finishRemoval(this.context).catch(this.reportStorageError);
   }
 
   private async publish(profile: UserProfile | null): Promise<void> {
@@ -115,7 +107,7 @@ export class ActiveUser {
     store.dispatch(serverApi.util.resetApiState());
     store.dispatch(setProfile(profile));
     if (profile && !profile.isGuest) {
-      this.sync.start(profile.id);
+      this.context.sync.start(profile.id);
     }
   }
 

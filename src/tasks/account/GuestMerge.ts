@@ -1,26 +1,18 @@
 import type {AccountState} from '../../storage/accountState';
-import type {ProfileRepository} from '../../storage/ProfileRepository';
-import type {StoredValue} from '../../storage/StoredValue';
 import {refreshProfile, setMergeOffer} from '../../store/accountSlice';
-import type {SyncTask} from '../sync/SyncTask';
-import type {TaskContext} from '../TaskContext';
+import type {AccountContext} from './AccountContext';
 import {finishRemoval} from './finishRemoval';
 
 /** Moves the guest's data into the signed-in account. */
 export class GuestMerge {
-  constructor(
-    private readonly context: TaskContext,
-    private readonly state: StoredValue<AccountState>,
-    private readonly profiles: ProfileRepository,
-    private readonly sync: SyncTask,
-  ) {}
+  constructor(private readonly context: AccountContext) {}
 
   /**
    * The merge to record for a sign-in. A guest in use who registers with no
    * workouts has nothing to decide, and keeps their settings without a prompt.
    */
   async plan(isNewAccount: boolean): Promise<AccountState['merge']> {
-    const {guestId, activeUserId} = await this.state.read();
+    const {guestId, activeUserId} = await this.context.state.read();
     if (!guestId) {
       return undefined;
     }
@@ -35,7 +27,7 @@ export class GuestMerge {
   /** Finishes an accepted merge. One that is unanswered, or fails, is offered. */
   async resume(): Promise<void> {
     const {services, store} = this.context;
-    const {merge, guestId} = await this.state.read();
+    const {merge, guestId} = await this.context.state.read();
     if (!merge || !guestId) {
       return;
     }
@@ -53,7 +45,7 @@ export class GuestMerge {
   }
 
   async accept(): Promise<void> {
-    await this.state.update(state => ({
+    await this.context.state.update(state => ({
       ...state,
       merge: state.merge && {...state.merge, isAccepted: true},
     }));
@@ -62,14 +54,14 @@ export class GuestMerge {
   }
 
   async decline(): Promise<void> {
-    await this.state.update(state => ({...state, merge: undefined}));
+    await this.context.state.update(state => ({...state, merge: undefined}));
     this.context.store.dispatch(setMergeOffer(null));
   }
 
   /** The guest is removed only after the copy, which keeps ids and so is safe to repeat. */
   private async moveData(): Promise<void> {
-    const {workouts} = this.context;
-    const {merge, guestId, activeUserId: userId} = await this.state.read();
+    const {workouts, state} = this.context;
+    const {merge, guestId, activeUserId: userId} = await state.read();
     if (merge && guestId && userId) {
       if (merge.isNewAccount) {
         await this.copySettings(guestId, userId);
@@ -77,18 +69,19 @@ export class GuestMerge {
       await workouts.forEachChunk(guestId, chunk =>
         workouts.add(userId, chunk, 'merge'),
       );
-      await this.state.update(() => ({
+      await state.update(() => ({
         activeUserId: userId,
         removal: {userId: guestId, scope: 'all'},
       }));
     }
-    await finishRemoval(this.context, this.state, this.profiles);
+    await finishRemoval(this.context);
   }
 
   private async copySettings(guestId: string, userId: string): Promise<void> {
+    const {profiles, store, sync} = this.context;
     const {displayName, weightKg, strideCm, units, goalSteps, goalMinutes} =
-      await this.profiles.get(guestId);
-    const profile = await this.profiles.addChanges(userId, {
+      await profiles.get(guestId);
+    const profile = await profiles.addChanges(userId, {
       displayName,
       weightKg,
       strideCm,
@@ -96,8 +89,8 @@ export class GuestMerge {
       goalSteps,
       goalMinutes,
     });
-    this.context.store.dispatch(refreshProfile(profile));
-    this.sync.requestSync();
+    store.dispatch(refreshProfile(profile));
+    sync.requestSync();
   }
 
   private async countWorkouts(userId: string): Promise<number> {

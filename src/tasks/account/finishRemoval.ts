@@ -1,34 +1,25 @@
-import type {AccountState} from '../../storage/accountState';
-import {
-  getProfileKey,
-  type ProfileRepository,
-} from '../../storage/ProfileRepository';
-import type {StoredValue} from '../../storage/StoredValue';
+import {getProfileKey} from '../../storage/ProfileRepository';
 import {getUserKeyPrefix} from '../../storage/userKeys';
-import type {TaskContext} from '../TaskContext';
+import type {AccountContext} from './AccountContext';
 
-/** Carries out the removal that `state` records, if any. Safe to repeat. */
-export async function finishRemoval(
-  context: TaskContext,
-  state: StoredValue<AccountState>,
-  profiles: ProfileRepository,
-): Promise<void> {
+/** Carries out the removal that the account state records, if any. Safe to repeat. */
+export async function finishRemoval(context: AccountContext): Promise<void> {
+  const {state, workouts} = context;
   const {removal} = await state.read();
   if (!removal) {
     return;
   }
   if (removal.scope === 'all') {
-    await context.workouts.removeUserData(removal.userId);
+    await workouts.removeUserData(removal.userId);
   } else {
-    await removeSyncedData(context, profiles, removal.userId);
+    await removeSyncedData(context, removal.userId);
   }
   await state.update(current => ({...current, removal: undefined}));
 }
 
 /** Keeps only the workouts, deletions and profile changes that are not uploaded. */
 async function removeSyncedData(
-  {services: {storage}, workouts}: TaskContext,
-  profiles: ProfileRepository,
+  {services: {storage}, workouts, profiles}: AccountContext,
   userId: string,
 ): Promise<void> {
   const prefix = getUserKeyPrefix(userId);
