@@ -5,6 +5,7 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"flag"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -26,16 +27,30 @@ import (
 const mediaDirectory = "dev/data"
 
 func main() {
-	if err := runServer(); err != nil {
+	isTemporary := flag.Bool("temporary", false, "use a new database and media directory, and remove both on exit")
+	flag.Parse()
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	run := runWithPersistentData
+	if *isTemporary {
+		run = runWithTemporaryData
+	}
+	err := run(ctx, standin.ReadEnvironment())
+	stop()
+	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runServer() error {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	defer stop()
-	environment := standin.ReadEnvironment()
+func runWithTemporaryData(ctx context.Context, environment map[string]string) error {
+	services, cleanUp, err := standin.StartTemporary(ctx, environment)
+	if err != nil {
+		return err
+	}
+	return errors.Join(runServer(ctx, services), cleanUp())
+}
+
+func runWithPersistentData(ctx context.Context, environment map[string]string) error {
 	if err := standin.PrepareDatabase(environment["DATABASE_URL"]); err != nil {
 		return err
 	}
@@ -44,6 +59,10 @@ func runServer() error {
 		return err
 	}
 	defer services.Close()
+	return runServer(ctx, services)
+}
+
+func runServer(ctx context.Context, services *standin.Services) error {
 	settings, err := config.Load(services.Environment)
 	if err != nil {
 		return err
@@ -52,6 +71,9 @@ func runServer() error {
 	server, err := app.New(settings, logger, time.Now)
 	if err != nil {
 		return err
+	}
+	if err := loadDemoRewards(ctx, server.DB); err != nil {
+		return errors.Join(err, server.Close())
 	}
 	mux := http.NewServeMux()
 	mux.Handle("/", server.Handler)

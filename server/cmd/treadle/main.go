@@ -1,4 +1,4 @@
-// Command treadle runs the API, the job worker and the migrations.
+// Command treadle runs the API, the job worker, the migrations and the operator's commands.
 package main
 
 import (
@@ -19,6 +19,7 @@ import (
 
 const usage = `usage: treadle COMMAND
 
+  admin    manage rewards, redemptions and reported posts
   migrate  apply the pending database migrations
   serve    serve the HTTP API
   worker   run background jobs`
@@ -33,6 +34,9 @@ func main() {
 func runCommand(args []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	if len(args) > 0 && args[0] == "admin" {
+		return app.RunAdmin(ctx, os.Getenv("DATABASE_URL"), args[1:], os.Stdout)
+	}
 	if len(args) != 1 {
 		return errors.New(usage)
 	}

@@ -1,17 +1,19 @@
 package standin
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"net/http/httptest"
 
-	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
+	"github.com/caarlos0/env/v11"
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3afero"
+
+	"treadle/server/internal/config"
+	"treadle/server/internal/media"
 )
 
 func (s *Services) startS3(ctx context.Context, mediaDirectory string) error {
@@ -24,32 +26,25 @@ func (s *Services) startS3(ctx context.Context, mediaDirectory string) error {
 		if err != nil {
 			return fmt.Errorf("start the S3 stand-in: %w", err)
 		}
-		server := httptest.NewServer(gofakes3.New(backend).Server())
-		s.closeS3 = server.Close
-		s.Environment["S3_ENDPOINT"] = server.URL
+		s.S3Server = httptest.NewServer(gofakes3.New(backend).Server())
+		s.Environment["S3_ENDPOINT"] = s.S3Server.URL
 		s.Environment["S3_ACCESS_KEY_ID"] = "development"
 		s.Environment["S3_SECRET_ACCESS_KEY"] = "development"
 	}
 	return s.createBucket(ctx)
 }
 
-// NewS3Client returns a client for the environment's S3 server.
-func (s *Services) NewS3Client() *s3.Client {
-	return s3.New(s3.Options{
-		BaseEndpoint: new(s.Environment["S3_ENDPOINT"]),
-		Region:       cmp.Or(s.Environment["S3_REGION"], "us-east-1"),
-		Credentials:  credentials.NewStaticCredentialsProvider(s.Environment["S3_ACCESS_KEY_ID"], s.Environment["S3_SECRET_ACCESS_KEY"], ""),
-		UsePathStyle: true,
-	})
-}
-
 func (s *Services) createBucket(ctx context.Context) error {
-	bucket := s.Environment["S3_BUCKET"]
-	_, err := s.NewS3Client().CreateBucket(ctx, &s3.CreateBucketInput{Bucket: &bucket})
+	settings, err := env.ParseAsWithOptions[config.S3](env.Options{Environment: s.Environment})
+	if err != nil {
+		return err
+	}
+	s.S3 = media.NewS3Client(settings)
+	_, err = s.S3.CreateBucket(ctx, &s3.CreateBucketInput{Bucket: &settings.Bucket})
 	_, isOwned := errors.AsType[*types.BucketAlreadyOwnedByYou](err)
 	_, exists := errors.AsType[*types.BucketAlreadyExists](err)
 	if err != nil && !isOwned && !exists {
-		return fmt.Errorf("create the S3 bucket %s: %w", bucket, err)
+		return fmt.Errorf("create the S3 bucket %s: %w", settings.Bucket, err)
 	}
 	return nil
 }

@@ -7,9 +7,11 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"net/http/httptest"
 	"os"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/caarlos0/env/v11"
 )
 
@@ -24,8 +26,10 @@ type Services struct {
 	Redis *miniredis.Miniredis
 	// Mailbox is nil when SMTP_URL is set.
 	Mailbox *Mailbox
-
-	closeS3 func()
+	// S3Server is nil when S3_ENDPOINT is set.
+	S3Server *httptest.Server
+	// S3 is a client of S3Server or of S3_ENDPOINT.
+	S3 *s3.Client
 }
 
 // ReadEnvironment returns the process's non-empty variables over the development defaults.
@@ -35,6 +39,7 @@ func ReadEnvironment() map[string]string {
 		"ALLOWED_ORIGINS":   "http://localhost:5173,http://127.0.0.1:5173",
 		"DATABASE_URL":      DefaultDatabaseURL,
 		"MAIL_FROM":         "Treadle <no-reply@treadle.test>",
+		"OPERATOR_EMAIL":    "operator@treadle.test",
 		"S3_BUCKET":         "treadle",
 		"JWT_SECRET":        "development-secret-that-protects-nothing",
 		"BCRYPT_COST":       "4",
@@ -68,8 +73,8 @@ func (s *Services) Close() {
 	if s.Mailbox != nil {
 		s.Mailbox.Close()
 	}
-	if s.closeS3 != nil {
-		s.closeS3()
+	if s.S3Server != nil {
+		s.S3Server.Close()
 	}
 }
 

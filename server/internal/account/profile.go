@@ -7,14 +7,18 @@ import (
 
 	"gorm.io/gorm"
 
+	"treadle/server/internal/activity"
 	"treadle/server/internal/database"
+	"treadle/server/internal/media"
 	"treadle/server/internal/validation"
 )
 
 // ProfileUpdate holds the profile fields to change. A nil field keeps its value.
 // openapi.yaml limits the numbers and the units.
 type ProfileUpdate struct {
-	DisplayName            *string
+	DisplayName *string
+	// AvatarID is the ID of the user's own upload. The empty string removes the avatar.
+	AvatarID               *string
 	WeightKg               *float64
 	StrideCm               *float64
 	Units                  *string
@@ -37,7 +41,16 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, update Profi
 		if user, err = LockUser(tx, userID); err != nil {
 			return err
 		}
+		previous := user
 		update.applyTo(&user)
+		if err := replaceAvatar(tx, userID, previous.AvatarID, user.AvatarID); err != nil {
+			return err
+		}
+		if user.LeaderboardOptIn != previous.LeaderboardOptIn {
+			if err := activity.SetWeeksListed(tx, userID, user.LeaderboardOptIn); err != nil {
+				return err
+			}
+		}
 		if err := tx.Select("*").Updates(&user).Error; err != nil {
 			return fmt.Errorf("update user %s: %w", userID, err)
 		}
@@ -46,8 +59,19 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, update Profi
 	return user, err
 }
 
+func replaceAvatar(tx *gorm.DB, userID, previousID, nextID string) error {
+	if nextID == previousID {
+		return nil
+	}
+	if err := media.Attach(tx, userID, nextID, "avatarUrl"); err != nil {
+		return err
+	}
+	return media.Delete(tx, previousID)
+}
+
 func (u ProfileUpdate) applyTo(user *User) {
 	assignIfSet(&user.DisplayName, u.DisplayName)
+	assignIfSet(&user.AvatarID, u.AvatarID)
 	assignIfSet(&user.WeightKg, u.WeightKg)
 	assignIfSet(&user.StrideCm, u.StrideCm)
 	assignIfSet(&user.Units, u.Units)

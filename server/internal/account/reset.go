@@ -16,6 +16,7 @@ import (
 
 	"treadle/server/internal/apperror"
 	"treadle/server/internal/database"
+	"treadle/server/internal/events"
 	"treadle/server/internal/outbox"
 )
 
@@ -88,11 +89,12 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, passwor
 	}
 	// A wrong code is not an error inside the transaction, because its attempt must be committed.
 	var isAccepted bool
+	userID := user.ID
 	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
-		if user, err = LockUser(tx, user.ID); err != nil {
+		if user, err = LockUser(tx, userID); err != nil {
 			return err
 		}
-		if isAccepted, err = s.consumeResetCode(tx, user.ID, code); err != nil || !isAccepted {
+		if isAccepted, err = s.consumeResetCode(tx, userID, code); err != nil || !isAccepted {
 			return err
 		}
 		return tx.Model(&user).UpdateColumns(User{PasswordHash: passwordHash, TokenVersion: user.TokenVersion + 1}).Error
@@ -103,6 +105,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, passwor
 	if !isAccepted {
 		return Session{}, errInvalidResetCode
 	}
+	s.Events.Publish(ctx, events.Event{Type: events.TokensRevoked, UserID: userID})
 	return s.createSession(user)
 }
 

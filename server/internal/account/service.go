@@ -11,6 +11,7 @@ import (
 
 	"treadle/server/internal/apperror"
 	"treadle/server/internal/database"
+	"treadle/server/internal/events"
 	"treadle/server/internal/mail"
 )
 
@@ -31,6 +32,7 @@ var (
 // Service implements the account operations.
 type Service struct {
 	DB         *gorm.DB
+	Events     *events.Publisher
 	Mail       *mail.Sender
 	Secret     []byte
 	BcryptCost int
@@ -97,7 +99,7 @@ func (s *Service) Delete(ctx context.Context, user User, password string) error 
 	if !matchesPassword(user, password) {
 		return errIncorrectPassword
 	}
-	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
 		if _, err := LockUser(tx, user.ID); err != nil {
 			return err
 		}
@@ -108,6 +110,10 @@ func (s *Service) Delete(ctx context.Context, user User, password string) error 
 		}
 		return tx.Delete(&user).Error
 	})
+	if err == nil {
+		s.Events.Publish(ctx, events.Event{Type: events.TokensRevoked, UserID: user.ID})
+	}
+	return err
 }
 
 // findUserByEmail returns InvalidRequest for a malformed address and gorm.ErrRecordNotFound for an

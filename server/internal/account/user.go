@@ -21,8 +21,10 @@ type User struct {
 	Email        string
 	PasswordHash string
 	// TokenVersion is copied into each token. Incrementing it revokes all of them.
-	TokenVersion           int
-	DisplayName            string
+	TokenVersion int
+	DisplayName  string
+	// AvatarID is an upload ID, or empty.
+	AvatarID               string
 	WeightKg               float64
 	StrideCm               float64
 	Units                  string

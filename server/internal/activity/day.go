@@ -33,6 +33,8 @@ type Week struct {
 	UserID    string    `gorm:"primaryKey"`
 	WeekStart time.Time `gorm:"primaryKey"`
 	Steps     int
+	// IsListed copies users.leaderboard_opt_in, so that one index range holds a leaderboard.
+	IsListed bool
 }
 
 // TableName implements gorm's schema.Tabler.

@@ -50,6 +50,14 @@ func UpdateRollups(tx *gorm.DB, userID string, dates []time.Time, workouts []Wor
 	return append(goalBonuses, streakBonuses...), err
 }
 
+// SetWeeksListed applies a changed leaderboard opt-in. The caller holds the user's row lock.
+func SetWeeksListed(tx *gorm.DB, userID string, isListed bool) error {
+	if err := tx.Model(&Week{}).Where("user_id = ?", userID).Update("is_listed", isListed).Error; err != nil {
+		return fmt.Errorf("update is_listed of the weekly rollups: %w", err)
+	}
+	return nil
+}
+
 func findDays(tx *gorm.DB, userID string, dates []time.Time) (map[time.Time]Day, error) {
 	var days []Day
 	if err := tx.Find(&days, "user_id = ? AND local_date IN ?", userID, dates).Error; err != nil {
@@ -63,9 +71,13 @@ func findDays(tx *gorm.DB, userID string, dates []time.Time) (map[time.Time]Day,
 }
 
 func addWeeklySteps(tx *gorm.DB, userID string, stepDeltas map[time.Time]int) error {
+	var isListed bool
+	if err := tx.Raw("SELECT leaderboard_opt_in FROM users WHERE id = ?", userID).Scan(&isListed).Error; err != nil {
+		return fmt.Errorf("select the leaderboard opt-in: %w", err)
+	}
 	var weeks []Week
 	for weekStart, steps := range stepDeltas {
-		weeks = append(weeks, Week{UserID: userID, WeekStart: weekStart, Steps: steps})
+		weeks = append(weeks, Week{UserID: userID, WeekStart: weekStart, Steps: steps, IsListed: isListed})
 	}
 	addSteps := clause.Assignments(map[string]any{"steps": gorm.Expr("steps + VALUES(steps)")})
 	if err := tx.Clauses(clause.OnConflict{DoUpdates: addSteps}).Create(&weeks).Error; err != nil {

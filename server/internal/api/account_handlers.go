@@ -13,7 +13,7 @@ func (s *Server) Register(ctx context.Context, request contract.RegisterRequestO
 	if err != nil {
 		return nil, err
 	}
-	return contract.Register201JSONResponse(encodeSession(session)), nil
+	return contract.Register201JSONResponse(encodeSession(ctx, session)), nil
 }
 
 // Login handles POST /auth/login.
@@ -25,7 +25,7 @@ func (s *Server) Login(ctx context.Context, request contract.LoginRequestObject)
 	if err != nil {
 		return nil, err
 	}
-	return contract.Login200JSONResponse(encodeSession(session)), nil
+	return contract.Login200JSONResponse(encodeSession(ctx, session)), nil
 }
 
 // RequestPasswordReset handles POST /auth/password-reset.
@@ -45,19 +45,24 @@ func (s *Server) ConfirmPasswordReset(ctx context.Context, request contract.Conf
 	if err != nil {
 		return nil, err
 	}
-	return contract.ConfirmPasswordReset200JSONResponse(encodeSession(session)), nil
+	return contract.ConfirmPasswordReset200JSONResponse(encodeSession(ctx, session)), nil
 }
 
 // GetProfile handles GET /me.
 func (s *Server) GetProfile(ctx context.Context, _ contract.GetProfileRequestObject) (contract.GetProfileResponseObject, error) {
-	return contract.GetProfile200JSONResponse(encodeUser(getUser(ctx))), nil
+	return contract.GetProfile200JSONResponse(encodeUser(ctx, getUser(ctx))), nil
 }
 
 // UpdateProfile handles PATCH /me.
 func (s *Server) UpdateProfile(ctx context.Context, request contract.UpdateProfileRequestObject) (contract.UpdateProfileResponseObject, error) {
 	body := request.Body
+	avatarID, err := parseMediaURL("avatarUrl", body.AvatarURL)
+	if err != nil {
+		return nil, err
+	}
 	user, err := s.Accounts.UpdateProfile(ctx, getUser(ctx).ID, account.ProfileUpdate{
 		DisplayName:            body.DisplayName,
+		AvatarID:               avatarID,
 		WeightKg:               body.WeightKg,
 		StrideCm:               body.StrideCm,
 		Units:                  (*string)(body.Units),
@@ -69,7 +74,7 @@ func (s *Server) UpdateProfile(ctx context.Context, request contract.UpdateProfi
 	if err != nil {
 		return nil, err
 	}
-	return contract.UpdateProfile200JSONResponse(encodeUser(user)), nil
+	return contract.UpdateProfile200JSONResponse(encodeUser(ctx, user)), nil
 }
 
 // DeleteAccount handles DELETE /account.
@@ -80,15 +85,16 @@ func (s *Server) DeleteAccount(ctx context.Context, request contract.DeleteAccou
 	return contract.DeleteAccount204Response{}, nil
 }
 
-func encodeSession(session account.Session) contract.AuthSession {
-	return contract.AuthSession{Token: session.Token, User: encodeUser(session.User)}
+func encodeSession(ctx context.Context, session account.Session) contract.AuthSession {
+	return contract.AuthSession{Token: session.Token, User: encodeUser(ctx, session.User)}
 }
 
-func encodeUser(user account.User) contract.User {
+func encodeUser(ctx context.Context, user account.User) contract.User {
 	return contract.User{
 		ID:                     user.ID,
 		Email:                  user.Email,
 		DisplayName:            user.DisplayName,
+		AvatarURL:              encodeMediaURL(ctx, user.AvatarID),
 		WeightKg:               user.WeightKg,
 		StrideCm:               user.StrideCm,
 		Units:                  contract.Units(user.Units),

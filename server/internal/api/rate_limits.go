@@ -17,7 +17,18 @@ var operationRateLimits = map[string]ratelimit.Rule{
 	"requestPasswordReset": {Name: "requestPasswordReset", Count: 20, Interval: time.Hour},
 	"confirmPasswordReset": {Name: "confirmPasswordReset", Count: 30, Interval: time.Hour},
 	"deleteAccount":        {Name: "deleteAccount", Count: 10, Interval: 15 * time.Minute},
+	"createPost":           {Name: "createPost", Count: 20, Interval: time.Hour},
+	"likePost":             likeRateLimit,
+	"unlikePost":           likeRateLimit,
+	"reportPost":           {Name: "reportPost", Count: 20, Interval: time.Hour},
+	"blockUser":            {Name: "blockUser", Count: 60, Interval: time.Hour},
+	"uploadMedia":          {Name: "uploadMedia", Count: 30, Interval: time.Hour},
+	"createRedemption":     {Name: "createRedemption", Count: 60, Interval: time.Minute},
+	"streamEvents":         {Name: "streamEvents", Count: 120, Interval: time.Minute},
 }
+
+// likeRateLimit bounds the events that one user can have broadcast.
+var likeRateLimit = ratelimit.Rule{Name: "like", Count: 120, Interval: time.Minute}
 
 // These rules count by e-mail address, which protects one account against many clients.
 var (

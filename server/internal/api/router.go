@@ -31,7 +31,7 @@ func NewHandler(server *Server) (http.Handler, error) {
 	router.Logger = server.Logger
 	router.HTTPErrorHandler = server.writeError
 	router.IPExtractor = newIPExtractor(server.Config.TrustedProxies)
-	router.Use(newRequestLogger(server.Logger), middleware.Recover())
+	router.Use(newRequestLogger(server.Logger), middleware.Recover(), server.storeBaseURL)
 	if len(server.Config.AllowedOrigins) > 0 {
 		cors, err := middleware.CORSConfig{
 			AllowOrigins:  server.Config.AllowedOrigins,
@@ -47,6 +47,7 @@ func NewHandler(server *Server) (http.Handler, error) {
 	contract.RegisterHandlersWithOptions(router, contract.NewStrictHandler(server, nil), contract.RegisterHandlersOptions{
 		OperationMiddlewares: server.buildOperationMiddlewares(spec),
 	})
+	router.GET("/events", server.streamEvents, server.limitRate(operationRateLimits["streamEvents"]))
 	return router, nil
 }
 
@@ -66,7 +67,12 @@ func (s *Server) buildOperationMiddlewares(spec *openapi3.T) map[string][]echo.M
 			if rule, isLimited := operationRateLimits[operation.OperationID]; isLimited {
 				chain = append(chain, s.limitRate(rule))
 			}
-			chains[operation.OperationID] = append(chain, middleware.BodyLimit(maxJSONBodyBytes), validateRequest)
+			if operation.OperationID == "uploadMedia" {
+				chain = append(chain, checkUploadHeaders)
+			} else {
+				chain = append(chain, middleware.BodyLimit(maxJSONBodyBytes), validateRequest)
+			}
+			chains[operation.OperationID] = chain
 		}
 	}
 	return chains

@@ -9,8 +9,12 @@ import (
 	"gorm.io/gorm"
 
 	"treadle/server/internal/account"
+	"treadle/server/internal/community"
 	"treadle/server/internal/config"
+	"treadle/server/internal/events"
+	"treadle/server/internal/media"
 	"treadle/server/internal/ratelimit"
+	"treadle/server/internal/reward"
 	"treadle/server/internal/workout"
 )
 
@@ -18,13 +22,17 @@ const defaultPageSize = 20
 
 // Server implements contract.StrictServerInterface.
 type Server struct {
-	Config   config.Config
-	Logger   *slog.Logger
-	DB       *gorm.DB
-	Redis    redis.UniversalClient
-	Limiter  *ratelimit.Limiter
-	Accounts *account.Service
-	Workouts *workout.Service
+	Config    config.Config
+	Logger    *slog.Logger
+	DB        *gorm.DB
+	Redis     redis.UniversalClient
+	Limiter   *ratelimit.Limiter
+	Accounts  *account.Service
+	Workouts  *workout.Service
+	Community *community.Service
+	Media     *media.Service
+	Rewards   *reward.Service
+	Hub       *events.Hub
 }
 
 // getOrDefault reads an optional request field.

@@ -50,14 +50,9 @@ func NewServer(t *testing.T, overrides ...Env) *Server {
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
-	databaseURL, err := standin.CreateTemporaryDatabase(environment["DATABASE_URL"])
+	services, cleanUp, err := standin.StartTemporary(t.Context(), environment)
 	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, standin.DropDatabase(databaseURL)) })
-	environment["DATABASE_URL"] = databaseURL
-
-	services, err := standin.Start(t.Context(), environment, t.TempDir())
-	require.NoError(t, err)
-	t.Cleanup(services.Close)
+	t.Cleanup(func() { assert.NoError(t, cleanUp()) })
 	return (&Server{Services: services, t: t, elapsed: new(atomic.Int64)}).StartInstance()
 }
 

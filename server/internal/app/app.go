@@ -10,15 +10,11 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
-	"treadle/server/internal/account"
-	"treadle/server/internal/api"
 	"treadle/server/internal/config"
 	"treadle/server/internal/database"
+	"treadle/server/internal/events"
 	"treadle/server/internal/jobs"
-	"treadle/server/internal/mail"
-	"treadle/server/internal/outbox"
 	"treadle/server/internal/ratelimit"
-	"treadle/server/internal/workout"
 	"treadle/server/migrations"
 )
 
@@ -31,8 +27,10 @@ type App struct {
 	Worker  *jobs.Worker
 	DB      *gorm.DB
 
-	redis   *redis.Client
-	limiter *ratelimit.Limiter
+	redis     *redis.Client
+	limiter   *ratelimit.Limiter
+	publisher *events.Publisher
+	hub       *events.Hub
 }
 
 // New connects to MySQL, which must be migrated. Redis, SMTP and S3 may be unreachable.
@@ -50,47 +48,24 @@ func New(settings config.Config, logger *slog.Logger, now func() time.Time) (*Ap
 		return nil, err
 	}
 	app := &App{DB: db, redis: redis.NewClient(redisOptions), limiter: ratelimit.New(settings.RateLimitFactor)}
+	// The database name separates the Redis keys of deployments that share a Redis server.
+	redisNamespace := databaseSettings.DBName
+	app.publisher = &events.Publisher{Redis: app.redis, Channel: redisNamespace + ":events", Logger: logger}
+	app.hub = events.NewHub(app.publisher)
 	if err := migrations.CheckApplied(db); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
-	// The database name separates the Redis keys of deployments that share a Redis server.
-	if err := app.wireServices(settings, logger, databaseSettings.DBName); err != nil {
+	if err := app.wireServices(settings, logger, redisNamespace); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
 }
 
-// Close releases the connections. Call it after the handler and the worker have stopped.
+// Close ends the WebSockets and releases the connections. Call it after the handler and the worker
+// have stopped.
 func (a *App) Close() error {
+	a.hub.Close()
 	return errors.Join(a.limiter.Close(), a.redis.Close(), database.Close(a.DB))
-}
-
-func (a *App) wireServices(settings config.Config, logger *slog.Logger, redisNamespace string) error {
-	sender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
-	if err != nil {
-		return err
-	}
-	accounts := &account.Service{DB: a.DB, Mail: sender, Secret: []byte(settings.JWTSecret), BcryptCost: settings.BcryptCost}
-	a.Worker = &jobs.Worker{
-		DB:           a.DB,
-		Redis:        a.redis,
-		Queue:        redisNamespace,
-		PollInterval: settings.JobPollInterval,
-		Logger:       logger,
-		Handlers: map[outbox.Kind]jobs.Handler{
-			account.SendResetCodeJob: accounts.SendResetCode,
-		},
-	}
-	a.Handler, err = api.NewHandler(&api.Server{
-		Config:   settings,
-		Logger:   logger,
-		DB:       a.DB,
-		Redis:    a.redis,
-		Limiter:  a.limiter,
-		Accounts: accounts,
-		Workouts: &workout.Service{DB: a.DB},
-	})
-	return err
 }
 
 func parseRedisURL(redisURL string) (*redis.Options, error) {

@@ -26,11 +26,12 @@ type Config struct {
 	RateLimitFactor uint64         `env:"RATE_LIMIT_FACTOR" envDefault:"1" json:"RATE_LIMIT_FACTOR" validate:"min=1"`
 	LogLevel        slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 
-	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	RedisURL    string `env:"REDIS_URL,notEmpty"`
-	SMTPURL     string `env:"SMTP_URL,notEmpty"`
-	MailFrom    string `env:"MAIL_FROM,notEmpty"`
-	S3          S3
+	DatabaseURL   string `env:"DATABASE_URL,notEmpty"`
+	RedisURL      string `env:"REDIS_URL,notEmpty"`
+	SMTPURL       string `env:"SMTP_URL,notEmpty"`
+	MailFrom      string `env:"MAIL_FROM,notEmpty"`
+	OperatorEmail string `env:"OPERATOR_EMAIL,notEmpty" json:"OPERATOR_EMAIL" validate:"email"`
+	S3            S3
 
 	JWTSecret       string        `env:"JWT_SECRET,notEmpty" json:"JWT_SECRET" validate:"min=32"`
 	BcryptCost      int           `env:"BCRYPT_COST" envDefault:"12" json:"BCRYPT_COST" validate:"min=4,max=16"`

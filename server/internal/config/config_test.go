@@ -16,6 +16,7 @@ func newProductionEnvironment() map[string]string {
 		"REDIS_URL":            "redis://redis.test",
 		"SMTP_URL":             "smtps://mail.test:465",
 		"MAIL_FROM":            "Treadle <no-reply@treadle.test>",
+		"OPERATOR_EMAIL":       "operator@treadle.test",
 		"S3_ENDPOINT":          "https://s3.test",
 		"S3_BUCKET":            "treadle",
 		"S3_ACCESS_KEY_ID":     "key",

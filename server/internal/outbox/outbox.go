@@ -3,6 +3,7 @@
 package outbox
 
 import (
+	"cmp"
 	"fmt"
 	"time"
 
@@ -28,10 +29,10 @@ type Job struct {
 // TableName implements gorm's schema.Tabler.
 func (Job) TableName() string { return "outbox_jobs" }
 
-// Add records job in the caller's transaction. It sets ID and EnqueueAt.
+// Add records job in the caller's transaction. It sets ID, and EnqueueAt unless that is set.
 func Add(tx *gorm.DB, job Job) error {
 	job.ID = uuid.NewString()
-	job.EnqueueAt = tx.NowFunc()
+	job.EnqueueAt = cmp.Or(job.EnqueueAt, tx.NowFunc())
 	if err := tx.Create(&job).Error; err != nil {
 		return fmt.Errorf("insert %s job: %w", job.Kind, err)
 	}

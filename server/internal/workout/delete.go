@@ -21,12 +21,9 @@ func (s *Service) Delete(ctx context.Context, userID, workoutID string) error {
 			return err
 		}
 		revision := user.WorkoutRevision + 1
-		err = tx.Create(&tombstone{UserID: userID, Revision: revision, ID: workoutID}).Error
-		if errors.Is(err, gorm.ErrDuplicatedKey) {
-			return nil
-		}
-		if err != nil {
-			return fmt.Errorf("insert the tombstone of workout %s: %w", workoutID, err)
+		isInserted, err := database.InsertIfAbsent(tx, &tombstone{UserID: userID, Revision: revision, ID: workoutID})
+		if err != nil || !isInserted {
+			return err
 		}
 		if err := setRevision(tx, userID, revision); err != nil {
 			return err

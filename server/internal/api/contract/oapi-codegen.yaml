@@ -10,4 +10,4 @@ compatibility:
   preserve-original-operation-id-casing-in-embedded-spec: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  include-tags: [health, account, workouts, points]
+  exclude-tags: [events]

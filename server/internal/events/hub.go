@@ -1,0 +1,98 @@
+package events
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+	"sync"
+
+	"github.com/redis/go-redis/v9"
+)
+
+// queueCapacity is the number of unsent events at which a connection is closed as too slow.
+const queueCapacity = 256
+
+// Hub passes the events of one Redis channel to the connections of this instance.
+type Hub struct {
+	logger *slog.Logger
+	// subscribe runs with the first connection, so that a worker process does not subscribe.
+	subscribe func()
+	// lifetime ends with Close.
+	lifetime context.Context
+	cancel   context.CancelFunc
+	running  sync.WaitGroup
+
+	mutex         sync.Mutex
+	hasSubscribed bool
+	// userIDs holds the event queue of each connection and its user.
+	userIDs map[chan Event]string
+}
+
+// NewHub returns a hub for the events that publisher's channel carries.
+func NewHub(publisher *Publisher) *Hub {
+	hub := &Hub{logger: publisher.Logger, userIDs: map[chan Event]string{}}
+	hub.lifetime, hub.cancel = context.WithCancel(context.Background())
+	hub.subscribe = sync.OnceFunc(func() {
+		hub.running.Go(func() { hub.receiveEvents(publisher.Redis.Subscribe(hub.lifetime, publisher.Channel)) })
+	})
+	return hub
+}
+
+// Close ends the subscription and every connection, and waits for them.
+func (h *Hub) Close() {
+	h.cancel()
+	h.running.Wait()
+}
+
+// receiveEvents runs until Close. go-redis subscribes again after an outage, and each subscription
+// sends Ready, because events may have been missed.
+func (h *Hub) receiveEvents(subscription *redis.PubSub) {
+	context.AfterFunc(h.lifetime, func() { _ = subscription.Close() })
+	for received := range subscription.ChannelWithSubscriptions() {
+		event := Event{Type: Ready}
+		if message, isMessage := received.(*redis.Message); isMessage {
+			if err := json.Unmarshal([]byte(message.Payload), &event); err != nil {
+				h.logger.Error("malformed event", "channel", message.Channel, "error", err)
+				continue
+			}
+		}
+		h.dispatchEvent(event)
+	}
+}
+
+// dispatchEvent never blocks. It closes a queue that is full.
+func (h *Hub) dispatchEvent(event Event) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.hasSubscribed = true
+	for queue, userID := range h.userIDs {
+		if event.UserID != "" && event.UserID != userID {
+			continue
+		}
+		select {
+		case queue <- event:
+		default:
+			delete(h.userIDs, queue)
+			close(queue)
+		}
+	}
+}
+
+// addQueue returns a queue whose first event is Ready.
+func (h *Hub) addQueue(userID string) chan Event {
+	h.subscribe()
+	queue := make(chan Event, queueCapacity)
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.userIDs[queue] = userID
+	if h.hasSubscribed {
+		queue <- Event{Type: Ready}
+	}
+	return queue
+}
+
+func (h *Hub) removeQueue(queue chan Event) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	delete(h.userIDs, queue)
+}

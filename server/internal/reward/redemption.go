@@ -1,0 +1,141 @@
+package reward
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"math"
+	"time"
+
+	"gorm.io/gorm"
+
+	"treadle/server/internal/account"
+	"treadle/server/internal/apperror"
+	"treadle/server/internal/database"
+	"treadle/server/internal/events"
+	"treadle/server/internal/mail"
+	"treadle/server/internal/points"
+)
+
+// State is the stage of a redemption.
+type State string
+
+// An operator moves a redemption from Pending to one of the final states.
+const (
+	Pending   State = "pending"
+	Fulfilled State = "fulfilled"
+	Rejected  State = "rejected"
+)
+
+var (
+	errOutOfStock           = apperror.New(apperror.OutOfStock, "Out of stock")
+	errRedemptionIDConflict = &apperror.Error{Code: apperror.IDConflict, Field: "id", Message: "id belongs to a different redemption"}
+)
+
+// Service implements the users' redemption operations and the notices.
+type Service struct {
+	DB            *gorm.DB
+	Events        *events.Publisher
+	Mail          *mail.Sender
+	OperatorEmail string
+}
+
+// Redemption is one purchase. It keeps the title and cost that the reward had at the time.
+type Redemption struct {
+	SequenceNumber int64 `gorm:"primaryKey"`
+	ID             string
+	UserID         string
+	RewardID       string
+	RewardTitle    string
+	Cost           int
+	State          State
+	CreatedAt      time.Time
+}
+
+// Redeem spends the user's points on one item, and returns the redemption and the remaining balance.
+// Repeating redemptionID spends nothing. It returns NotFound, NotEnoughPoints, OutOfStock or
+// IDConflict.
+func (s *Service) Redeem(ctx context.Context, userID, redemptionID, rewardID string) (redemption Redemption, balance int, err error) {
+	var isNew bool
+	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if _, err = account.LockUser(tx, userID); err != nil {
+			return err
+		}
+		redemption, err = findRedemption(tx, redemptionID)
+		if isNew = errors.Is(err, gorm.ErrRecordNotFound); isNew {
+			redemption, err = insertRedemption(tx, userID, redemptionID, rewardID)
+		}
+		if err != nil {
+			return err
+		}
+		if redemption.UserID != userID || redemption.RewardID != rewardID {
+			return errRedemptionIDConflict
+		}
+		balance, err = points.GetBalance(tx, userID)
+		return err
+	})
+	if err != nil {
+		return Redemption{}, 0, err
+	}
+	if isNew {
+		s.Events.Publish(ctx, events.Event{Type: events.RedemptionsChanged, UserID: userID})
+		s.Events.Publish(ctx, events.Event{Type: events.RewardsChanged})
+	}
+	return redemption, balance, nil
+}
+
+// ListRedemptions returns up to limit of the user's redemptions after cursor, newest first, and the
+// next page's cursor.
+func (s *Service) ListRedemptions(ctx context.Context, userID, cursor string, limit int) ([]Redemption, string, error) {
+	position, err := database.ParseCursor(cursor)
+	if err != nil {
+		return nil, "", err
+	}
+	var redemptions []Redemption
+	err = s.DB.WithContext(ctx).Raw(`SELECT * FROM redemptions FORCE INDEX (redemptions_user)
+		WHERE user_id = ? AND sequence_number < ? ORDER BY sequence_number DESC LIMIT ?`,
+		userID, cmp.Or(position, math.MaxInt64), limit+1).Scan(&redemptions).Error
+	if err != nil {
+		return nil, "", fmt.Errorf("select redemptions: %w", err)
+	}
+	redemptions, nextCursor := database.TrimPage(redemptions, limit, func(row Redemption) int64 { return row.SequenceNumber })
+	return redemptions, nextCursor, nil
+}
+
+func insertRedemption(tx *gorm.DB, userID, redemptionID, rewardID string) (Redemption, error) {
+	reward, err := lockReward(tx, rewardID)
+	if err != nil {
+		return Redemption{}, err
+	}
+	if !reward.IsActive {
+		return Redemption{}, errRewardNotFound
+	}
+	if err := points.Record(tx, userID, points.Entry{Amount: -reward.Cost, Reason: points.ReasonRedeem, RefID: redemptionID}); err != nil {
+		return Redemption{}, err
+	}
+	if reward.Stock == 0 {
+		return Redemption{}, errOutOfStock
+	}
+	if err := addStock(tx, rewardID, -1); err != nil {
+		return Redemption{}, err
+	}
+	redemption := Redemption{ID: redemptionID, UserID: userID, RewardID: rewardID, RewardTitle: reward.Title, Cost: reward.Cost, State: Pending}
+	isInserted, err := database.InsertIfAbsent(tx, &redemption)
+	if err != nil {
+		return Redemption{}, err
+	}
+	if !isInserted {
+		return Redemption{}, errRedemptionIDConflict
+	}
+	return redemption, scheduleNotices(tx, redemption, SendReceiptJob, SendOperatorNoticeJob)
+}
+
+// findRedemption returns gorm.ErrRecordNotFound for an unknown ID.
+func findRedemption(db *gorm.DB, redemptionID string) (Redemption, error) {
+	var redemption Redemption
+	if err := db.Take(&redemption, "id = ?", redemptionID).Error; err != nil {
+		return Redemption{}, fmt.Errorf("select redemption %s: %w", redemptionID, err)
+	}
+	return redemption, nil
+}

@@ -1,0 +1,7 @@
+CREATE TABLE uploads (
+  id CHAR(36) NOT NULL,
+  user_id CHAR(36) NOT NULL,
+  is_attached BOOLEAN NOT NULL,
+  PRIMARY KEY (id),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin
