@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-progress';
 import type {ColorName} from '../theme/colors';
 import {useColors} from '../theme/useColors';
-import {useAnimatedNumber} from './useAnimatedNumber';
+import {useReducedMotion} from './useReducedMotion';
 
 /** Smaller changes are invisible, and would animate on every device status. */
 const STEP_COUNT = 200;
@@ -26,9 +26,8 @@ export function ProgressRing({
   children,
 }: Props): ReactElement {
   const colors = useColors();
-  const fill = useAnimatedNumber(
-    Math.ceil(Math.min(1, progress) * STEP_COUNT) / STEP_COUNT,
-  );
+  const isMotionReduced = useReducedMotion();
+  const fill = Math.ceil(Math.min(1, progress) * STEP_COUNT) / STEP_COUNT;
   return (
     <View style={[styles.center, {width: size, height: size}]}>
       <View
@@ -44,7 +43,7 @@ export function ProgressRing({
       />
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Circle
-          animated={false}
+          animated={!isMotionReduced}
           progress={fill}
           size={size}
           thickness={thickness}
