@@ -19,8 +19,9 @@ export type WriteFrame = (frame: Uint8Array) => Promise<void>;
  *
  * Phones suspend timers in the background but still deliver Bluetooth events,
  * so every notification drains the queue. That is not enough for a polled
- * device, whose reply arrives before the next write slot. There the channel
- * keeps one GATT read in flight, and each completion drains the queue.
+ * device, whose reply arrives before the next write slot, or for a handshake.
+ * There the channel keeps one GATT read in flight, and each completion drains
+ * the queue.
  */
 export class DeviceChannel {
   readonly queue: CommandQueue;
@@ -30,6 +31,7 @@ export class DeviceChannel {
   private readonly notifications = createEmitter();
   private readonly timers = new Map<string, CancelTimer>();
   private wakeCharacteristic?: BleCharacteristic;
+  private isPolled = false;
   private isWakeReadPending = false;
   private lastActivityMs: number;
   private isClosed = false;
@@ -42,6 +44,10 @@ export class DeviceChannel {
   ) {
     this.queue = new CommandQueue(clock, writeIntervalMs);
     this.lastActivityMs = clock.now();
+    this.wakeCharacteristic = connection.characteristics.find(
+      ({serviceUuid, isReadable}) =>
+        serviceUuid === DEVICE_INFORMATION_SERVICE && isReadable,
+    );
   }
 
   get characteristics(): BleCharacteristic[] {
@@ -107,6 +113,7 @@ export class DeviceChannel {
         return step();
       };
       this.queue.enqueue({key: 'setup', write, gapMs});
+      this.startWakeRead();
     });
   }
 
@@ -119,7 +126,6 @@ export class DeviceChannel {
     getReply: () => Reply | undefined,
     attemptCount = SETUP_ATTEMPT_COUNT,
   ): Promise<Reply | undefined> {
-    this.enableWakeReads();
     return new Promise(resolve => {
       let remainingCount = attemptCount;
       const finish = (): void => {
@@ -146,8 +152,15 @@ export class DeviceChannel {
   }
 
   startPolling(poll: Poll): void {
-    this.enableWakeReads();
+    this.isPolled = true;
     this.queue.startPolling(poll);
+  }
+
+  /** From here on, a device that is not polled drains the queue by itself. */
+  finishSetup(): void {
+    if (!this.isPolled) {
+      this.wakeCharacteristic = undefined;
+    }
   }
 
   /** Replaces the timer named `key`. Closing the channel cancels it. */
@@ -178,13 +191,6 @@ export class DeviceChannel {
     this.isClosed = true;
     this.queue.close();
     this.timers.forEach(cancelTimer => cancelTimer());
-  }
-
-  private enableWakeReads(): void {
-    this.wakeCharacteristic = this.characteristics.find(
-      ({serviceUuid, isReadable}) =>
-        serviceUuid === DEVICE_INFORMATION_SERVICE && isReadable,
-    );
   }
 
   /** The value is discarded and not logged: it can be a serial number. */

@@ -64,7 +64,6 @@ export class GuardedLink implements DeviceLink {
     }
   }
 
-  /** A new listener also receives the latest status, in a microtask. */
   onStatus(listener: (status: DeviceStatus) => void): Unsubscribe {
     const initialStatus = this.channel.status;
     const unsubscribe = this.statuses.subscribe(listener);

@@ -66,10 +66,13 @@ export class MotionControl {
   }
 
   halt(kind: HaltKind): void {
-    const isRepeat = this.pendingHalt?.kind === kind && this.isHalting();
+    const activeKind = this.isHalting() ? this.pendingHalt?.kind : undefined;
+    if (kind === 'pause' && activeKind === 'stop') {
+      return;
+    }
     const halt: PendingHalt = {
       attemptCount: 0,
-      ...(isRepeat ? this.pendingHalt : undefined),
+      ...(kind === activeKind ? this.pendingHalt : undefined),
       kind,
       timeMs: this.channel.clock.now(),
     };

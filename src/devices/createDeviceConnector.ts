@@ -97,6 +97,7 @@ async function openLink(
     const driver = await runUntilInterrupted(connection, signal, () =>
       openDriver(channel, target),
     );
+    channel.finishSetup();
     frameLog.description = driver.description;
     return new GuardedLink(connection, channel, driver);
   } catch (error) {

@@ -2,7 +2,7 @@ import type {TargetUnit} from '../domain/device';
 import {KM_PER_MILE} from '../domain/units';
 
 /** Callers round to 0.01 km/h, so 1.9 mph can arrive just below its value. */
-const ROUNDING_TOLERANCE_KMH = 0.0049;
+const ROUNDING_TOLERANCE_KMH = 0.004999;
 
 /** No pad has a metric maximum this low; 3.8 and 4.0 mph are common. */
 const MAX_IMPERIAL_RANGE_LIMIT = 4;

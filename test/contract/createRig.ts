@@ -1,4 +1,4 @@
-import type {DeviceModelId} from '../../dev/simulator/catalogue';
+import {DEVICE_MODELS, type DeviceModelId} from '../../dev/simulator/catalogue';
 import type {Quirks} from '../../dev/simulator/Quirks';
 import {SimulatedBleTransport} from '../../dev/simulator/SimulatedBleTransport';
 import {SuspendableClock} from '../../dev/standIns/SuspendableClock';
@@ -86,3 +86,18 @@ export async function createRunningRig(
   rig.device.commandLog.length = 0;
   return rig;
 }
+
+/** One pad of each protocol. */
+export const PROTOCOL_PAD_IDS: DeviceModelId[] = [
+  'fullPad',
+  'ftmsPad',
+  'speraxRm01',
+  'walkingPadA1',
+  'fitshowPad',
+];
+
+/** Every supported pad that obeys commands. */
+export const PAD_IDS: DeviceModelId[] = DEVICE_MODELS.filter(
+  ({type, protocol, quirks}) =>
+    type === 'pad' && protocol !== 'unsupported' && !quirks?.ignoresCommands,
+).map(({id}) => id);

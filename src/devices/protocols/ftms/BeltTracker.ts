@@ -37,9 +37,13 @@ export class BeltTracker {
     return this.haltEvent ? this.isPaused() : this.hasWorkoutBegun;
   }
 
-  handleRecord(record: TreadmillRecord): void {
-    const previousSpeedKmh = this.record?.speedKmh ?? 0;
+  /** A frame without a `record` still shows that the pad is not silent. */
+  handleRecord(record?: TreadmillRecord): void {
     this.restartSilenceTimer();
+    if (!record) {
+      return;
+    }
+    const previousSpeedKmh = this.record?.speedKmh ?? 0;
     this.isZeroSpeedSuspect =
       Boolean(this.model.sendsIsolatedZeroSpeed) &&
       record.speedKmh === 0 &&

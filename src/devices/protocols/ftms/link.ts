@@ -96,12 +96,8 @@ class FtmsDriver implements DeviceDriver {
   async subscribeAll(): Promise<void> {
     const decodeRecord = createTreadmillDataDecoder();
     const listeners: Record<string, (value: Uint8Array) => void> = {
-      [uuids.TREADMILL_DATA_UUID]: value => {
-        const record = decodeRecord(value);
-        if (record) {
-          this.belt.handleRecord(record);
-        }
-      },
+      [uuids.TREADMILL_DATA_UUID]: value =>
+        this.belt.handleRecord(decodeRecord(value)),
       [uuids.MACHINE_STATUS_UUID]: value =>
         this.handleEvent(codec.decodeMachineStatus(value)),
       [uuids.TRAINING_STATUS_UUID]: value =>
