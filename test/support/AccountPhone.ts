@@ -1,45 +1,45 @@
 import {createSampleWorkout} from '../../dev/sampleWorkouts';
 import {createStandIns} from '../../dev/standIns/createStandIns';
 import type {SimulatedClock} from '../../dev/standIns/SimulatedClock';
-import {AccessToken} from '../../src/api/AccessToken';
-import {createHttpClient} from '../../src/api/createHttpClient';
 import {shiftLocalDate} from '../../src/domain/localDate';
 import type {Workout} from '../../src/domain/workout';
-import {createWorkoutRepository} from '../../src/storage/createWorkoutRepository';
+import {createRuntime, type Runtime} from '../../src/runtime';
 import {getUserKeyPrefix} from '../../src/storage/userKeys';
-import {setSession} from '../../src/store/sessionSlice';
-import {createStore} from '../../src/store/store';
-import {AccountTask} from '../../src/tasks/account/AccountTask';
 import {FakeServer} from '../fakeServer/FakeServer';
 import {createTestClock} from './createTestClock';
+import {FakeDeviceConnector, toDiscoveredDevice} from './FakeDeviceConnector';
 
 export const SAM = {email: 'sam@example.com', password: 'sam-password'};
 export const PRIYA = {email: 'priya@example.com', password: 'priya-password'};
 
-/** The account and sync tasks of one phone, without devices or screens. */
+/** The app without its screens, on one of several phones that share a server. */
 export class AccountPhone {
   readonly services;
-  readonly workouts;
-  readonly http;
-  readonly store;
-  readonly account;
+  private runtime!: Runtime;
 
   constructor(
     readonly server: FakeServer,
     readonly clock: SimulatedClock,
   ) {
-    const services = {
+    this.services = {
       ...createStandIns(),
       clock,
+      connector: new FakeDeviceConnector(clock),
       serverUrl: 'https://treadle.test',
       httpAdapter: server.adapter,
     };
-    const accessToken = new AccessToken(services.tokenStore);
-    this.services = services;
-    this.workouts = createWorkoutRepository(services.storage);
-    this.http = createHttpClient(services, accessToken);
-    this.store = createStore(this);
-    this.account = new AccountTask(this, accessToken);
+  }
+
+  get store() {
+    return this.runtime.store;
+  }
+
+  get workouts() {
+    return this.runtime.workouts;
+  }
+
+  get account() {
+    return this.runtime.tasks.account;
   }
 
   get profile() {
@@ -55,7 +55,7 @@ export class AccountPhone {
   }
 
   async launch() {
-    await this.account.load();
+    this.runtime = createRuntime(this.services);
     await this.settle();
     return this;
   }
@@ -99,15 +99,18 @@ export class AccountPhone {
     await this.settle();
   }
 
-  /** Returns the function that ends the session. */
-  startSession() {
-    this.store.dispatch(
-      setSession({id: 'session', userId: this.profile!.id, mode: 'manual'}),
-    );
-    return async () => {
-      this.store.dispatch(setSession(null));
-      await this.settle();
-    };
+  /** Starts a pad by its remote, and returns once it has run for `durationSec`. */
+  async startSession(durationSec = 3) {
+    const pad = this.services.connector.addDevice();
+    await this.runtime.tasks.devices.pair(toDiscoveredDevice(pad));
+    await this.clock.advance(1000);
+    pad.pressRemote({cmd: 'start'});
+    await this.clock.advance(durationSec * 1000);
+  }
+
+  async stopSession() {
+    this.runtime.tasks.workout.stop();
+    await this.clock.advance(5000);
   }
 
   async listWorkouts(userId = this.profile!.id) {

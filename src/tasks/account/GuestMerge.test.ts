@@ -123,6 +123,20 @@ test('a declined offer does not return after a relaunch', async () => {
   expect((await phone.relaunch()).mergeOffer).toBeNull();
 });
 
+test('a guest workout whose save failed joins the account too', async () => {
+  const {phone, sam} = await createGuestFixture();
+  await phone.startSession(90);
+  phone.services.storage.shouldFailWrites = true;
+  await phone.stopSession();
+  phone.services.storage.shouldFailWrites = false;
+
+  await phone.signIn();
+  await phone.account.acceptGuestMerge();
+  await phone.settle();
+
+  expect(listWorkouts(sam)).toHaveLength(3);
+});
+
 test('a merge that fails stays on offer', async () => {
   const {phone} = await createGuestFixture();
   await phone.signIn();

@@ -60,12 +60,13 @@ export class GuestMerge {
 
   /** The guest is removed only after the copy, which keeps ids and so is safe to repeat. */
   private async moveData(): Promise<void> {
-    const {workouts, state} = this.context;
+    const {workouts, workoutTask, state} = this.context;
     const {merge, guestId, activeUserId: userId} = await state.read();
     if (merge && guestId && userId) {
       if (merge.isNewAccount) {
         await this.copySettings(guestId, userId);
       }
+      await workoutTask.releaseUser(guestId, userId);
       await workouts.forEachChunk(guestId, chunk =>
         workouts.add(userId, chunk, 'merge'),
       );

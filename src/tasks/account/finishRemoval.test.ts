@@ -194,6 +194,29 @@ describe("erasing a guest's data", () => {
     expect([...phone.services.storage.values].join()).not.toContain(guestId);
   });
 
+  test('also clears the checkpoint of an interrupted walk', async () => {
+    const {phone} = await createAccountFixture();
+    await phone.account.continueAsGuest();
+    const guestId = phone.profile.id;
+    await phone.startSession(90);
+    const relaunched = await phone.relaunch();
+    const {values} = relaunched.services.storage;
+    expect(values.get('checkpoint')).toContain(guestId);
+
+    await relaunched.account.eraseGuestData();
+
+    expect([...values].join()).not.toContain(guestId);
+  });
+
+  test('with an unreadable checkpoint still allows a new guest', async () => {
+    const {phone} = await createAccountFixture();
+    await phone.account.continueAsGuest();
+    phone.services.storage.values.set('checkpoint', 'truncated');
+    await phone.account.eraseGuestData();
+    await phone.account.continueAsGuest();
+    expect(phone.profile.isGuest).toBe(true);
+  });
+
   test('is refused for a signed-in user', async () => {
     const {phone} = await createSignedInFixture();
     await expect(phone.account.eraseGuestData()).rejects.toThrow(/isGuest/);

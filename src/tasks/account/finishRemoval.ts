@@ -4,12 +4,16 @@ import type {AccountContext} from './AccountContext';
 
 /** Carries out the removal that the account state records, if any. Safe to repeat. */
 export async function finishRemoval(context: AccountContext): Promise<void> {
-  const {state, workouts} = context;
+  const {state, workouts, workoutTask, services} = context;
   const {removal} = await state.read();
   if (!removal) {
     return;
   }
   if (removal.scope === 'all') {
+    // An unreadable checkpoint must not block every later sign-in.
+    await workoutTask
+      .releaseUser(removal.userId)
+      .catch(error => services.crashReporter.recordError('storage', error));
     await workouts.removeUserData(removal.userId);
   } else {
     await removeSyncedData(context, removal.userId);

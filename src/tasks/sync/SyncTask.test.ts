@@ -162,7 +162,13 @@ describe('batches', () => {
     await phone.record([{...first, steps: 900_000}, second]);
 
     expect(await phone.listWorkouts()).toMatchObject([
-      {syncState: 'local', syncNotice: {kind: 'rejected'}},
+      {
+        syncState: 'local',
+        syncNotice: {
+          kind: 'rejected',
+          message: expect.stringMatching(/^Its figures/),
+        },
+      },
       {syncState: 'synced'},
     ]);
     expect(phone.syncStatus).toMatchObject({pendingCount: 0, rejectedCount: 1});

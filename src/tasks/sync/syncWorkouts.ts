@@ -74,12 +74,19 @@ export async function downloadWorkouts(
 function toUploadResult(result: WorkoutResult): UploadResult {
   const {id, syncState, pointsAwarded, noPointsReason, error} = result;
   if (syncState === 'rejected') {
-    const message = error?.message ?? '';
+    const message = describeRejection(error?.field);
     const syncNotice = {kind: 'rejected', message} as const;
     return {id, syncState: 'local', pointsAwarded, syncNotice};
   }
   const syncNotice = toNoPointsNotice(noPointsReason);
   return {id, syncState, pointsAwarded, syncNotice};
+}
+
+/** The server's own message names API fields, which mean nothing to a user. */
+function describeRejection(field = ''): string {
+  return ['startedAt', 'endedAt', 'localDate'].includes(field)
+    ? 'Its date or time looks wrong, so it couldn’t be backed up.'
+    : 'Its figures are outside the expected range, so it couldn’t be backed up.';
 }
 
 function toNoPointsNotice(
