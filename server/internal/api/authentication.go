@@ -9,7 +9,7 @@ import (
 	"treadle/server/internal/account"
 )
 
-const renewedTokenHeader = "X-Renewed-Token" //nolint:gosec // A header name, not a credential.
+const renewedTokenHeader = "X-Renewed-Token"
 
 type userContextKey struct{}
 

@@ -19,6 +19,8 @@ const (
 	concurrency    = 10
 	relayBatchSize = 100
 	jobTimeout     = 2 * time.Minute
+	// maxRetryCount spans about four days at the default poll interval.
+	maxRetryCount = 100
 	// reenqueueDelay is the time after which an unfinished job is enqueued again, in case Redis
 	// lost it. The task ID makes that a no-op while Redis still holds the task.
 	reenqueueDelay = 10 * time.Minute
@@ -84,7 +86,8 @@ func (w *Worker) relayJobs(ctx context.Context, client *asynq.Client) error {
 	}
 	for _, job := range dueJobs {
 		task := asynq.NewTask(string(job.Kind), []byte(job.ID))
-		_, err := client.EnqueueContext(ctx, task, asynq.TaskID(job.ID), asynq.Queue(w.Queue), asynq.Timeout(jobTimeout))
+		_, err := client.EnqueueContext(ctx, task,
+			asynq.TaskID(job.ID), asynq.Queue(w.Queue), asynq.Timeout(jobTimeout), asynq.MaxRetry(maxRetryCount))
 		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			return fmt.Errorf("enqueue job %s: %w", job.ID, err)
 		}

@@ -107,7 +107,8 @@ func ListEntries(db *gorm.DB, userID, cursor string, limit int) ([]Entry, string
 	if err != nil {
 		return nil, "", err
 	}
-	query := db.Where("user_id = ?", userID)
+	// With stale statistics MySQL would read all of the user's entries by another index and sort them.
+	query := db.Table("points_entries FORCE INDEX (PRIMARY)").Where("user_id = ?", userID)
 	if beforeID > 0 {
 		query = query.Where("id < ?", beforeID)
 	}

@@ -41,7 +41,8 @@ func deleteStoredWorkout(tx *gorm.DB, userID, workoutID string) error {
 	if err != nil {
 		return fmt.Errorf("select workout %s: %w", workoutID, err)
 	}
-	if err := tx.Delete(&workout).Error; err != nil {
+	// GORM would delete by a row constructor of the primary key, for which MariaDB scans the table.
+	if err := tx.Delete(&Workout{}, "user_id = ? AND id = ?", userID, workoutID).Error; err != nil {
 		return fmt.Errorf("delete workout %s: %w", workoutID, err)
 	}
 	// A deletion can meet a goal: the date then uses the goals of its next workout.
