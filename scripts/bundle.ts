@@ -44,26 +44,29 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runCli(args: string[]): string {
+function runCli(args: string[], stdout: 'pipe' | 'inherit'): string {
   return execFileSync(process.execPath, [cliPath, ...args], {
     cwd: projectDirectory,
     env: {...process.env, TREADLE_SERVER_URL: serverUrl},
     encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', stdout, 'inherit'],
   });
 }
 
 /** Returns the bundle's source files, relative to the project, with forward slashes. */
 function buildBundle(platform: Platform, bundlePath: string): string[] {
   const sourceMapPath = `${bundlePath}.map`;
-  runCli([
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-  ]);
+  runCli(
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+    ],
+    'inherit',
+  );
   const {sources}: {sources: string[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
@@ -129,7 +132,7 @@ function reportProblems(description: string, names: string[]): void {
 }
 
 mkdirSync(outputDirectory, {recursive: true});
-const cliConfig: CliConfig = JSON.parse(runCli(['config']));
+const cliConfig: CliConfig = JSON.parse(runCli(['config'], 'pipe'));
 for (const platform of PLATFORMS) {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);

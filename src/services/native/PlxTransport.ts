@@ -61,7 +61,7 @@ export class PlxTransport implements BleTransport {
   ) {
     permissions.bluetoothGrants.subscribe(() => this.getManager());
     // The user can grant the permission in the phone's settings.
-    lifecycle.onChange(() => void this.checkPermission());
+    lifecycle.onChange(() => this.checkPermission());
     void this.checkPermission();
   }
 

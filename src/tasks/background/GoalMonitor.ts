@@ -32,7 +32,7 @@ export class GoalMonitor {
   /** Call once, after the profile is loaded and the checkpoint is recovered. */
   start(): void {
     const {store, services, workouts} = this.context;
-    const loadDay = (): void => void this.loadDay();
+    const loadDay = (): Promise<void> => this.loadDay();
     observeStore(store, state => selectProfile(state)?.id, loadDay);
     observeStore(store, state => selectSession(state)?.id, loadDay);
     workouts.onChange(loadDay);

@@ -46,7 +46,7 @@ export class ReminderTask {
   /** Call once, after the profile is loaded. */
   start(): void {
     const {store, services} = this.context;
-    const refresh = (): void => void this.refresh();
+    const refresh = (): Promise<void> => this.refresh();
     this.isStarted = true;
     // The permission and the time zone can change while the app is away.
     services.lifecycle.onChange(isForeground => isForeground && refresh());
