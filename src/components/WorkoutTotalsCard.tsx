@@ -75,5 +75,5 @@ function listFigures(
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
-  figures: {flexDirection: 'row', gap: spacing.xs},
+  figures: {flexDirection: 'row', marginHorizontal: -spacing.sm},
 });

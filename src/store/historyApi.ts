@@ -3,6 +3,7 @@ import {
   miniSerializeError,
   type Dispatch,
   type SerializedError,
+  type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {DailyActivity} from '../domain/activity';
 import {calculateBadges, type Badge} from '../domain/badges';
@@ -147,6 +148,10 @@ export const historyApi = createApi({
   }),
 });
 
+export function refetchHistory(): UnknownAction {
+  return historyApi.util.invalidateTags(['Workouts', 'Activity']);
+}
+
 /** Refetches the affected queries after every change in `workouts`. */
 export function invalidateHistoryOnChange(
   workouts: WorkoutRepository,
@@ -156,9 +161,9 @@ export function invalidateHistoryOnChange(
     const hasActivityChanged =
       cause === 'wipe' || added.length > 0 || deleted.length > 0;
     dispatch(
-      historyApi.util.invalidateTags(
-        hasActivityChanged ? ['Workouts', 'Activity'] : ['Workouts'],
-      ),
+      hasActivityChanged
+        ? refetchHistory()
+        : historyApi.util.invalidateTags(['Workouts']),
     );
   });
 }

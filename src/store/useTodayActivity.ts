@@ -16,7 +16,6 @@ interface TodayActivity {
   /** Those of the day's first workout, or else the profile's. */
   goals: Goals;
   isError: boolean;
-  refetch: () => void;
 }
 
 /** Today's totals with the active session. The caller renders on every status. */
@@ -26,11 +25,11 @@ export function useTodayActivity(
 ): TodayActivity {
   const {id: userId, goalSteps, goalMinutes} = profile;
   const liveWorkouts = useAppSelector(selectLiveWorkouts);
-  const {
-    currentData: saved,
-    isError,
-    refetch,
-  } = useListWorkoutsQuery({userId, from: today, to: today});
+  const {currentData: saved, isError} = useListWorkoutsQuery({
+    userId,
+    from: today,
+    to: today,
+  });
   const activity =
     saved &&
     liveWorkouts
@@ -42,6 +41,5 @@ export function useTodayActivity(
     activity,
     goals: activity?.goals ?? {goalSteps, goalMinutes},
     isError,
-    refetch,
   };
 }

@@ -60,7 +60,7 @@ export function HistoryPlaceholder({
     <EmptyState
       illustration={<PadIllustration width={200} />}
       title="No workouts yet"
-      message="Every workout of a minute or more appears here, with your steps for each day.">
+      message="Every workout of a minute or more is saved here.">
       <Button
         label="Start your first workout"
         onPress={() => navigation.navigate('Tabs', {screen: 'Home'})}

@@ -5,20 +5,18 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Figure} from '../../components/Figure';
 import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
 import {formatDistance, formatInteger} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
 import {
   calculatePeriodTotals,
   calculateStepsChangePercent,
-  formatPeriod,
-  type Period,
   type PeriodKind,
 } from '../../domain/periods';
 import type {UserProfile} from '../../domain/profile';
 import type {PeriodHistory} from '../../store/historyApi';
 import {spacing} from '../../theme/tokens';
 import {PeriodChart} from './PeriodChart';
+import {PeriodPager} from './PeriodPager';
 
 interface Props {
   history: PeriodHistory;
@@ -46,7 +44,9 @@ export function PeriodCard({
     days.flatMap(day => day.goals ?? []).pop()?.goalSteps ?? profile.goalSteps;
   return (
     <Card style={styles.card}>
-      <Pager period={period} today={today} onTurnPage={onTurnPage} />
+      <View style={styles.pager}>
+        <PeriodPager period={period} today={today} onTurnPage={onTurnPage} />
+      </View>
       <View>
         <View accessible style={styles.steps}>
           <AppText variant="figureMedium">
@@ -81,35 +81,6 @@ export function PeriodCard({
   );
 }
 
-function Pager({
-  period,
-  today,
-  onTurnPage,
-}: {period: Period} & Pick<Props, 'today' | 'onTurnPage'>): ReactElement {
-  return (
-    <View style={styles.pager}>
-      <IconButton
-        icon="chevron-left"
-        label={`Previous ${period.kind}`}
-        onPress={() => onTurnPage(-1)}
-      />
-      <AppText
-        isCentered
-        variant="bodyStrong"
-        aria-live="polite"
-        style={styles.fill}>
-        {formatPeriod(period, today)}
-      </AppText>
-      <IconButton
-        icon="chevron-right"
-        label={`Next ${period.kind}`}
-        disabled={period.to >= today}
-        onPress={() => onTurnPage(1)}
-      />
-    </View>
-  );
-}
-
 function Comparison({
   kind,
   changePercent,
@@ -137,12 +108,7 @@ function Comparison({
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingTop: 2, paddingBottom: spacing.md},
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -spacing.md,
-    marginBottom: -spacing.sm,
-  },
+  pager: {marginHorizontal: -spacing.md, marginBottom: -spacing.sm},
   steps: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,8 +9,7 @@ import {radius, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 
 const PLOT_HEIGHT = 104;
-/** The library draws the plot this far below its own top edge. */
-const PLOT_OFFSET = 10;
+
 const LABEL_HEIGHT = 24;
 const LABEL_WIDTH = 44;
 const MIN_BAR_HEIGHT = 3;
@@ -46,11 +45,7 @@ export function StepsChart({caption, bars, goalSteps}: Props): ReactElement {
         )}
       </View>
       <View onLayout={onLayout} style={styles.chart}>
-        <View aria-hidden style={styles.plot}>
-          {width > 0 && (
-            <Plot bars={bars} goalSteps={goalSteps} width={width} />
-          )}
-        </View>
+        {width > 0 && <Plot bars={bars} goalSteps={goalSteps} width={width} />}
         {bars.map((bar, index) => (
           <Column key={index} {...bar} />
         ))}
@@ -80,36 +75,39 @@ function Plot({
       frontColor: steps > 0 ? color : colors.divider,
     };
   });
+  // `initialSpacing` applies twice in the library's layout, so the view is inset.
   return (
-    <BarChart
-      data={data}
-      width={width}
-      height={PLOT_HEIGHT}
-      maxValue={maxSteps}
-      barWidth={barWidth}
-      spacing={gap}
-      initialSpacing={gap / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={cornerRadius}
-      barBorderTopRightRadius={cornerRadius}
-      hideRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisThickness={0}
-      disableScroll
-      disablePress
-      showReferenceLine1={goalSteps !== undefined}
-      referenceLine1Position={goalSteps}
-      referenceLine1Config={{
-        color: colors.minutes,
-        thickness: 1.5,
-        dashWidth: 4,
-        dashGap: 3,
-        width,
-      }}
-    />
+    <View aria-hidden style={[styles.plot, {left: gap / 2}]}>
+      <BarChart
+        data={data}
+        width={width}
+        height={PLOT_HEIGHT}
+        maxValue={maxSteps}
+        barWidth={barWidth}
+        spacing={gap}
+        initialSpacing={0}
+        endSpacing={0}
+        barBorderTopLeftRadius={cornerRadius}
+        barBorderTopRightRadius={cornerRadius}
+        hideRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        disableScroll
+        disablePress
+        showReferenceLine1={goalSteps !== undefined}
+        referenceLine1Position={goalSteps}
+        referenceLine1Config={{
+          color: colors.minutes,
+          thickness: 1.5,
+          dashWidth: 4,
+          dashGap: 3,
+          width: width - gap,
+        }}
+      />
+    </View>
   );
 }
 
@@ -146,7 +144,8 @@ const styles = StyleSheet.create({
   },
   chart: {
     flexDirection: 'row',
-    height: PLOT_OFFSET + PLOT_HEIGHT + LABEL_HEIGHT,
+    height: PLOT_HEIGHT + LABEL_HEIGHT,
+    marginTop: spacing.sm,
   },
   plot: {...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none'},
   column: {flex: 1},

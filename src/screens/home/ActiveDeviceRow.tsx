@@ -23,12 +23,14 @@ export function ActiveDeviceRow({device, children}: Props): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {device.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {label} ·{' '}
-          <AppText variant="caption" color={connection.color}>
+        <View style={styles.status}>
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText variant="captionStrong" color={connection.color}>
             {connection.label}
           </AppText>
-        </AppText>
+        </View>
       </View>
       {children}
     </View>
@@ -43,4 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   titles: {flex: 1},
+  status: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

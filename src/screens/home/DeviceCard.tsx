@@ -1,6 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
@@ -14,8 +17,12 @@ import {isVibrationMode} from '../../domain/workout';
 import {selectActiveDevice, selectSavedDevices} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession} from '../../store/sessionSlice';
+import {spacing} from '../../theme/tokens';
 import {ActiveDeviceRow} from './ActiveDeviceRow';
 import {OtherDeviceRow} from './OtherDeviceRow';
+import {useIsShortScreen} from './useIsShortScreen';
+
+const ADD_DEVICE_TITLE = 'Connect your pad or plate';
 
 /** The active device with Start and, outside a session, the other choices. */
 export function DeviceCard(): ReactElement {
@@ -24,18 +31,7 @@ export function DeviceCard(): ReactElement {
   const active = useAppSelector(selectActiveDevice);
   const hasSession = useAppSelector(state => selectSession(state) !== null);
   if (devices.length === 0) {
-    return (
-      <EmptyState
-        illustration={<PadIllustration width={164} />}
-        title="Connect your pad or plate"
-        message="Switch it on and keep your phone close by.">
-        <Button
-          label="Add a device"
-          icon="plus"
-          onPress={() => navigation.navigate('AddDevice')}
-        />
-      </EmptyState>
-    );
+    return <AddDeviceCard />;
   }
   return (
     <ListGroup>
@@ -68,9 +64,38 @@ export function DeviceCard(): ReactElement {
   );
 }
 
+/** A short screen drops the illustration, so that the button stays above the tab bar. */
+function AddDeviceCard(): ReactElement {
+  const navigation = useNavigation();
+  const button = (
+    <Button
+      label="Add a device"
+      icon="plus"
+      onPress={() => navigation.navigate('AddDevice')}
+    />
+  );
+  return useIsShortScreen() ? (
+    <Card style={styles.card}>
+      <AppText isCentered role="heading" variant="section">
+        {ADD_DEVICE_TITLE}
+      </AppText>
+      {button}
+    </Card>
+  ) : (
+    <EmptyState
+      illustration={<PadIllustration width={164} />}
+      title={ADD_DEVICE_TITLE}
+      message="Switch it on and keep your phone close by.">
+      {button}
+    </EmptyState>
+  );
+}
+
 function formatVibrationModes({capabilities}: Device): string {
   return capabilities
     .filter(isVibrationMode)
     .map(mode => MODE_APPEARANCE[mode].label)
     .join(' · ');
 }
+
+const styles = StyleSheet.create({card: {gap: spacing.md}});

@@ -8,17 +8,20 @@ import {useReducedMotion} from '../../components/useReducedMotion';
 import type {DailyActivity, Goals} from '../../domain/activity';
 import {formatInteger} from '../../domain/format';
 
-export const GOAL_RING_SIZE = 208;
-const MINUTES_RING_SIZE = 166;
+/** How much smaller the inner ring's diameter is. */
+const MINUTES_RING_INSET = 42;
 const MINUTES_RING_THICKNESS = 9;
+/** The diameter that each character of the step count needs in `figureLarge`. */
+const DIAMETER_PER_CHARACTER = 40;
 
 interface Props {
   activity: DailyActivity;
   goals: Goals;
+  size: number;
 }
 
 /** Steps on the outer ring and active minutes on the inner ring. */
-export function GoalRing({activity, goals}: Props): ReactElement {
+export function GoalRing({activity, goals, size}: Props): ReactElement {
   const {goalMet} = activity;
   const scale = useGoalReachedScale(goalMet);
   const steps = formatInteger(activity.steps);
@@ -29,11 +32,9 @@ export function GoalRing({activity, goals}: Props): ReactElement {
       role="img"
       aria-label={`${steps} ${stepsGoal}${goalMet ? ', goal reached' : ''}`}
       style={[styles.ring, {transform: [{scale}]}]}>
-      <ProgressRing
-        size={GOAL_RING_SIZE}
-        progress={activity.steps / goals.goalSteps}>
+      <ProgressRing size={size} progress={activity.steps / goals.goalSteps}>
         <ProgressRing
-          size={MINUTES_RING_SIZE}
+          size={size - MINUTES_RING_INSET}
           thickness={MINUTES_RING_THICKNESS}
           color="minutes"
           progress={activity.activeMin / goals.goalMinutes}>
@@ -42,7 +43,11 @@ export function GoalRing({activity, goals}: Props): ReactElement {
             color={goalMet ? 'success' : 'primary'}
           />
           <AppText
-            variant={steps.length > 5 ? 'figureMedium' : 'figureLarge'}
+            variant={
+              steps.length * DIAMETER_PER_CHARACTER > size
+                ? 'figureMedium'
+                : 'figureLarge'
+            }
             allowFontScaling={false}>
             {steps}
           </AppText>

@@ -6,6 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {useLayoutWidth} from '../../components/useLayoutWidth';
 import {useCurrentHour} from '../../components/useLocalTime';
 import {formatInteger} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
@@ -14,8 +15,8 @@ import type {UserProfile} from '../../domain/profile';
 import {useGetStreakDaysQuery} from '../../store/historyApi';
 import {radius, sizes, spacing} from '../../theme/tokens';
 
-/** The longest greeting that fits one line of the title size on a small phone. */
-const MAX_TITLE_LENGTH = 17;
+/** The mean width of a character in the `title` variant. */
+const TITLE_CHARACTER_WIDTH = 13.4;
 
 interface Props {
   profile: UserProfile;
@@ -29,15 +30,18 @@ export function HomeHeader({profile, today}: Props): ReactElement {
     userId: profile.id,
     today,
   });
+  const {width, onLayout} = useLayoutWidth();
+  const isTitleTooWide =
+    width > 0 && greeting.length * TITLE_CHARACTER_WIDTH > width;
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <View onLayout={onLayout} style={styles.titles}>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {formatWeekdayDate(today, today)}
         </AppText>
         <AppText
           role="heading"
-          variant={greeting.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={isTitleTooWide ? 'heading' : 'title'}
           numberOfLines={2}>
           {greeting}
         </AppText>
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.screen,
   },

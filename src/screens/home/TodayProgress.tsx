@@ -1,16 +1,23 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/EmptyState';
 import {FigureTile} from '../../components/Figure';
+import {ProgressRing} from '../../components/ProgressRing';
 import {Skeleton} from '../../components/Skeleton';
 import {formatDistance, formatInteger} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
 import type {UserProfile} from '../../domain/profile';
+import {refetchHistory} from '../../store/historyApi';
+import {useAppDispatch} from '../../store/hooks';
 import {useTodayActivity} from '../../store/useTodayActivity';
-import {radius, spacing} from '../../theme/tokens';
-import {GOAL_RING_SIZE, GoalRing} from './GoalRing';
+import {spacing} from '../../theme/tokens';
+import {GoalRing} from './GoalRing';
+import {useIsShortScreen} from './useIsShortScreen';
 
-const TILE_HEIGHT = 80;
+const RING_SIZE = 208;
+const SHORT_SCREEN_RING_SIZE = 188;
+const TILE_CONTENT_HEIGHT = 48;
 
 interface Props {
   profile: UserProfile;
@@ -18,31 +25,31 @@ interface Props {
 }
 
 export function TodayProgress({profile, today}: Props): ReactElement {
-  const {activity, goals, isError, refetch} = useTodayActivity(profile, today);
+  const {activity, goals, isError} = useTodayActivity(profile, today);
+  const dispatch = useAppDispatch();
+  const ringSize = useIsShortScreen() ? SHORT_SCREEN_RING_SIZE : RING_SIZE;
   if (isError) {
     return (
       <ErrorState
         title="Couldn't load today's activity"
         message="Your workouts are still saved on this phone."
-        onRetry={refetch}
+        onRetry={() => dispatch(refetchHistory())}
       />
     );
   }
   if (!activity) {
     return (
       <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
-        <Skeleton
-          width={GOAL_RING_SIZE}
-          height={GOAL_RING_SIZE}
-          borderRadius={radius.full}
-        />
-        <Skeleton height={TILE_HEIGHT} borderRadius={radius.card} />
+        <ProgressRing size={ringSize} progress={0} />
+        <Card style={styles.skeletonCard}>
+          <Skeleton height={TILE_CONTENT_HEIGHT} />
+        </Card>
       </View>
     );
   }
   return (
     <>
-      <GoalRing activity={activity} goals={goals} />
+      <GoalRing activity={activity} goals={goals} size={ringSize} />
       <View style={styles.tiles}>
         <FigureTile
           icon="map-marker-distance"
@@ -68,5 +75,6 @@ export function TodayProgress({profile, today}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: {alignItems: 'center', gap: spacing.md},
+  skeletonCard: {alignSelf: 'stretch'},
   tiles: {flexDirection: 'row', gap: spacing.sm},
 });
