@@ -1,5 +1,11 @@
+import type {DeviceDescription} from './device';
 import type {LocalDate} from './localDate';
-import {isVibrationMode, type WorkoutKey, type WorkoutMode} from './workout';
+import {
+  isVibrationMode,
+  type PadMode,
+  type WorkoutKey,
+  type WorkoutMode,
+} from './workout';
 import type {WorkoutPlan} from './workoutPlan';
 
 export const PET_TIME_LIMIT_SEC = 30 * 60;
@@ -55,6 +61,21 @@ export interface EndedSession {
   reason: EndReason;
   /** `discarded`: shorter than the minimum. `failed`: kept for a retry. */
   outcome: 'saved' | 'discarded' | 'failed';
+}
+
+/** A program needs Manual and speed control. Pet Mode takes no plan. */
+export function canStartWalk(
+  {type, capabilities}: DeviceDescription,
+  mode: PadMode,
+  plan?: WorkoutPlan,
+): boolean {
+  if (plan?.kind === 'program') {
+    return mode === 'manual' && capabilities.includes('speed');
+  }
+  if (plan && mode === 'pet') {
+    return false;
+  }
+  return mode === 'manual' ? type === 'pad' : capabilities.includes(mode);
 }
 
 /** Pet and vibration sessions never pause and never run without the app. */

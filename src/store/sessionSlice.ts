@@ -82,6 +82,12 @@ export const sessionSlice = createSlice({
         state.lastSavedWorkout = null;
       }
     },
+    resetEndedWorkouts(state, {payload: unsaved}: PayloadAction<Workout[]>) {
+      state.unsavedWorkouts = unsaved;
+      state.hasSaveFailed = false;
+      state.lastSavedWorkout = null;
+      state.lastEnded = null;
+    },
     setSaveFailed(state, {payload}: PayloadAction<boolean>) {
       state.hasSaveFailed = payload;
     },
@@ -137,6 +143,7 @@ export const {
   addUnsavedWorkout,
   markWorkoutSaved,
   markWorkoutDeleted,
+  resetEndedWorkouts,
   setSaveFailed,
   setLastEnded,
 } = sessionSlice.actions;

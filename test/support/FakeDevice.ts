@@ -84,6 +84,9 @@ export class FakeDevice {
       case 'stop':
         this.state = command.cmd === 'pause' ? 'paused' : 'idle';
         this.speedKmh = 0;
+        if (command.cmd === 'stop' && this.mode === 'auto') {
+          this.mode = 'manual';
+        }
         return;
       case 'setSpeed':
         this.speedKmh = this.state === 'running' ? command.value : 0;

@@ -13,7 +13,7 @@ import {
   setPairing,
 } from '../../store/devicesSlice';
 import type {TaskContext} from '../TaskContext';
-import {waitUntilSessionEnds} from '../workout/waitUntilSessionEnds';
+import {waitUntilLinkIsFree} from '../workout/waitUntilSessionEnds';
 import {DeviceConnection} from './DeviceConnection';
 import {DeviceScanner} from './DeviceScanner';
 import {openLink, toConnectionTarget} from './openLink';
@@ -21,7 +21,7 @@ import {SavedDevices} from './SavedDevices';
 
 /**
  * Finds, saves and connects to devices. Pairing, switching and removal wait
- * until the active session ends. An edit rejects when its write fails.
+ * until the session and its Stop are over. An edit rejects when its write fails.
  */
 export class DeviceTask {
   private readonly savedDevices: SavedDevices;
@@ -144,7 +144,7 @@ export class DeviceTask {
     attempt: AbortController,
   ): Promise<Device> {
     const {store, services} = this.context;
-    await waitUntilSessionEnds(store);
+    await waitUntilLinkIsFree(store);
     if (attempt.signal.aborted) {
       throw new Error('pairing was cancelled during a session');
     }
@@ -180,7 +180,7 @@ export class DeviceTask {
 
   private async changeActiveDevice(change: () => Promise<void>): Promise<void> {
     const {store} = this.context;
-    await waitUntilSessionEnds(store);
+    await waitUntilLinkIsFree(store);
     const previousId = selectActiveDevice(store.getState())?.id;
     await change();
     if (selectActiveDevice(store.getState())?.id !== previousId) {

@@ -87,6 +87,29 @@ export class Checkpoints {
     return this.latestWrite;
   }
 
+  /** Drops a user's entries, or gives them to `successorId`. Rejects on failure. */
+  async releaseUser(userId: string, successorId?: string): Promise<void> {
+    const release = <Entry extends {userId: string}>(entry: Entry): Entry[] => {
+      if (entry.userId !== userId) {
+        return [entry];
+      }
+      return successorId ? [{...entry, userId: successorId}] : [];
+    };
+    const releaseAll = (checkpoint: Checkpoint): Checkpoint => {
+      const {open, resumePoint, unsavedWorkouts} = checkpoint;
+      const recording = open && release(open.recording)[0];
+      return {
+        ...checkpoint,
+        open: open && recording ? {...open, recording} : null,
+        resumePoint: (resumePoint && release(resumePoint)[0]) ?? null,
+        unsavedWorkouts: unsavedWorkouts.flatMap(release),
+      };
+    };
+    this.value = releaseAll(this.value);
+    this.inheritedWorkouts = this.inheritedWorkouts?.flatMap(release);
+    await this.stored.update(releaseAll);
+  }
+
   private async write(): Promise<void> {
     const {value} = this;
     this.isWriteQueued = false;

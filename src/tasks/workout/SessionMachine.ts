@@ -6,7 +6,7 @@ import {
   type SessionPhase,
 } from '../../domain/session';
 import {PET_MAX_SPEED_KMH, toCentiKmh} from '../../domain/speed';
-import {isVibrationMode} from '../../domain/workout';
+import {isVibrationMode, MAX_WORKOUT_SEC} from '../../domain/workout';
 import {calculatePlanProgress} from '../../domain/workoutPlan';
 import {selectTotals} from '../../store/sessionSlice';
 import {showToast} from '../../store/toastSlice';
@@ -168,7 +168,10 @@ export class SessionMachine {
     ) {
       return 'petSpeedExceeded';
     }
-    const isPlanComplete = !!plan && calculatePlanProgress(plan, totals) >= 1;
+    const isPlanComplete =
+      !!plan &&
+      (calculatePlanProgress(plan, totals) >= 1 ||
+        totals.durationSec >= MAX_WORKOUT_SEC);
     return isPlanComplete || totals.durationSec >= timeLimitSec
       ? 'completed'
       : null;

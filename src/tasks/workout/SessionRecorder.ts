@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {calculateDeltas, type Reading} from '../../domain/counters';
+import {calculateDeltas, isMoving, type Reading} from '../../domain/counters';
 import {
   addInterval,
   createRecording,
@@ -154,10 +154,13 @@ export class SessionRecorder {
     this.saver.submit(createWorkout(recording, isPartial), reason);
   }
 
-  /** The interval that would pass the limit goes to a new session, whole. */
+  /**
+   * The interval that would pass the limit goes to a new session, whole. A
+   * session with a plan is not split: it completes at the limit.
+   */
   private splitAtMaxDuration(reading: Reading): void {
     const {open, session} = this;
-    if (!open || !session) {
+    if (!open || !session || session.plan || !isMoving(reading)) {
       return;
     }
     const {durationSec} = open.recording.totals;

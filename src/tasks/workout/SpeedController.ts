@@ -93,7 +93,9 @@ export class SpeedController {
       } else if (this.isAwaitingMotion) {
         this.isAwaitingMotion = false;
         this.confirmed = reported;
-        this.writeTarget(device, range);
+        if (snapSpeed(reported, range) !== this.target) {
+          this.writeTarget(device, range);
+        }
       } else {
         this.checkWrite(device, range, reading.timeMs);
       }

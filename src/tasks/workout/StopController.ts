@@ -160,16 +160,19 @@ export class StopController {
       this.confirm();
       return;
     }
-    const isOverdue =
-      !isStationary && nowMs - this.lastProgressMs >= WARNING_DELAY_MS;
-    if (isOverdue && !this.isWarningDismissed) {
+    const warningDelayMs = this.lastProgressMs + WARNING_DELAY_MS - nowMs;
+    if (warningDelayMs <= 0 && !isStationary && !this.isWarningDismissed) {
       store.dispatch(setStopState('warning'));
     }
     if (link && reading && !isStationary) {
       this.repeatStop(reading, link.writeIntervalMs);
     }
-    if (link || !isOverdue) {
-      this.nextEvaluation.setIn(EVALUATION_INTERVAL_MS);
+    if (link || warningDelayMs > 0) {
+      this.nextEvaluation.setIn(
+        warningDelayMs > 0
+          ? Math.min(warningDelayMs, EVALUATION_INTERVAL_MS)
+          : EVALUATION_INTERVAL_MS,
+      );
     }
   }
 

@@ -5,6 +5,7 @@ import {
   addUnsavedWorkout,
   markWorkoutDeleted,
   markWorkoutSaved,
+  resetEndedWorkouts,
   setLastEnded,
   setSaveFailed,
 } from '../../store/sessionSlice';
@@ -27,11 +28,18 @@ export class WorkoutSaver {
     );
   }
 
-  /** Takes over the workouts that an earlier launch could not save. */
+  /** Takes over the checkpoint's unsaved workouts, and forgets any others. */
   restore(): void {
-    this.checkpoints.value.unsavedWorkouts.forEach(workout =>
-      this.context.store.dispatch(addUnsavedWorkout(workout)),
+    const {unsavedWorkouts} = this.checkpoints.value;
+    this.context.store.dispatch(resetEndedWorkouts(unsavedWorkouts));
+  }
+
+  async releaseUser(userId: string, successorId?: string): Promise<void> {
+    await this.mutex.runExclusive(() =>
+      this.checkpoints.releaseUser(userId, successorId),
     );
+    this.restore();
+    await this.saveAll();
   }
 
   /** Saves `workout`, or discards it when it is shorter than the minimum. */

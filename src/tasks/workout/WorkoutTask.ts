@@ -2,6 +2,7 @@ import {clamp} from '../../domain/clamp';
 import type {Reading} from '../../domain/counters';
 import type {Capability} from '../../domain/device';
 import {
+  canStartWalk,
   INTENSITY_RANGE,
   isSupervisedMode,
   PET_TIME_LIMIT_SEC,
@@ -69,7 +70,7 @@ export class WorkoutTask {
       speed: this.speed,
       programs: this.programs,
     });
-    this.stops.confirmations.subscribe(() => this.handleStopConfirmation());
+    this.stops.confirmations.subscribe(() => this.applyTargetUnit());
   }
 
   /** Saves what the last launch left unfinished. Call it before `DeviceTask.load`. */
@@ -84,14 +85,9 @@ export class WorkoutTask {
     await this.saver.saveAll();
   }
 
-  /** A program needs Manual, and a target Manual or Auto. */
   startWalk(mode: PadMode = 'manual', plan?: WorkoutPlan): void {
-    const isPlanAllowed =
-      !plan || mode === 'manual' || (mode === 'auto' && plan.kind === 'target');
-    if (
-      isPlanAllowed &&
-      this.hasCapability(mode === 'manual' ? 'speed' : mode)
-    ) {
+    const {device} = this.monitor;
+    if (device && canStartWalk(device, mode, plan)) {
       const timeLimitSec = mode === 'pet' ? PET_TIME_LIMIT_SEC : undefined;
       this.startSession({mode, plan, timeLimitSec});
     }
@@ -165,6 +161,14 @@ export class WorkoutTask {
     return this.saver.saveAll();
   }
 
+  /**
+   * Drops a user's unsaved data, or gives it to `successorId`. Call it outside a
+   * session, before or after `load`. Rejects when the write fails.
+   */
+  releaseUser(userId: string, successorId?: string): Promise<void> {
+    return this.saver.releaseUser(userId, successorId);
+  }
+
   dismissStopWarning(): void {
     this.stops.dismissWarning();
   }
@@ -214,12 +218,9 @@ export class WorkoutTask {
     };
   }
 
-  /** Leaves Auto, and reconnects if an overshoot changed the target unit. */
-  private handleStopConfirmation(): void {
+  /** A link keeps its target unit, so the correction of an overshoot needs a new one. */
+  private applyTargetUnit(): void {
     const {link, device} = this.monitor;
-    if (this.hasCapability('auto')) {
-      this.monitor.send({cmd: 'setMode', value: 'manual'});
-    }
     if (link?.description.targetUnit !== device?.targetUnit) {
       this.devices.reconnect();
     }

@@ -1,9 +1,28 @@
-import {selectIsSessionActive} from '../../store/sessionSlice';
-import type {AppStore} from '../../store/store';
+import {selectIsSessionActive, selectStopState} from '../../store/sessionSlice';
+import {selectConnectionState} from '../../store/devicesSlice';
+import type {AppStore, RootState} from '../../store/store';
 
 /** Resolves once no session is active and no workout is being saved. */
-export async function waitUntilSessionEnds(store: AppStore): Promise<void> {
-  while (selectIsSessionActive(store.getState())) {
+export function waitUntilSessionEnds(store: AppStore): Promise<void> {
+  return waitWhile(store, selectIsSessionActive);
+}
+
+/** Also waits until a Stop is confirmed, because closing the link would abandon it. */
+export function waitUntilLinkIsFree(store: AppStore): Promise<void> {
+  return waitWhile(
+    store,
+    state =>
+      selectIsSessionActive(state) ||
+      (selectStopState(state) !== 'none' &&
+        selectConnectionState(state) === 'connected'),
+  );
+}
+
+async function waitWhile(
+  store: AppStore,
+  isBusy: (state: RootState) => boolean,
+): Promise<void> {
+  while (isBusy(store.getState())) {
     await new Promise<void>(resolve => {
       const unsubscribe = store.subscribe(() => {
         unsubscribe();

@@ -1,0 +1,95 @@
+import {formatSpeed} from '../../src/domain/format';
+import {convertToKm} from '../../src/domain/units';
+import {connectSimulatedDevice} from './connectSimulatedDevice';
+
+const TWO_MPH_KMH = convertToKm(2, 'mi');
+
+test.each(['ftmsPad', 'walkingPadA1', 'fitshowMphPad'] as const)(
+  'on %s each tap in miles changes the speed by 0.1 mph',
+  async modelId => {
+    const {phone, pad} = await connectSimulatedDevice(modelId);
+    await phone.account.updateProfile({units: 'mi'});
+    phone.workout.startWalk();
+    phone.workout.setSpeed(TWO_MPH_KMH);
+    await phone.advanceSec(15);
+
+    const actual: string[] = [];
+    for (const direction of [1, 1, 1, 1, 1, -1, -1, -1, -1, -1] as const) {
+      phone.workout.stepSpeed(direction);
+      await phone.advanceSec(3);
+      actual.push(formatSpeed(phone.live.targetSpeedKmh!, 'mi'));
+    }
+
+    expect(actual.join(' ')).toBe('2.1 2.2 2.3 2.4 2.5 2.4 2.3 2.2 2.1 2.0');
+    expect(formatSpeed(pad.getState().speedKmh, 'mi')).toBe('2.0');
+  },
+);
+
+test('a pad that is known to take mph runs at the chosen 2.0 mph', async () => {
+  const {phone, pad} = await connectSimulatedDevice('toggleMphPad', {
+    isTargetUnitVerified: false,
+  });
+  phone.workout.startWalk();
+  phone.workout.setSpeed(TWO_MPH_KMH);
+  await phone.advanceSec(30);
+
+  expect(formatSpeed(pad.getState().speedKmh, 'mi')).toBe('2.0');
+});
+
+describe.each(['ftmsPad', 'fullPad'] as const)(
+  '%s unexpectedly takes mph',
+  modelId => {
+    async function askForTwoMph() {
+      const fixture = await connectSimulatedDevice(modelId, {
+        isTargetUnitVerified: false,
+      });
+      const {phone, pad} = fixture;
+      pad.overrideQuirks({takesMphTargets: true});
+      const speedsKmh: number[] = [];
+      pad.onChange(() => speedsKmh.push(pad.getState().speedKmh));
+      phone.workout.startWalk();
+      phone.workout.setSpeed(TWO_MPH_KMH);
+      await phone.advanceSec(30);
+      return {...fixture, speedsKmh};
+    }
+
+    test('it is stopped with a message, below the chosen speed', async () => {
+      const {phone, pad, speedsKmh} = await askForTwoMph();
+
+      expect(pad.getState().phase).toBe('idle');
+      expect(phone.toasts.join()).toContain('faster than you asked');
+      expect(Math.max(...speedsKmh)).toBeLessThan(TWO_MPH_KMH);
+    });
+
+    test('the next walk runs at the chosen speed', async () => {
+      const {phone, pad} = await askForTwoMph();
+      phone.workout.startWalk();
+      phone.workout.setSpeed(TWO_MPH_KMH);
+      await phone.advanceSec(30);
+
+      expect(formatSpeed(pad.getState().speedKmh, 'mi')).toBe('2.0');
+      expect(phone.activeDevice).toMatchObject({
+        targetUnit: 'mph',
+        isTargetUnitVerified: true,
+      });
+    });
+  },
+);
+
+test.each(['fullPad', 'speraxRm01', 'urevoPad'] as const)(
+  'Pet Mode in miles never runs %s above 3.0 km/h',
+  async modelId => {
+    const {phone, pad} = await connectSimulatedDevice(modelId);
+    await phone.account.updateProfile({units: 'mi'});
+    phone.workout.startWalk('pet');
+    await phone.advanceSec(10);
+    for (let tapCount = 0; tapCount < 30; tapCount++) {
+      phone.workout.stepSpeed(1);
+      await phone.advanceSec(1);
+    }
+
+    expect(phone.live.current?.mode).toBe('pet');
+    expect(pad.getState().speedKmh).toBeGreaterThan(2.8);
+    expect(pad.getState().speedKmh).toBeLessThanOrEqual(3);
+  },
+);
