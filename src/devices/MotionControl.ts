@@ -65,11 +65,10 @@ export class MotionControl {
     });
   }
 
-  halt(kind: HaltKind): void {
+  halt(requestedKind: HaltKind): void {
     const activeKind = this.isHalting() ? this.pendingHalt?.kind : undefined;
-    if (kind === 'pause' && activeKind === 'stop') {
-      return;
-    }
+    // A pause never weakens an unconfirmed Stop.
+    const kind = activeKind === 'stop' ? activeKind : requestedKind;
     const halt: PendingHalt = {
       attemptCount: 0,
       ...(kind === activeKind ? this.pendingHalt : undefined),

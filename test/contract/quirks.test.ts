@@ -29,6 +29,15 @@ test('a pause does not replace a queued Stop', async () => {
   expect(getCommandNames()).toEqual(['setSpeed', 'stop']);
 });
 
+test('a pause discards a start that is queued behind a Stop', async () => {
+  const {clock, link, getCommandNames} = await createConnectedRig('ftmsPad');
+  link.send({cmd: 'stop'});
+  link.send({cmd: 'start'});
+  link.send({cmd: 'pause'});
+  await clock.advance(START_MS);
+  expect(getCommandNames()).not.toContain('start');
+});
+
 test.each(['ftmsPad', 'fullPad', 'speraxRm01', 'walkingPadA1'])(
   'a saved target unit of mph corrects the targets of %s',
   async id => {
