@@ -1,5 +1,6 @@
 import type {AuthSession} from '../../src/api/generated';
 import {createGuestProfile} from '../../src/domain/profile';
+import {pairDevice, startSession} from '../browser/deviceSteps';
 import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {createSampleHistory} from '../sampleWorkouts';
@@ -50,6 +51,22 @@ test('sign in', async ({phone}) => {
   await phone.page.route('**/auth/login', () => {});
   await phone.tap('Sign in');
   await phone.capture('sign-in-loading');
+});
+
+test('sign in during a session', async ({phone}) => {
+  await phone.launchAsGuest();
+  await pairDevice(phone, /Stride S1/);
+  await phone.tap(/^Start/);
+  await startSession(phone);
+  await phone.skip(70_000);
+  await phone.tap('Stop');
+  await phone.tap('Sign in');
+  await phone.skip(10_000);
+  await phone.page.evaluate(() =>
+    window.preview.bluetooth.getDevice('ftmsPad').remote.start(),
+  );
+  await phone.getText(/Finish your workout first/).waitFor();
+  await phone.capture('sign-in-during-session');
 });
 
 test('create account', async ({phone}) => {

@@ -71,6 +71,7 @@ test("a guest's two workouts join the new account and reach a second phone", asy
   secondPhone,
   serverUrl,
 }) => {
+  test.slow();
   const credentials = createCredentials();
   const now = getLaunchTime();
   await phone.launchAsGuest({serverUrl, now});

@@ -84,6 +84,23 @@ describe('Sign in', () => {
     expect(server.listRequests('POST /auth/login')).toHaveLength(1);
   });
 
+  test('is disabled while a session is active', async () => {
+    const app = await renderGuestApp();
+    const pad = await app.addDevice();
+    await app.tap(/^Start/);
+    await app.tap('Start');
+    await app.advance(70_000);
+    await app.tap('Stop');
+    await app.advance(5000);
+    await app.tap('Sign in');
+
+    pad.pressRemote({cmd: 'start'});
+    await app.advance(5000);
+
+    expect(screen.getByRole('button', {name: 'Sign in'})).toBeDisabled();
+    expect(screen.getByText(/Finish your workout first/)).toBeOnTheScreen();
+  });
+
   test('the password is hidden until the user shows it', async () => {
     const {tap} = await openFromWelcome('Sign in');
     expect(screen.getByLabelText('Password')).toHaveProp(
