@@ -73,6 +73,22 @@ export function getGapSec(previous: Reading, current: Reading): number {
   return Math.max(0, current.timeMs - previous.timeMs) / 1000;
 }
 
+/** The reading as it was before the counters gained `deltas`. */
+export function rewindReading(reading: Reading, deltas: Totals): Reading {
+  const rewind = (name: keyof Totals): number =>
+    Math.max(0, (reading.counters[name] ?? 0) - deltas[name]);
+  return {
+    ...reading,
+    timeMs: reading.timeMs - deltas.durationSec * 1000,
+    counters: {
+      durationSec: rewind('durationSec'),
+      steps: rewind('steps'),
+      distanceM: rewind('distanceM'),
+      calories: rewind('calories'),
+    },
+  };
+}
+
 /** True when the device began a new count between the two readings. */
 export function hasCounterReset(previous: Reading, current: Reading): boolean {
   return (

@@ -18,8 +18,9 @@ const SLOW_RETRY_DELAY_MS = 5000;
 /** Keeps a link open to the active device whenever it is in range. */
 export class DeviceConnection {
   readonly linkChanges = createEmitter<DeviceLink | null>();
+  /** False before the first `restart`, and while a pairing uses the radio. */
+  isEnabled = false;
   private link: DeviceLink | null = null;
-  private isEnabled = false;
   private failureCount = 0;
   /** Cancels the attempt, the retry delay or the disconnect subscription. */
   private cancelStep: () => void = () => {};
@@ -96,7 +97,7 @@ export class DeviceConnection {
     }
     this.failureCount += 1;
     this.cancelStep = this.context.services.clock.setTimeout(
-      () => void this.connect(),
+      () => this.connect(),
       this.failureCount <= QUICK_RETRY_COUNT
         ? QUICK_RETRY_DELAY_MS
         : SLOW_RETRY_DELAY_MS,

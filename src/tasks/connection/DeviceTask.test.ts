@@ -121,6 +121,19 @@ describe('pairing', () => {
     expect(phone.state.devices).toMatchObject({pairing: null, saved: []});
   });
 
+  test('waits for the session, whose silent link is still detected', async () => {
+    const {phone, connector, device} = await walkOnFakePad(60);
+    const other = connector.addDevice({model: 'Other'});
+    void phone.devices.pair(toDiscoveredDevice(other));
+    await phone.advanceSec(5);
+    expect(phone.activeDevice.name).toBe('Fake Pad');
+
+    device.isSilent = true;
+    await phone.advanceSec(11);
+
+    expect(phone.activeDevice.name).toBe('Other');
+  });
+
   test('a failed write fails the pairing', async () => {
     const {phone, connector} = await launchFakePhone();
     phone.standIns.storage.shouldFailWrites = true;

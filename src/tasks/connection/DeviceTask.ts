@@ -9,7 +9,6 @@ import type {Unsubscribe} from '../../domain/subscription';
 import {
   resetScan,
   selectActiveDevice,
-  selectConnectionState,
   setPairing,
 } from '../../store/devicesSlice';
 import type {TaskContext} from '../TaskContext';
@@ -129,7 +128,7 @@ export class DeviceTask {
 
   /** Closes the link, if there is one, and connects again at once. */
   reconnect(): void {
-    if (!this.pairingAttempt) {
+    if (this.connection.isEnabled) {
       this.connection.restart();
     }
   }
@@ -171,9 +170,9 @@ export class DeviceTask {
     }
   }
 
-  /** Returns to the active device, unless a session still holds its link. */
+  /** Returns to the active device, if the pairing got as far as leaving it. */
   private restoreConnection(): void {
-    if (selectConnectionState(this.context.store.getState()) !== 'connected') {
+    if (!this.connection.isEnabled) {
       this.connection.restart();
     }
   }

@@ -27,7 +27,7 @@ export class SessionDetector {
   detect({current, previous}: ReadingEvent, isStopPending: boolean): void {
     const isWalking =
       current.motion === 'belt' && !current.isDecelerating && !isStopPending;
-    const resumePoint = this.takeResumePoint(current);
+    const resumePoint = this.takeResumePoint(current, previous);
     if (resumePoint && isWalking) {
       const {mode, reading} = resumePoint;
       this.recorder.begin({mode}, 'running', reading);
@@ -42,7 +42,10 @@ export class SessionDetector {
   }
 
   /** Returns the resume point if the counters have continued from it. */
-  private takeResumePoint(current: Reading): ResumePoint | null {
+  private takeResumePoint(
+    current: Reading,
+    previous: Reading | null,
+  ): ResumePoint | null {
     const {resumePoint} = this.checkpoints.value;
     if (!resumePoint) {
       return null;
@@ -54,8 +57,8 @@ export class SessionDetector {
       deviceId === selectActiveDevice(state)?.id &&
       !hasCounterReset(reading, current);
     const hasAdvanced = calculateDeltas(reading, current).durationSec > 0;
-    // A stationary frame may carry no counters, so a later one decides.
-    if (!isValid || hasAdvanced || isMoving(current)) {
+    // A link's first frame may carry no counters. Then the second one decides.
+    if (!isValid || hasAdvanced || isMoving(current) || previous) {
       void this.checkpoints.update({resumePoint: null});
     }
     return isValid && hasAdvanced ? resumePoint : null;

@@ -81,6 +81,28 @@ test('a new walk after a lost link does not count from the old counters', async 
   expect(phone.live.totals.durationSec).toBe(200);
 });
 
+test('a link lost in the first minute loses no second once the walk continues', async () => {
+  const {phone, device} = await walkOnFakePad(40);
+  device.setInRange(false);
+  await phone.advanceSec(120);
+  device.setInRange(true);
+  await phone.advanceSec(20);
+  phone.workout.stop();
+  expect(await phone.listWorkouts()).toMatchObject([{durationSec: 180}]);
+});
+
+test('an interrupted walk does not override automatic recording later', async () => {
+  const {phone, device} = await walkOnFakePad(40);
+  await phone.runtime.tasks.settings.update({isAutoRecordEnabled: false});
+  device.switchOff();
+  await phone.advanceSec(60);
+  device.switchOn();
+  await phone.advanceSec(5);
+  device.pressRemote({cmd: 'start'});
+  await phone.advanceSec(5);
+  expect(phone.live.current).toBeNull();
+});
+
 describe('a failed save', () => {
   async function failSave() {
     const fixture = await walkOnFakePad(90);

@@ -1,5 +1,10 @@
 import {v4 as createUuid} from 'uuid';
-import {calculateDeltas, isMoving, type Reading} from '../../domain/counters';
+import {
+  calculateDeltas,
+  isMoving,
+  rewindReading,
+  type Reading,
+} from '../../domain/counters';
 import {
   addInterval,
   createRecording,
@@ -15,7 +20,7 @@ import {
   type SessionOptions,
   type SessionPhase,
 } from '../../domain/session';
-import {MAX_WORKOUT_SEC} from '../../domain/workout';
+import {MAX_WORKOUT_SEC, MIN_WORKOUT_SEC} from '../../domain/workout';
 import {selectProfile} from '../../store/accountSlice';
 import {selectActiveDevice} from '../../store/devicesSlice';
 import {selectSession, setSession, setTotals} from '../../store/sessionSlice';
@@ -143,15 +148,22 @@ export class SessionRecorder {
     }
   }
 
-  private close({recording, reading}: OpenSession, reason: EndReason): void {
+  private close(open: OpenSession, reason: EndReason): void {
+    const {recording} = open;
     const {userId, deviceId, mode} = recording;
     const isPartial = isInterruption(reason);
+    const workout = createWorkout(recording, isPartial);
     const canContinue = isPartial && !isSupervisedMode(mode);
+    // A part that is too short to save is counted by its continuation instead.
+    const reading =
+      workout.durationSec < MIN_WORKOUT_SEC
+        ? rewindReading(open.reading, recording.measured)
+        : open.reading;
     void this.checkpoints.update({
       open: null,
       resumePoint: canContinue ? {userId, deviceId, mode, reading} : null,
     });
-    this.saver.submit(createWorkout(recording, isPartial), reason);
+    this.saver.submit(workout, reason);
   }
 
   /**

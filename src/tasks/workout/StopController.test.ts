@@ -70,6 +70,15 @@ test('a stationary status just after a start does not confirm Stop', async () =>
   expect(device.state).toBe('idle');
 });
 
+test('a Stop during an unreported countdown by the remote stops the belt', async () => {
+  const {phone, device} = await connectFakeDevice();
+  phone.workout.stop();
+  await phone.advanceSec(3);
+  device.pressRemote({cmd: 'start'});
+  await phone.advanceSec(1);
+  expect(device.state).toBe('idle');
+});
+
 test('a new Start is not cancelled by the Stop before it', async () => {
   const {phone, device} = await connectFakeDevice();
   phone.workout.startWalk();

@@ -16,7 +16,7 @@ const MIN_REPEAT_INTERVAL_MS = 1000;
 const EVALUATION_INTERVAL_MS = 500;
 /** Not every device reports its countdown, so a start can take effect this late. */
 const START_WINDOW_MS = 10_000;
-const COUNTDOWN_WINDOW_MS = 3000;
+const COUNTDOWN_WINDOW_MS = 5000;
 /** Some devices send statuses only while they move. */
 const SILENCE_CONFIRMATION_MS = 10_000;
 
@@ -61,6 +61,10 @@ export class StopController {
     this.sendStop();
     if (!this.isPending) {
       this.lastProgressMs = nowMs;
+    }
+    if (!lastKnownReading || !isMoving(lastKnownReading)) {
+      // The remote may have begun a countdown that the device does not report.
+      this.extendStartWindow(nowMs);
     }
     this.silentSinceMs = nowMs;
     this.isWarningDismissed = false;
@@ -110,10 +114,7 @@ export class StopController {
     if (isMoving(current)) {
       this.startWindowEndMs = 0;
     } else if (current.motion === 'countdown') {
-      this.startWindowEndMs = Math.max(
-        this.startWindowEndMs,
-        timeMs + COUNTDOWN_WINDOW_MS,
-      );
+      this.extendStartWindow(timeMs);
     }
     if (!this.isPending) {
       return;
@@ -133,6 +134,13 @@ export class StopController {
     }
     this.silentSinceMs = timeMs;
     this.evaluate();
+  }
+
+  private extendStartWindow(timeMs: number): void {
+    this.startWindowEndMs = Math.max(
+      this.startWindowEndMs,
+      timeMs + COUNTDOWN_WINDOW_MS,
+    );
   }
 
   /** True when the device stopped by other means and someone started it again. */
