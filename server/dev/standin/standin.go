@@ -34,7 +34,7 @@ type Services struct {
 
 // ReadEnvironment returns the process's non-empty variables over the development defaults.
 func ReadEnvironment() map[string]string {
-	environment := map[string]string{ //nolint:gosec // Development values.
+	environment := map[string]string{
 		"HOST":              "127.0.0.1",
 		"ALLOWED_ORIGINS":   "http://localhost:5173,http://127.0.0.1:5173",
 		"DATABASE_URL":      DefaultDatabaseURL,

@@ -10,6 +10,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -42,17 +43,20 @@ type Server struct {
 // stand-in even if the real service is configured, so that a test can stop it.
 type Env map[string]string
 
-// NewServer starts a server on a new database. It stops when the test ends.
+// NewServer starts a server on an empty database. It stops when the test ends.
 func NewServer(t *testing.T, overrides ...Env) *Server {
 	t.Helper()
 	environment := standin.ReadEnvironment()
 	environment["JOB_POLL_INTERVAL"] = "20ms"
+	// Tests can share one Mailpit server, so each has its own operator.
+	environment["OPERATOR_EMAIL"] = uuid.NewString() + "@treadle.test"
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
-	services, cleanUp, err := standin.StartTemporary(t.Context(), environment)
+	environment["DATABASE_URL"] = acquireDatabase(t, environment["DATABASE_URL"])
+	services, err := standin.Start(t.Context(), environment, t.TempDir())
 	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, cleanUp()) })
+	t.Cleanup(services.Close)
 	return (&Server{Services: services, t: t, elapsed: new(atomic.Int64)}).StartInstance()
 }
 

@@ -2,9 +2,7 @@ package app
 
 import (
 	"context"
-	"errors"
 	"io"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -15,7 +13,7 @@ import (
 
 // Migrate applies the pending migrations to the database at databaseURL.
 func Migrate(databaseURL string) error {
-	return runWithDatabase(databaseURL, migrations.Apply)
+	return database.RunWithConnection(databaseURL, migrations.Apply)
 }
 
 // RunAdmin runs the operator's command args on the database at databaseURL.
@@ -24,22 +22,10 @@ func RunAdmin(ctx context.Context, databaseURL string, args []string, output io.
 	if err != nil {
 		return err
 	}
-	return runWithDatabase(databaseURL, func(db *gorm.DB) error {
+	return database.RunWithConnection(databaseURL, func(db *gorm.DB) error {
 		if err := migrations.CheckApplied(db); err != nil {
 			return err
 		}
 		return command(ctx, db, commandArgs, output)
 	})
-}
-
-func runWithDatabase(databaseURL string, run func(*gorm.DB) error) error {
-	settings, err := database.ParseURL(databaseURL)
-	if err != nil {
-		return err
-	}
-	db, err := database.Open(settings, time.Now)
-	if err != nil {
-		return err
-	}
-	return errors.Join(run(db), database.Close(db))
 }

@@ -75,6 +75,19 @@ func Open(settings *mysql.Config, now func() time.Time) (*gorm.DB, error) {
 	})
 }
 
+// RunWithConnection opens the database at databaseURL for the duration of run.
+func RunWithConnection(databaseURL string, run func(*gorm.DB) error) error {
+	settings, err := ParseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	db, err := Open(settings, time.Now)
+	if err != nil {
+		return err
+	}
+	return errors.Join(run(db), Close(db))
+}
+
 // Close closes the connections of db.
 func Close(db *gorm.DB) error {
 	pool, err := db.DB()
