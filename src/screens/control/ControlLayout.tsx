@@ -1,34 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {selectConnectionState} from '../../store/devicesSlice';
-import {useAppSelector} from '../../store/hooks';
-import {selectSession} from '../../store/sessionSlice';
+import type {Device} from '../../domain/device';
 import {radius, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
+import {useConnectionAppearance} from '../home/useConnectionAppearance';
 import {ConnectionNotice} from './ConnectionNotice';
 
-const CONNECTION_APPEARANCE = {
-  connected: {label: 'Connected', color: 'success'},
-  connecting: {label: 'Connecting…', color: 'warning'},
-  reconnecting: {label: 'Reconnecting…', color: 'warning'},
-  disconnected: {label: 'Not connected', color: 'textSecondary'},
-} as const;
-
 interface Props {
-  title: string;
+  device: Device;
+  title?: string;
   /** Holds Stop, and never scrolls. */
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** The frame that the control panels share. */
-export function ControlLayout({title, footer, children}: Props): ReactElement {
+export function ControlLayout({
+  device,
+  title = device.name,
+  footer,
+  children,
+}: Props): ReactElement {
+  const navigation = useNavigation();
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={<ConnectionLabel />} />}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={<ConnectionLabel />}
+          action={
+            <IconButton
+              icon="information-outline"
+              label="Diagnostics"
+              onPress={() =>
+                navigation.navigate('Diagnostics', {deviceId: device.id})
+              }
+            />
+          }
+        />
+      }
       footer={footer}>
       <ConnectionNotice />
       {children}
@@ -38,12 +53,7 @@ export function ControlLayout({title, footer, children}: Props): ReactElement {
 
 function ConnectionLabel(): ReactElement {
   const colors = useColors();
-  const connection = useAppSelector(state =>
-    selectSession(state)?.isReconnecting
-      ? 'reconnecting'
-      : selectConnectionState(state),
-  );
-  const {label, color} = CONNECTION_APPEARANCE[connection];
+  const {label, color} = useConnectionAppearance();
   return (
     <View style={styles.connection}>
       <View style={[styles.dot, {backgroundColor: colors[color]}]} />

@@ -5,11 +5,12 @@ import {ProgressRing} from '../../components/ProgressRing';
 import {radius, sizes, spacing, typography} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 
-const MAX_DIAMETER = 224;
+const MAX_DIAMETER = 216;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.27;
 /** The width that a step button and its margins take on each side. */
 const SIDE_WIDTH = sizes.beltControl + spacing.md + spacing.sm;
-const SHORT_VALUE_LENGTH = 3;
+/** Each character beyond the three of "4.2" shrinks the figure by this factor. */
+const SCALE_PER_EXTRA_CHARACTER = 0.85;
 /** The ring has a fixed size, so its text follows the phone's text size less. */
 const MAX_FONT_SCALE = 1.2;
 
@@ -31,7 +32,7 @@ export function Dial({progress, status, value, caption}: Props): ReactElement {
     Math.round(height * MAX_WINDOW_HEIGHT_FRACTION),
   );
   const scale =
-    (diameter / MAX_DIAMETER) * (value.length > SHORT_VALUE_LENGTH ? 0.82 : 1);
+    (diameter / MAX_DIAMETER) * SCALE_PER_EXTRA_CHARACTER ** (value.length - 3);
   const {fontSize, lineHeight} = typography.figureHuge;
   return (
     <ProgressRing progress={progress} size={diameter}>

@@ -33,6 +33,7 @@ export function PetPanel({device, modeChips, onLeave}: Props): ReactElement {
   const {hasSeenPetAdvice} = useAppSelector(selectSettings);
   return (
     <ControlLayout
+      device={device}
       title="Pet Mode"
       footer={
         <>
@@ -43,7 +44,7 @@ export function PetPanel({device, modeChips, onLeave}: Props): ReactElement {
       {modeChips}
       <SpeedCapNotice device={device} />
       <SpeedControl device={device} mode="pet" />
-      <PetFigures />
+      {!isIdle && <PetFigures />}
       {isIdle && !hasSeenPetAdvice && <PetAdviceDialog onCancel={onLeave} />}
     </ControlLayout>
   );

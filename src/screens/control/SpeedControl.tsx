@@ -10,7 +10,7 @@ import {selectUnits} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSpeedKmh, selectTargetSpeedKmh} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
-import {selectStatusLabel} from '../session/selectStatusLabel';
+import {selectStatusLabel} from '../session/statusSelectors';
 import {Dial} from './Dial';
 import {StepButton, type StepDirection} from './StepButton';
 

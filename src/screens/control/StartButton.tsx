@@ -5,7 +5,8 @@ import {useServices, useTasks} from '../../contexts/RuntimeContext';
 import {isSupervisedMode, type Session} from '../../domain/session';
 import {selectConnectionState} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
-import {selectSession, selectStopState} from '../../store/sessionSlice';
+import {selectSession} from '../../store/sessionSlice';
+import {selectIsStopping} from '../session/statusSelectors';
 
 const ACTION_APPEARANCE = {
   start: {label: 'Start', icon: 'play'},
@@ -28,8 +29,7 @@ export function StartButton({onStart, style}: Props): ReactElement {
   const session = useAppSelector(selectSession);
   const isDeviceReady = useAppSelector(
     state =>
-      selectConnectionState(state) === 'connected' &&
-      selectStopState(state) === 'none',
+      selectConnectionState(state) === 'connected' && !selectIsStopping(state),
   );
   const action = getAction(session);
   const handlers = {

@@ -13,7 +13,7 @@ import {
 import {useAppSelector} from '../../store/hooks';
 import {selectSession, selectTotals} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
-import {selectStatusLabel} from '../session/selectStatusLabel';
+import {selectStatusLabel} from '../session/statusSelectors';
 import {ControlLayout} from './ControlLayout';
 import {Dial} from './Dial';
 import {IntensityCard} from './IntensityCard';
@@ -57,7 +57,7 @@ export function VibrationPanel({device, modeChips}: Props): ReactElement {
 
   return (
     <ControlLayout
-      title={device.name}
+      device={device}
       footer={
         <MotionControls
           onStart={() => workout.startVibration({mode, intensity, minutes})}

@@ -14,21 +14,30 @@ import {selectTotals} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
 import {GoalProgress} from './GoalProgress';
 
-export function WalkFigures(): ReactElement {
+interface Props {
+  /** Puts the time in the row of the other figures. */
+  isCompact: boolean;
+}
+
+export function WalkFigures({isCompact}: Props): ReactElement {
   const units = useAppSelector(selectUnits);
   const profile = useAppSelector(selectProfile);
   const totals = useAppSelector(selectTotals);
+  const time = formatDuration(totals.durationSec);
   return (
     <Card style={styles.card}>
-      <View accessible>
-        <AppText isCentered variant="caption" color="textSecondary">
-          Time
-        </AppText>
-        <AppText isCentered variant="figureLarge">
-          {formatDuration(totals.durationSec)}
-        </AppText>
-      </View>
+      {!isCompact && (
+        <View accessible>
+          <AppText isCentered variant="caption" color="textSecondary">
+            Time
+          </AppText>
+          <AppText isCentered variant="figureLarge">
+            {time}
+          </AppText>
+        </View>
+      )}
       <View style={styles.figures}>
+        {isCompact && <Figure value={time} label="time" />}
         <Figure value={formatDistance(totals.distanceM, units)} label={units} />
         <Figure value={formatInteger(totals.steps)} label="steps" />
         <Figure value={formatInteger(totals.calories)} label="kcal" />

@@ -25,9 +25,9 @@ export function SessionAlerts(): ReactElement {
           tone="error"
           icon="alert-octagon"
           title="Your device may still be moving"
-          message="Stop it with the remote or the power switch."
+          message="Use the remote or the power switch."
           action={{
-            label: 'Dismiss',
+            label: "It's stopped",
             onPress: () => workout.dismissStopWarning(),
           }}
         />

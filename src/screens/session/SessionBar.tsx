@@ -18,7 +18,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectSpeedKmh, selectTotals} from '../../store/sessionSlice';
 import type {RootState} from '../../store/store';
 import {spacing} from '../../theme/tokens';
-import {selectStatusLabel} from './selectStatusLabel';
+import {selectStatusLabel} from './statusSelectors';
 import {StopButton} from './StopButton';
 
 /** The bar shares the window with a screen, so it follows the text size less. */

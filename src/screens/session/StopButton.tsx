@@ -1,20 +1,15 @@
 import type {ReactElement} from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useServices, useTasks} from '../../contexts/RuntimeContext';
 import {radius, shadows, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 
-const SMALL_WINDOW_HEIGHT = 740;
-const LARGE_STOP_HEIGHT = {smallWindow: 96, regular: 168};
+const LARGE_STOP_HEIGHT = {short: 96, regular: 168};
 
 function useStop(): () => void {
   const {workout} = useTasks();
@@ -46,9 +41,7 @@ export function StopButton({
 /** A Stop that the user can press without looking at the phone. */
 export function LargeStopButton(): ReactElement {
   const colors = useColors();
-  const isWindowSmall = useWindowDimensions().height < SMALL_WINDOW_HEIGHT;
-  const minHeight =
-    LARGE_STOP_HEIGHT[isWindowSmall ? 'smallWindow' : 'regular'];
+  const minHeight = LARGE_STOP_HEIGHT[useIsWindowShort() ? 'short' : 'regular'];
   return (
     <Touchable
       aria-label="Stop"

@@ -13,6 +13,7 @@ const AUTOMATIC_REASONS: EndReason[] = [
   'deviceStopped',
   'pauseTimeout',
   'linkLost',
+  'linkLostWhilePaused',
 ];
 
 /** Opens the Summary when a session's workout is saved. */

@@ -1,10 +1,10 @@
 import {useNavigation, useNavigationState} from '@react-navigation/native';
-import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconBadge} from '../../components/IconBadge';
 import {IconButton} from '../../components/IconButton';
+import {formatTimeOfDay} from '../../domain/localDate';
 import type {Workout} from '../../domain/workout';
 import {radius, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
@@ -15,7 +15,7 @@ export function SummaryHeading({workout}: {workout: Workout}): ReactElement {
   // Stop in the session bar opens the Summary over whatever the user was doing.
   const coversScreen = useNavigationState(state => state.index > 1);
   const timeRange = [workout.startedAt, workout.endedAt]
-    .map(time => format(time, 'H:mm'))
+    .map(formatTimeOfDay)
     .join(' – ');
   return (
     <View style={styles.heading}>

@@ -8,21 +8,31 @@ import {
 } from '../../store/sessionSlice';
 import type {RootState} from '../../store/store';
 
+/** True from Stop until the device stands still. */
+export function selectIsStopping(state: RootState): boolean {
+  return (
+    selectStopState(state) !== 'none' && selectMotion(state) !== 'stationary'
+  );
+}
+
 /** What the device is doing, in one or two words. */
 export function selectStatusLabel(state: RootState): string {
   const session = selectSession(state);
-  if (selectStopState(state) !== 'none') {
+  if (selectConnectionState(state) !== 'connected' || session?.isReconnecting) {
+    return 'No signal';
+  }
+  if (selectIsStopping(state)) {
     return 'Stopping…';
   }
   if (!session) {
-    return selectConnectionState(state) === 'connected' ? 'Ready' : 'Waiting';
-  }
-  if (session.isReconnecting) {
-    return 'No signal';
+    return selectMotion(state) === 'stationary' ? 'Ready' : 'Not recording';
   }
   switch (session.phase) {
     case 'starting':
-      return selectMotion(state) === 'countdown' ? 'Get ready…' : 'Starting…';
+      if (selectMotion(state) === 'countdown') {
+        return 'Get ready…';
+      }
+      return session.mode === 'auto' ? 'Step on' : 'Starting…';
     case 'running':
       return isVibrationMode(session.mode)
         ? MODE_APPEARANCE[session.mode].label
