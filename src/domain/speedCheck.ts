@@ -28,3 +28,13 @@ export function isOvershoot(
     isSteady && ratio >= MPH_RATIO.min && reported !== write.speedBefore;
   return ratio <= MPH_RATIO.max && (isFarPastTarget || isHoldingMph);
 }
+
+/** True when a steady `reported` shows that a target sent as mph was taken as km/h. */
+export function isUndershoot(write: SpeedWrite, reported: CentiKmh): boolean {
+  const ratio = write.speed / reported;
+  return (
+    ratio >= MPH_RATIO.min &&
+    ratio <= MPH_RATIO.max &&
+    reported !== write.speedBefore
+  );
+}

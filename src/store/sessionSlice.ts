@@ -108,7 +108,7 @@ export const sessionSlice = createSlice({
     selectTargetSpeedKmh: state => state.targetSpeedKmh,
     selectInclinePercent: state => state.inclinePercent,
     selectStopState: state => state.stopState,
-    selectUnsavedWorkouts: state => state.unsavedWorkouts,
+
     selectHasSaveFailed: state => state.hasSaveFailed,
     /** A new object each time that a session ends or a retry saves it. */
     selectLastEnded: state => state.lastEnded,
@@ -157,7 +157,7 @@ export const {
   selectTargetSpeedKmh,
   selectInclinePercent,
   selectStopState,
-  selectUnsavedWorkouts,
+
   selectHasSaveFailed,
   selectLastEnded,
   selectLiveWorkouts,

@@ -76,6 +76,31 @@ describe.each(['ftmsPad', 'fullPad'] as const)(
   },
 );
 
+test('a km/h pad that was mistaken for an mph pad recovers after one walk', async () => {
+  const {phone, pad} = await connectSimulatedDevice('ftmsPad', {
+    isTargetUnitVerified: false,
+  });
+  const walkAtRemoteSpeed = async (afterTap = () => {}) => {
+    phone.workout.startWalk();
+    await phone.advanceSec(8);
+    pad.remote.setSpeed(3.5);
+    await phone.advanceSec(5);
+    phone.workout.stepSpeed(1);
+    afterTap();
+    await phone.advanceSec(10);
+    const {speedKmh} = pad.getState();
+    phone.workout.stop();
+    await phone.advanceSec(15);
+    return speedKmh;
+  };
+  await walkAtRemoteSpeed(() => pad.remote.setSpeed(5.5));
+  expect(phone.activeDevice.targetUnit).toBe('mph');
+
+  await walkAtRemoteSpeed();
+
+  expect(await walkAtRemoteSpeed()).toBe(3.6);
+});
+
 test.each(['fullPad', 'speraxRm01', 'urevoPad'] as const)(
   'Pet Mode in miles never runs %s above 3.0 km/h',
   async modelId => {

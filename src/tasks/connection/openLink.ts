@@ -3,7 +3,7 @@ import type {DeviceLink} from '../../devices/DeviceLink';
 import type {Device} from '../../domain/device';
 import type {Services} from '../../services/Services';
 
-export const CONNECTION_TIMEOUT_MS = 20_000;
+const CONNECTION_TIMEOUT_MS = 20_000;
 
 export function toConnectionTarget(device: Device): ConnectionTarget {
   const {bleId, advertisedName, protocol, targetUnit} = device;

@@ -1,5 +1,5 @@
 import type {Reading} from '../../domain/counters';
-import type {Device} from '../../domain/device';
+import type {Device, TargetUnit} from '../../domain/device';
 import {
   getSpeedRange,
   snapSpeed,
@@ -9,7 +9,11 @@ import {
   type CentiKmh,
   type SpeedRange,
 } from '../../domain/speed';
-import {isOvershoot, type SpeedWrite} from '../../domain/speedCheck';
+import {
+  isOvershoot,
+  isUndershoot,
+  type SpeedWrite,
+} from '../../domain/speedCheck';
 import {createEmitter} from '../../domain/subscription';
 import {selectUnits} from '../../store/accountSlice';
 import {selectSession, setTargetSpeed} from '../../store/sessionSlice';
@@ -118,10 +122,7 @@ export class SpeedController {
       !device.isTargetUnitVerified &&
       isOvershoot(write, reported, isSteady)
     ) {
-      this.devices.recordTargetUnit(device.id, {
-        targetUnit: 'mph',
-        isTargetUnitVerified: false,
-      });
+      this.recordTargetUnit(device, 'mph', false);
       this.overshoots.emit();
     } else if (isSteady && isReached) {
       this.acceptHeldSpeed(device, range, write);
@@ -132,6 +133,10 @@ export class SpeedController {
     ) {
       this.writeTarget(device, range, write.attemptCount + 1);
     } else if (isSteady) {
+      // A change by the remote can pass for an overshoot. This undoes its correction.
+      if (!device.isTargetUnitVerified && isUndershoot(write, reported)) {
+        this.recordTargetUnit(device, 'kmh', false);
+      }
       this.followDevice(range);
     }
   }
@@ -144,11 +149,10 @@ export class SpeedController {
   ): void {
     const isTargetUnitVerified =
       write.speed > range.min && this.reported !== write.speedBefore;
-    if (isTargetUnitVerified) {
-      this.devices.recordTargetUnit(device.id, {
-        targetUnit: device.targetUnit,
-        isTargetUnitVerified,
-      });
+    const {link} = this.monitor;
+    if (isTargetUnitVerified && link) {
+      // The link's unit, because a corrected one applies only to the next link.
+      this.recordTargetUnit(device, link.description.targetUnit, true);
     }
     if (this.target === write.speed) {
       this.followDevice(range);
@@ -156,6 +160,14 @@ export class SpeedController {
       this.confirmed = this.reported;
       this.writeTarget({...device, isTargetUnitVerified}, range);
     }
+  }
+
+  private recordTargetUnit(
+    {id}: Device,
+    targetUnit: TargetUnit,
+    isTargetUnitVerified: boolean,
+  ): void {
+    this.devices.recordTargetUnit(id, {targetUnit, isTargetUnitVerified});
   }
 
   /** With no write outstanding, the target is whatever the remote has set. */
