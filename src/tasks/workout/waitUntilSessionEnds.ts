@@ -7,15 +7,17 @@ export function waitUntilSessionEnds(store: AppStore): Promise<void> {
   return waitWhile(store, selectIsSessionActive);
 }
 
-/** Also waits until a Stop is confirmed, because closing the link would abandon it. */
-export function waitUntilLinkIsFree(store: AppStore): Promise<void> {
-  return waitWhile(
-    store,
-    state =>
-      selectIsSessionActive(state) ||
-      (selectStopState(state) !== 'none' &&
-        selectConnectionState(state) === 'connected'),
+/** True in a session and until its Stop is confirmed: closing the link would abandon it. */
+export function selectIsLinkBusy(state: RootState): boolean {
+  return (
+    selectIsSessionActive(state) ||
+    (selectStopState(state) !== 'none' &&
+      selectConnectionState(state) === 'connected')
   );
+}
+
+export function waitUntilLinkIsFree(store: AppStore): Promise<void> {
+  return waitWhile(store, selectIsLinkBusy);
 }
 
 async function waitWhile(
