@@ -3,52 +3,20 @@ import {createEmitter} from '../../src/domain/subscription';
 import {isVibrationMode, type WorkoutMode} from '../../src/domain/workout';
 import type {CancelTimer, Clock} from '../../src/services/Clock';
 import type {DeviceModel} from './DeviceModel';
+import {
+  createInitialState,
+  ZERO_COUNTERS,
+  type MachineState,
+} from './MachineState';
 import type {Quirks} from './Quirks';
 
 const TICK_MS = 1000;
 const STRIDE_M = 0.7;
 const CALORIES_PER_METRE = 0.05;
 const AUTO_SPEED_KMH = 3.5;
-const ZERO_COUNTERS = {elapsedSec: 0, distanceM: 0, steps: 0, calories: 0};
-
-export type Phase = 'idle' | 'countdown' | 'running' | 'stopping' | 'paused';
 
 /** `standby` is the KingSmith mode that also stops the belt. */
 export type MachineCommand = DeviceCommand | {cmd: 'standby'};
-
-export interface MachineState {
-  phase: Phase;
-  /** The phase in which `stopping` ends. */
-  restPhase: 'idle' | 'paused';
-  remainingCountdownSec: number;
-  isVibrating: boolean;
-  isStandby: boolean;
-  mode: WorkoutMode;
-  speedKmh: number;
-  targetSpeedKmh: number;
-  inclinePercent: number;
-  intensity: number;
-  elapsedSec: number;
-  distanceM: number;
-  steps: number;
-  calories: number;
-}
-
-function createInitialState(model: DeviceModel): MachineState {
-  return {
-    phase: 'idle',
-    restPhase: 'idle',
-    remainingCountdownSec: 0,
-    isVibrating: false,
-    isStandby: false,
-    mode: model.type === 'pad' ? 'manual' : 'flow',
-    speedKmh: 0,
-    targetSpeedKmh: 0,
-    inclinePercent: 0,
-    intensity: 1,
-    ...ZERO_COUNTERS,
-  };
-}
 
 /**
  * The motor and console of a pad or plate, whatever its protocol. It advances

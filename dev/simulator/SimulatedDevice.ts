@@ -6,7 +6,8 @@ import type {
 } from '../../src/services/BleTransport';
 import type {Clock} from '../../src/services/Clock';
 import type {DeviceModel} from './DeviceModel';
-import {Machine, type MachineCommand, type MachineState} from './Machine';
+import {Machine, type MachineCommand} from './Machine';
+import type {MachineState} from './MachineState';
 import {DEFAULT_QUIRKS, type Quirks} from './Quirks';
 import {SimulatedConnection, type WriteOutcome} from './SimulatedConnection';
 import {WIRE_ENCODERS} from './wires';

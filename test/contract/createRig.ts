@@ -25,11 +25,13 @@ export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
   device.overrideQuirks(quirks);
 
   async function connect(target: Partial<ConnectionTarget> = {}) {
+    const controller = new AbortController();
     const connection = connector.connect(
       {bleId: id, advertisedName: device.model.advertisedName, ...target},
-      new AbortController().signal,
+      controller.signal,
     );
-    const [link] = await Promise.all([connection, clock.advance(CONNECT_MS)]);
+    const timeout = clock.advance(CONNECT_MS).then(() => controller.abort());
+    const [link] = await Promise.all([connection, timeout]);
     return link;
   }
 

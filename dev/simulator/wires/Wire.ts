@@ -6,7 +6,8 @@ import type {
   BleCharacteristic,
 } from '../../../src/services/BleTransport';
 import type {DeviceModel} from '../DeviceModel';
-import type {MachineCommand, MachineState} from '../Machine';
+import type {MachineCommand} from '../Machine';
+import type {MachineState} from '../MachineState';
 import type {Quirks} from '../Quirks';
 
 /** What a wire encoder can do with its device. */

@@ -8,7 +8,7 @@ import {
 } from '../../../src/devices/protocols/jsonGatt/codec';
 import {capabilitySchema, type DeviceCommand} from '../../../src/domain/device';
 import {VIBRATION_MODES} from '../../../src/domain/workout';
-import type {Phase} from '../Machine';
+import type {Phase} from '../MachineState';
 import {
   createCharacteristic,
   interpretTarget,

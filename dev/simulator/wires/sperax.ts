@@ -9,7 +9,7 @@ import {
   encodeFrame,
 } from '../../../src/devices/protocols/sperax/framing';
 import {VIBRATION_MODES} from '../../../src/domain/workout';
-import type {MachineState} from '../Machine';
+import type {MachineState} from '../MachineState';
 import {
   createSerialCharacteristics,
   encodeIntBE,
