@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"treadle/server/internal/app"
 	"treadle/server/internal/config"
@@ -62,9 +63,19 @@ func runWithApp(run func(*app.App, config.Config, *slog.Logger) error) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(redisLogger{logger})
 	server, err := app.New(settings, logger, time.Now)
 	if err != nil {
 		return err
 	}
 	return errors.Join(run(server, settings, logger), server.Close())
+}
+
+// redisLogger passes the messages of go-redis to slog. They would otherwise be plain text on stderr.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.DebugContext(ctx, fmt.Sprintf(format, args...))
 }

@@ -123,6 +123,16 @@ func TestTheSocketOfADeletedAccountIsClosed(t *testing.T) {
 	assert.Equal(t, events.CloseUnauthorized, socket.ReadCloseCode())
 }
 
+func TestAPasswordResetClosesTheSocketsOfEarlierTokens(t *testing.T) {
+	t.Parallel()
+	reset := startPasswordReset(t)
+	socket := reset.server.ConnectEvents(reset.user)
+
+	reset.sendConfirmation(reset.code, newPassword).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, events.CloseUnauthorized, socket.ReadCloseCode())
+}
+
 func TestADatabaseOutageDoesNotCloseASocketAsUnauthorized(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -35,13 +35,18 @@ type connection struct {
 // ServeSocket reads the client's token, then sends events until the client leaves, its token is
 // revoked or the hub closes. It closes socket.
 func (h *Hub) ServeSocket(socket *websocket.Conn, authenticate Authenticator) {
-	h.running.Add(1)
-	defer h.running.Done()
 	client := &connection{hub: h, socket: socket, authenticate: authenticate}
+	closeSocket := func() { client.closeSocket(websocket.CloseGoingAway, "") }
+	if !h.trackConnection() {
+		closeSocket()
+		return
+	}
+	defer h.running.Done()
+	defer closeSocket()
 	ctx, cancel := context.WithCancel(h.lifetime)
 	defer cancel()
 	// Closing the socket interrupts a blocked read or write.
-	context.AfterFunc(ctx, func() { client.closeSocket(websocket.CloseGoingAway, "the server is stopping") })
+	context.AfterFunc(ctx, closeSocket)
 
 	socket.SetReadLimit(maxMessageBytes)
 	if err := client.readToken(); err != nil {

@@ -40,8 +40,22 @@ func NewHub(publisher *Publisher) *Hub {
 
 // Close ends the subscription and every connection, and waits for them.
 func (h *Hub) Close() {
+	h.mutex.Lock()
 	h.cancel()
+	h.mutex.Unlock()
 	h.running.Wait()
+}
+
+// trackConnection adds to running, and returns false once Close has been called. http.Server does
+// not wait for upgraded connections, so one can arrive during Close.
+func (h *Hub) trackConnection() bool {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	isOpen := h.lifetime.Err() == nil
+	if isOpen {
+		h.running.Add(1)
+	}
+	return isOpen
 }
 
 // receiveEvents runs until Close. go-redis subscribes again after an outage, and each subscription
