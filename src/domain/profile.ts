@@ -32,16 +32,18 @@ export type Units = UserProfile['units'];
 const {displayNameLength, weightKg, strideCm, goalSteps, goalMinutes} =
   PROFILE_LIMITS;
 
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .refine(
+    name => [...name].length <= displayNameLength,
+    `Use ${displayNameLength} characters or fewer.`,
+  );
+
 /** The fields that a user can change, within the limits that the server applies. */
 export const profileChangesSchema = z
   .object({
-    displayName: z
-      .string()
-      .trim()
-      .refine(
-        name => [...name].length <= displayNameLength,
-        `Use ${displayNameLength} characters or fewer.`,
-      ),
+    displayName: displayNameSchema,
     /** The empty string removes the avatar. */
     avatarUrl: z.string(),
     weightKg: z.number().min(weightKg.min).max(weightKg.max),
@@ -64,16 +66,27 @@ export function applyProfileChanges(
   return avatarUrl ? {...fields, avatarUrl} : fields;
 }
 
+/** The fields that the setup asks for, as a new guest or account has them. */
+const SETUP_DEFAULTS = {
+  weightKg: 70,
+  strideCm: 70,
+  units: 'km',
+  goalSteps: 6000,
+  goalMinutes: 60,
+} as const;
+
+export function hasSetupDefaults(profile: UserProfile): boolean {
+  return Object.entries(SETUP_DEFAULTS).every(
+    ([field, value]) => profile[field as keyof typeof SETUP_DEFAULTS] === value,
+  );
+}
+
 export function createGuestProfile(id: string, createdAt: Date): UserProfile {
   return {
     id,
     isGuest: true,
     displayName: '',
-    weightKg: 70,
-    strideCm: 70,
-    units: 'km',
-    goalSteps: 6000,
-    goalMinutes: 60,
+    ...SETUP_DEFAULTS,
     leaderboardOptIn: false,
     communityRulesAccepted: false,
     createdAt: createdAt.toISOString(),

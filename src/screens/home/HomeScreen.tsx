@@ -6,6 +6,7 @@ import {useAppSelector} from '../../store/hooks';
 import {DeviceCard} from './DeviceCard';
 import {HomeHeader} from './HomeHeader';
 import {MonthGrid} from './MonthGrid';
+import {SetupOffer} from './SetupOffer';
 import {TodayProgress} from './TodayProgress';
 
 export function HomeScreen(): ReactElement | null {
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement | null {
     <Screen header={<HomeHeader profile={profile} today={today} />}>
       <TodayProgress profile={profile} today={today} />
       <DeviceCard />
+      <SetupOffer profile={profile} />
       <MonthGrid userId={profile.id} today={today} />
     </Screen>
   );

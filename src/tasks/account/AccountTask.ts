@@ -12,11 +12,13 @@ import type {
   PasswordResetConfirmation,
 } from '../../api/generated';
 import {toRequestFailure} from '../../api/RequestError';
+import {uploadMedia} from '../../api/uploadMedia';
 import {
   profileChangesSchema,
   type ProfileChanges,
   type UserProfile,
 } from '../../domain/profile';
+import type {PickedImage} from '../../services/ImagePicker';
 import {createAccountState} from '../../storage/accountState';
 import {ProfileRepository} from '../../storage/ProfileRepository';
 import {refreshProfile, selectProfile} from '../../store/accountSlice';
@@ -100,12 +102,14 @@ export class AccountTask {
    * `sync.syncNow()` where the server must know them before the next request.
    */
   async updateProfile(changes: ProfileChanges): Promise<void> {
-    const profile = await this.profiles.addChanges(
-      this.requireProfile().id,
-      profileChangesSchema.parse(changes),
-    );
-    this.context.store.dispatch(refreshProfile(profile));
-    this.sync.requestSync();
+    await this.saveChanges(this.requireProfile().id, changes);
+  }
+
+  /** Uploads `image` as the avatar. It needs the network, and rejects for a guest. */
+  async uploadAvatar(image: PickedImage, signal?: AbortSignal): Promise<void> {
+    const {id} = this.requireProfile({isGuest: false});
+    const avatarUrl = await uploadMedia(this.context.http, image, {signal});
+    await this.saveChanges(id, {avatarUrl});
   }
 
   acceptGuestMerge(): Promise<void> {
@@ -150,6 +154,18 @@ export class AccountTask {
       const {id} = this.requireProfile({isGuest: true});
       return this.activeUser.deactivate({userId: id, scope: 'all'});
     });
+  }
+
+  private async saveChanges(
+    userId: string,
+    changes: ProfileChanges,
+  ): Promise<void> {
+    const profile = await this.profiles.addChanges(
+      userId,
+      profileChangesSchema.parse(changes),
+    );
+    this.context.store.dispatch(refreshProfile(profile));
+    this.sync.requestSync();
   }
 
   private authenticate(

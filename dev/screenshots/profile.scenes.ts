@@ -1,0 +1,133 @@
+import type {SyncStatus} from '../../src/store/syncSlice';
+import {pairDevice} from '../browser/deviceSteps';
+import {test} from '../browser/fixtures';
+import type {Phone} from '../browser/Phone';
+import {overrideProfile, SCENE_TIME} from './historyData';
+
+const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh';
+
+async function overrideSyncStatus(
+  phone: Phone,
+  status: Partial<SyncStatus>,
+): Promise<void> {
+  await phone.page.evaluate(payload => {
+    window.preview.runtime.store.dispatch({
+      type: 'sync/updateSyncStatus',
+      payload,
+    });
+  }, status);
+}
+
+async function scrollTo(phone: Phone, text: string | RegExp): Promise<void> {
+  await phone.getText(text).evaluate(element => element.scrollIntoView());
+}
+
+async function captureDialog(
+  phone: Phone,
+  control: string | RegExp,
+  name: string,
+): Promise<void> {
+  await phone.tap(control);
+  await phone.capture(name);
+  await phone.tap('Cancel');
+}
+
+async function openWithTwoDevices(
+  phone: Phone,
+  displayName: string,
+): Promise<void> {
+  await pairDevice(phone, /Treadle Plate/);
+  await overrideProfile(phone, {
+    isGuest: false,
+    displayName,
+    email: 'sam@example.com',
+  });
+  await phone.tap('Profile');
+  await pairDevice(phone, /Stride S1/);
+}
+
+test.beforeEach(({phone}) => {
+  test.slow();
+  return phone.launchAsGuest({now: SCENE_TIME});
+});
+
+test('Profile of a guest', async ({phone}) => {
+  await phone.tap('Profile');
+  await phone.capture('profile-guest');
+  await phone.tap(/^Daily goal/);
+  await phone.fill('Steps', '500');
+  await captureDialog(phone, 'Save', 'profile-goal-error');
+  await captureDialog(phone, /^Units/, 'profile-units');
+  await scrollTo(phone, /^Treadle \d/);
+  await phone.capture('profile-guest-end');
+  await captureDialog(phone, 'Erase my data', 'profile-erase');
+});
+
+test('Profile of a signed-in user', async ({phone}) => {
+  await openWithTwoDevices(phone, 'Sam');
+  await scrollTo(phone, 'Sam');
+  await phone.page.mouse.wheel(0, -1000);
+  await phone.capture('profile');
+  await captureDialog(phone, 'Edit profile', 'profile-edit');
+  await scrollTo(phone, /^Treadle \d/);
+  await phone.capture('profile-end');
+  await overrideSyncStatus(phone, {isOnline: false, pendingCount: 2});
+  await captureDialog(phone, 'Sign out', 'profile-sign-out');
+  await captureDialog(phone, 'Delete account', 'profile-delete');
+  await phone.tap(/^Treadle Plate/);
+  await phone.capture('profile-device-inactive');
+  await captureDialog(phone, 'Remove device', 'profile-device-remove');
+});
+
+test('Profile with long names, a failed backup and a session', async ({
+  phone,
+}) => {
+  await openWithTwoDevices(phone, LONG_NAME);
+  await overrideProfile(phone, {
+    units: 'mi',
+    goalSteps: 100_000,
+    goalMinutes: 720,
+  });
+  await overrideSyncStatus(phone, {
+    pendingCount: 12,
+    lastError:
+      'Something went wrong on our side. Please try again in a moment.',
+  });
+  await phone.tap(/^Stride S1/);
+  await phone.tap('Rename');
+  await phone.fill('Name', 'The walking pad under the old study desk');
+  await phone.tap('Save');
+  await phone.page.evaluate(() =>
+    window.preview.bluetooth.getDevice('ftmsPad').remote.start(4),
+  );
+  await phone.skip(90_000);
+  await phone.capture('profile-device-session');
+  await phone.tap('Back');
+  await phone.getControl('Edit profile').scrollIntoViewIfNeeded();
+  await phone.capture('profile-long');
+});
+
+test('Reminders', async ({phone}) => {
+  await phone.page.evaluate(() => {
+    window.preview.standIns.reminders.permissionStatus = 'blocked';
+  });
+  await phone.tap('Profile');
+  await phone.tap('Time to move at 11:00');
+  await scrollTo(phone, 'Reminders');
+  await phone.capture('profile-reminders-off');
+  await phone.tap(/^Time to move 11:00/);
+  await phone.capture('profile-reminder');
+  await captureDialog(phone, /^Change time/, 'profile-reminder-time');
+});
+
+test('Setup', async ({phone}) => {
+  await phone.getControl('Set up').scrollIntoViewIfNeeded();
+  await phone.capture('setup-offer');
+  await phone.tap('Set up');
+  await phone.tap('Miles');
+  await phone.capture('setup-units');
+  for (const name of ['setup-weight', 'setup-stride', 'setup-goal']) {
+    await phone.tap('Next');
+    await phone.capture(name);
+  }
+});

@@ -1,0 +1,83 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {useServices} from '../../contexts/RuntimeContext';
+import type {UserProfile} from '../../domain/profile';
+import type {PickedImage} from '../../services/ImagePicker';
+import {spacing} from '../../theme/tokens';
+
+const AVATAR_SIZE = 88;
+
+/** A change of avatar that is not saved yet. */
+export type AvatarEdit = PickedImage | 'remove';
+
+interface Props {
+  profile: UserProfile;
+  edit?: AvatarEdit;
+  isDisabled: boolean;
+  onChange: (edit: AvatarEdit) => void;
+}
+
+export function AvatarPicker({
+  profile,
+  edit,
+  isDisabled,
+  onChange,
+}: Props): ReactElement {
+  const {imagePicker} = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+  const imageUrl =
+    edit === 'remove' ? undefined : (edit?.uri ?? profile.avatarUrl);
+
+  function pickImage(): void {
+    setHasFailed(false);
+    imagePicker.pick().then(
+      image => image && onChange(image),
+      () => setHasFailed(true),
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Avatar
+          isOwn
+          name={profile.displayName}
+          imageUrl={imageUrl}
+          size={AVATAR_SIZE}
+        />
+        <View style={styles.buttons}>
+          <Button
+            label={imageUrl ? 'Change photo' : 'Add a photo'}
+            variant="tonal"
+            size="pill"
+            isDisabled={isDisabled}
+            onPress={pickImage}
+          />
+          {imageUrl ? (
+            <Button
+              label="Remove photo"
+              variant="dangerText"
+              size="pill"
+              isDisabled={isDisabled}
+              onPress={() => onChange('remove')}
+            />
+          ) : null}
+        </View>
+      </View>
+      {hasFailed && (
+        <Banner
+          tone="error"
+          message="That photo couldn’t be opened. Please choose another."
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  buttons: {flex: 1},
+});

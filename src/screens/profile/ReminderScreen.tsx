@@ -1,0 +1,140 @@
+import {useState, type ReactElement} from 'react';
+import {Controller} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ChoiceList} from '../../components/ChoiceList';
+import {IconButton} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SectionTitle} from '../../components/SectionTitle';
+import {useTasks} from '../../contexts/RuntimeContext';
+import {
+  REMINDER_KINDS,
+  reminderSchema,
+  type Reminder,
+} from '../../domain/reminder';
+import type {RootScreenProps} from '../../navigation/routes';
+import {DayPicker} from './DayPicker';
+import {REMINDER_APPEARANCE} from './reminderText';
+import {SubmitDialog} from './SubmitDialog';
+import {TimeField} from './TimeField';
+import {useSaveForm, useSubmission} from './useSaveForm';
+
+const KIND_CHOICES = REMINDER_KINDS.map(value => ({
+  value,
+  ...REMINDER_APPEARANCE[value],
+}));
+
+function createReminder(): Reminder {
+  return {
+    id: createUuid(),
+    kind: 'move',
+    time: '15:00',
+    days: [1, 2, 3, 4, 5],
+    enabled: true,
+  };
+}
+
+/** Adds or edits a reminder. Saving switches it on, as an alarm clock does. */
+export function ReminderScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Reminder'>): ReactElement {
+  const {reminders} = useTasks();
+  const existing = route.params?.reminder;
+  const [initial] = useState(existing ?? createReminder);
+  const {form, submission} = useSaveForm(reminderSchema, initial, reminder =>
+    reminders
+      .save({...reminder, enabled: true})
+      .then(() => navigation.goBack()),
+  );
+  const {errorMessage, isSubmitting, submit} = submission;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={existing ? 'Edit reminder' : 'New reminder'}
+          action={
+            existing && (
+              <DeleteReminderButton
+                id={existing.id}
+                onDeleted={() => navigation.goBack()}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          <Button label="Save" isLoading={isSubmitting} onPress={submit} />
+        </>
+      }>
+      <Controller
+        control={form.control}
+        name="time"
+        render={({field}) => (
+          <TimeField time={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="days"
+        render={({field, fieldState}) => (
+          <DayPicker
+            days={field.value}
+            errorMessage={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <SectionTitle>Remind me about</SectionTitle>
+      <Controller
+        control={form.control}
+        name="kind"
+        render={({field}) => (
+          <ChoiceList
+            choices={KIND_CHOICES}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+interface DeleteButtonProps {
+  id: string;
+  onDeleted: () => void;
+}
+
+function DeleteReminderButton({
+  id,
+  onDeleted,
+}: DeleteButtonProps): ReactElement {
+  const {reminders} = useTasks();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const submission = useSubmission(() => reminders.remove(id).then(onDeleted));
+  return (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete reminder"
+        color="error"
+        backgroundColor="surface"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <SubmitDialog
+          isDestructive
+          title="Delete this reminder?"
+          submitLabel="Delete"
+          submission={submission}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
