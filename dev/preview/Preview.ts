@@ -8,7 +8,10 @@ export interface Preview {
   runtime: Runtime;
   clock: PreviewClock;
   bluetooth: SimulatedBleTransport;
-  standIns: Omit<StandIns, 'storage' | 'tokenStore' | 'imagePicker' | 'files'>;
+  standIns: Omit<
+    StandIns,
+    'storage' | 'tokenStore' | 'imagePicker' | 'files' | 'sockets'
+  >;
 }
 
 declare global {

@@ -4,6 +4,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import {createDeviceConnector} from '../../src/devices/createDeviceConnector';
 import {createRuntime} from '../../src/runtime';
+import {webSocketConnector} from '../../src/services/SocketConnector';
 import {SimulatedBleTransport} from '../simulator/SimulatedBleTransport';
 import {createStandIns} from '../standIns/createStandIns';
 import {browserFiles, browserImagePicker} from './browserFiles';
@@ -24,6 +25,7 @@ const runtime = createRuntime({
   tokenStore: browserTokenStore,
   imagePicker: browserImagePicker,
   files: browserFiles,
+  sockets: webSocketConnector,
   httpAdapter: createHttpAdapter(standIns.network),
   serverUrl:
     new URLSearchParams(location.search).get('server') ?? DEFAULT_SERVER_URL,
