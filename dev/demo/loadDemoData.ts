@@ -13,18 +13,22 @@ import {noOpCrashReporter} from '../../src/services/CrashReporter';
 import {MemoryTokenStore} from '../standIns/MemoryTokenStore';
 import {createDemoWorkouts, DEMO_GOALS} from './createDemoWorkouts';
 import {DEMO_LOGINS, type DemoLogin} from './demoLogins';
+import {loadDemoPosts} from './loadDemoPosts';
 
-/** Creates the demo accounts and their last month of workouts. Idempotent. */
+/** Creates the demo accounts, their last month of workouts and their posts. Idempotent. */
 export async function loadDemoData(serverUrl: string): Promise<void> {
+  const clients = new Map<string, AxiosInstance>();
   for (const login of DEMO_LOGINS) {
-    await loadDemoAccount(serverUrl, login);
+    clients.set(login.displayName, await loadDemoAccount(serverUrl, login));
   }
+  await loadDemoPosts(clients);
 }
 
+/** Resolves to the account's signed-in HTTP client. */
 async function loadDemoAccount(
   serverUrl: string,
   {displayName, ...credentials}: DemoLogin,
-): Promise<void> {
+): Promise<AxiosInstance> {
   const accessToken = new AccessToken(new MemoryTokenStore());
   const http = createHttpClient(
     {serverUrl, crashReporter: noOpCrashReporter},
@@ -52,6 +56,7 @@ async function loadDemoAccount(
       }
     }
   }
+  return http;
 }
 
 async function signInOrRegister(

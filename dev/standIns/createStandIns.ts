@@ -11,6 +11,7 @@ import {FakeNetworkMonitor} from './FakeNetworkMonitor';
 import {FakeNotifier} from './FakeNotifier';
 import {FakePermissions} from './FakePermissions';
 import {FakeReminderScheduler} from './FakeReminderScheduler';
+import {FakeSocketConnector} from './FakeSocketConnector';
 import {MemoryKeyValueStore} from './MemoryKeyValueStore';
 import {MemoryTokenStore} from './MemoryTokenStore';
 import {SvgGradient} from './SvgGradient';
@@ -23,6 +24,7 @@ export interface StandIns extends Omit<
   storage: MemoryKeyValueStore;
   tokenStore: MemoryTokenStore;
   network: FakeNetworkMonitor;
+  sockets: FakeSocketConnector;
   lifecycle: FakeAppLifecycle;
   crashReporter: FakeCrashReporter;
   haptics: FakeHaptics;
@@ -43,6 +45,7 @@ export function createStandIns(): StandIns {
     storage: new MemoryKeyValueStore(),
     tokenStore: new MemoryTokenStore(),
     network: new FakeNetworkMonitor(),
+    sockets: new FakeSocketConnector(),
     lifecycle,
     crashReporter: new FakeCrashReporter(),
     haptics: new FakeHaptics(),

@@ -3,6 +3,7 @@ import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {selectProfile} from '../store/accountSlice';
 import {useAppSelector} from '../store/hooks';
 import {authRoutes} from './authRoutes';
+import {communityRoutes} from './communityRoutes';
 import {deviceRoutes} from './deviceRoutes';
 import {historyRoutes} from './historyRoutes';
 import {profileRoutes} from './profileRoutes';
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
         {userId ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            {communityRoutes}
             {deviceRoutes}
             {historyRoutes}
             {profileRoutes}

@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {LocalDate} from '../domain/localDate';
 import type {AuthParamList} from './authRoutes';
+import type {CommunityParamList} from './communityRoutes';
 import type {DeviceParamList} from './deviceRoutes';
 import type {HistoryParamList} from './historyRoutes';
 import type {ProfileParamList} from './profileRoutes';
@@ -21,6 +22,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
+  CommunityParamList &
   DeviceParamList &
   HistoryParamList &
   ProfileParamList;

@@ -16,6 +16,7 @@ import type {NetworkMonitor} from './NetworkMonitor';
 import type {Notifier} from './Notifier';
 import type {Permissions} from './Permissions';
 import type {ReminderScheduler} from './ReminderScheduler';
+import type {SocketConnector} from './SocketConnector';
 import type {TokenStore} from './TokenStore';
 
 /** A gradient from the top left corner to the bottom right corner. */
@@ -29,6 +30,7 @@ export interface Services {
   serverUrl: string;
   /** Replaces the network transport of the HTTP client. */
   httpAdapter?: AxiosAdapter;
+  sockets: SocketConnector;
   clock: Clock;
   connector: DeviceConnector;
   permissions: Permissions;

@@ -8,12 +8,22 @@ import {
 } from 'axios';
 import type {Clock} from '../../src/services/Clock';
 import {accountRoutes} from './accountRoutes';
+import {communityRoutes} from './communityRoutes';
 import {pointsRoutes} from './pointsRoutes';
+import {postRoutes} from './postRoutes';
+import {rewardRoutes} from './rewardRoutes';
 import {Refusal, type Route} from './route';
 import {Tables} from './Tables';
 import {workoutRoutes} from './workoutRoutes';
 
-const routes: Route[] = [...accountRoutes, ...workoutRoutes, ...pointsRoutes];
+const routes: Route[] = [
+  ...accountRoutes,
+  ...workoutRoutes,
+  ...pointsRoutes,
+  ...postRoutes,
+  ...communityRoutes,
+  ...rewardRoutes,
+];
 
 export interface ReceivedRequest {
   /** The method and the path, as in `POST /workouts/batch`. */
@@ -52,6 +62,13 @@ export class FakeServer {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
     const response = toResponse(config, this.receive(config));
+    config.onUploadProgress?.({
+      loaded: 1,
+      total: 1,
+      bytes: 1,
+      progress: 1,
+      lengthComputable: true,
+    });
     if (this.shouldLoseResponses) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }

@@ -3,6 +3,9 @@ import type {
   AuthSession,
   Credentials,
   PointsEntry,
+  Post,
+  Redemption,
+  Reward,
   User,
   Workout,
 } from '../../src/api/generated';
@@ -15,6 +18,16 @@ export interface WorkoutRow {
   workout?: Workout;
 }
 
+export interface PostRow extends Pick<
+  Post,
+  'id' | 'text' | 'imageUrl' | 'createdAt'
+> {
+  sequenceNumber: number;
+  author: Account;
+  likerIds: Set<string>;
+  reporterIds: Set<string>;
+}
+
 /** One user's rows in every table. */
 export interface Account {
   user: User;
@@ -24,11 +37,19 @@ export interface Account {
   workouts: Map<string, WorkoutRow>;
   /** Newest first. */
   ledger: PointsEntry[];
+  /** Newest first. */
+  redemptions: Redemption[];
+  blockedUserIds: Set<string>;
+  /** Uploads that no post uses yet. */
+  unusedMediaUrls: Set<string>;
 }
 
 export class Tables {
   /** By e-mail address. */
   readonly accounts = new Map<string, Account>();
+  /** Newest first. */
+  posts: PostRow[] = [];
+  readonly rewards: Reward[] = [];
   private sequenceNumber = 0;
 
   constructor(private readonly clock: Clock) {}
@@ -63,6 +84,9 @@ export class Tables {
       tokens: new Set(),
       workouts: new Map(),
       ledger: [],
+      redemptions: [],
+      blockedUserIds: new Set(),
+      unusedMediaUrls: new Set(),
     };
     this.accounts.set(email, account);
     return account;
@@ -78,6 +102,32 @@ export class Tables {
     return {token, user: account.user};
   }
 
+  addPost(author: Account, fields: Partial<PostRow> & {text: string}): PostRow {
+    const row = {
+      id: randomUUID(),
+      sequenceNumber: this.takeSequenceNumber(),
+      author,
+      createdAt: this.getTimestamp(),
+      likerIds: new Set<string>(),
+      reporterIds: new Set<string>(),
+      ...fields,
+    };
+    this.posts.unshift(row);
+    return row;
+  }
+
+  addReward(fields: Partial<Reward> & Pick<Reward, 'title' | 'cost'>): Reward {
+    const reward = {
+      id: randomUUID(),
+      description: '',
+      stock: 10,
+      active: true,
+      ...fields,
+    };
+    this.rewards.push(reward);
+    return reward;
+  }
+
   addPointsEntry(
     account: Account,
     entry: Pick<PointsEntry, 'amount' | 'reason' | 'refId'>,
@@ -89,6 +139,11 @@ export class Tables {
 
 export function getBalance({ledger}: Account): number {
   return ledger.reduce((balance, {amount}) => balance + amount, 0);
+}
+
+/** The name that other users see. */
+export function getPublicName({user}: Account): string {
+  return user.displayName || 'Walker';
 }
 
 /** The workouts that are not deleted. */

@@ -34,6 +34,21 @@ export class Refusal extends Error {
   }
 }
 
+export const PAGE_SIZE = 20;
+
+/** Pages `rows` with their offset as the cursor. */
+export function getPage<Row>(
+  rows: Row[],
+  query: RouteRequest['query'],
+): {rows: Row[]; nextCursor?: string} {
+  const start = Number(query.cursor ?? 0);
+  const end = start + Number(query.limit ?? PAGE_SIZE);
+  return {
+    rows: rows.slice(start, end),
+    nextCursor: end < rows.length ? String(end) : undefined,
+  };
+}
+
 export function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   const result = schema.safeParse(body);
   if (!result.success) {

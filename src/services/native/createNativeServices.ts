@@ -1,6 +1,7 @@
 import {createDeviceConnector} from '../../devices/createDeviceConnector';
 import {systemClock} from '../Clock';
 import type {Services} from '../Services';
+import {webSocketConnector} from '../SocketConnector';
 import {appStateLifecycle} from './appStateLifecycle';
 import {createCrashReporter} from './createCrashReporter';
 import {createForegroundService} from './createForegroundService';
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
   const transport = new PlxTransport(permissions, appStateLifecycle);
   return {
     serverUrl: getServerUrl(process.env.TREADLE_SERVER_URL),
+    sockets: webSocketConnector,
     clock: systemClock,
     connector: createDeviceConnector(transport, systemClock),
     permissions,

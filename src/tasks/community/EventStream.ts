@@ -1,0 +1,85 @@
+import type {AccessToken} from '../../api/AccessToken';
+import type {LiveEvent} from '../../api/generated';
+import {zLiveEvent} from '../../api/generated/zod.gen';
+import type {CancelTimer} from '../../services/Clock';
+import type {Services} from '../../services/Services';
+import type {Socket} from '../../services/SocketConnector';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const INVALID_TOKEN_CLOSE_CODE = 4401;
+
+/** The server's live events. It reconnects with backoff until `close` is called. */
+export class EventStream {
+  private socket?: Socket;
+  private cancelRetry?: CancelTimer;
+  private failureCount = 0;
+  private isClosed = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly accessToken: AccessToken,
+    private readonly onEvent: (event: LiveEvent) => void,
+  ) {
+    void this.connect();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.cancelRetry?.();
+    this.socket?.close();
+  }
+
+  private async connect(): Promise<void> {
+    // A locked iPhone refuses keychain reads.
+    const token = await this.accessToken.get().catch(() => null);
+    if (this.isClosed || !token) {
+      return this.scheduleRetry();
+    }
+    const {sockets, serverUrl} = this.services;
+    this.socket = sockets.open(`${serverUrl.replace(/^http/, 'ws')}/events`, {
+      onOpen: () => this.socket?.send(JSON.stringify({token})),
+      onMessage: text => this.handleMessage(text),
+      onClose: code => {
+        this.socket = undefined;
+        if (code === INVALID_TOKEN_CLOSE_CODE) {
+          this.accessToken.reportUnauthorized(token);
+        }
+        this.scheduleRetry();
+      },
+    });
+  }
+
+  private handleMessage(text: string): void {
+    const event = parseEvent(text);
+    if (event && !this.isClosed) {
+      this.failureCount = 0;
+      this.onEvent(event);
+    }
+  }
+
+  /** The jitter spreads the reconnections that follow a server restart. */
+  private scheduleRetry(): void {
+    if (this.isClosed) {
+      return;
+    }
+    const maxDelayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
+      MAX_RETRY_DELAY_MS,
+    );
+    this.failureCount += 1;
+    this.cancelRetry = this.services.clock.setTimeout(
+      () => void this.connect(),
+      Math.round(maxDelayMs * (1 - Math.random() / 4)),
+    );
+  }
+}
+
+/** Undefined for malformed text and for the event types of a newer server. */
+function parseEvent(text: string): LiveEvent | undefined {
+  try {
+    return zLiveEvent.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
