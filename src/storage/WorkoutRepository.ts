@@ -1,3 +1,4 @@
+import type {z} from 'zod';
 import type {DailyActivity} from '../domain/activity';
 import type {DateRange} from '../domain/localDate';
 import type {LifetimeSummary} from '../domain/records';
@@ -8,8 +9,12 @@ import type {WorkoutPoints} from '../domain/workoutPoints';
 /** `record` is a workout that has just ended on this phone. */
 export type AddCause = 'record' | 'restore' | 'merge';
 
-/** `delete` is the user's deletion on this phone. `wipe` lists no workouts. */
-export type ChangeCause = AddCause | 'delete' | 'upload' | 'download' | 'wipe';
+/**
+ * `delete` is the user's deletion on this phone. `repair` means that an invalid
+ * day was quarantined. `wipe` and `repair` list no workouts.
+ */
+export type ChangeCause =
+  AddCause | 'delete' | 'upload' | 'download' | 'wipe' | 'repair';
 
 export interface WorkoutChange {
   userId: string;
@@ -20,6 +25,20 @@ export interface WorkoutChange {
   updated: Workout[];
   /** Workouts that left History. */
   deleted: Workout[];
+}
+
+/** A small value of the phone that follows the changes of every user's workouts. */
+export interface ProjectionDefinition<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+  defaultValue: Value;
+  /** Returns `current` itself when `change` does not affect it. */
+  applyChange(current: Value, change: WorkoutChange): Value;
+}
+
+export interface Projection<Value> {
+  read(): Promise<Value>;
+  update(transform: (current: Value) => Value): Promise<Value>;
 }
 
 export interface WorkoutCounts {
@@ -50,7 +69,7 @@ export interface DownloadedChanges {
 /**
  * Every user's workouts, with the daily rollups that are derived from them.
  * Each change is atomic and safe to repeat. A method rejects, and changes
- * nothing, when storage fails or holds an invalid value.
+ * nothing, when storage fails. An invalid stored value is repaired first.
  */
 export interface WorkoutRepository {
   /**
@@ -93,6 +112,15 @@ export interface WorkoutRepository {
   removeSynced(userId: string): Promise<void>;
   /** Removes every key under `getUserKeyPrefix(userId)`, whoever wrote it. */
   removeUserData(userId: string): Promise<void>;
+
+  /**
+   * The value is written in the transaction of each change, so it reflects each
+   * exactly once, also after a crash. Its only `wipe` is that of
+   * `removeUserData`. Call it before the first change.
+   */
+  addProjection<Value>(
+    definition: ProjectionDefinition<Value>,
+  ): Projection<Value>;
 
   /** Called after a change is stored. */
   onChange(listener: (change: WorkoutChange) => void): Unsubscribe;

@@ -12,15 +12,19 @@ import type {
   ChangeCause,
   DownloadedChanges,
   PendingChanges,
+  Projection,
+  ProjectionDefinition,
   UploadResult,
   WorkoutChange,
   WorkoutCounts,
   WorkoutRepository,
 } from './WorkoutRepository';
 import {readPending} from './workouts/pendingQueue';
+import {repairWorkouts} from './workouts/repairWorkouts';
 import {readSummary} from './workouts/summaryCache';
 import {dayTable, readState} from './workouts/tables';
-import {Transaction} from './workouts/Transaction';
+import {InvalidValueError, Transaction} from './workouts/Transaction';
+import {updateProjection} from './workouts/updateProjection';
 import type {Edits} from './workouts/WorkoutEditor';
 import {
   addWorkouts,
@@ -38,6 +42,8 @@ import {
 
 const DATES_PER_CHUNK = 100;
 
+const NO_EDITS: Edits = {added: [], updated: [], deleted: []};
+
 /** Create one repository for a storage: it serialises its own transactions only. */
 export function createWorkoutRepository(
   storage: KeyValueStore,
@@ -48,6 +54,7 @@ export function createWorkoutRepository(
 class KeyValueWorkoutRepository implements WorkoutRepository {
   private readonly mutex = new Mutex();
   private readonly changes = createEmitter<WorkoutChange>();
+  private readonly projections: ProjectionDefinition<unknown>[] = [];
 
   constructor(private readonly storage: KeyValueStore) {}
 
@@ -149,36 +156,65 @@ class KeyValueWorkoutRepository implements WorkoutRepository {
 
   async removeSynced(userId: string): Promise<void> {
     await this.transact(userId, removeSyncedWorkouts);
-    this.emitWipe(userId);
+    this.changes.emit({userId, cause: 'wipe', ...NO_EDITS});
   }
 
   async removeUserData(userId: string): Promise<void> {
-    await this.mutex.runExclusive(async () => {
+    const change: WorkoutChange = {userId, cause: 'wipe', ...NO_EDITS};
+    await this.transact(userId, async transaction => {
       const keys = await this.storage.getAllKeys();
       await this.storage.removeMany(
         keys.filter(key => key.startsWith(getUserKeyPrefix(userId))),
       );
+      await this.updateProjections(transaction, change);
     });
-    this.emitWipe(userId);
+    this.changes.emit(change);
+  }
+
+  addProjection<Value>(
+    definition: ProjectionDefinition<Value>,
+  ): Projection<Value> {
+    this.projections.push(definition);
+    const update: Projection<Value>['update'] = transform =>
+      this.mutex.runExclusive(() =>
+        this.runTransaction('', transaction =>
+          updateProjection(transaction, definition, transform),
+        ),
+      );
+    return {read: () => update(current => current), update};
   }
 
   onChange(listener: (change: WorkoutChange) => void): Unsubscribe {
     return this.changes.subscribe(listener);
   }
 
+  /** After an invalid value, repairs the user's tables and calls `run` again. */
   private transact<Result>(
     userId: string,
     run: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.mutex.runExclusive(async () => {
-      const transaction = new Transaction(
-        this.storage,
-        `${getUserKeyPrefix(userId)}workouts/`,
-      );
-      const result = await run(transaction);
-      await transaction.commit();
-      return result;
-    });
+    const prefix = `${getUserKeyPrefix(userId)}workouts/`;
+    return this.mutex.runExclusive(() =>
+      this.runTransaction(prefix, run).catch(async error => {
+        if (!(error instanceof InvalidValueError)) {
+          throw error;
+        }
+        if ((await this.runTransaction(prefix, repairWorkouts)) > 0) {
+          this.changes.emit({userId, cause: 'repair', ...NO_EDITS});
+        }
+        return this.runTransaction(prefix, run);
+      }),
+    );
+  }
+
+  private async runTransaction<Result>(
+    prefix: string,
+    run: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const transaction = new Transaction(this.storage, prefix);
+    const result = await run(transaction);
+    await transaction.commit();
+    return result;
   }
 
   private async edit(
@@ -186,20 +222,30 @@ class KeyValueWorkoutRepository implements WorkoutRepository {
     cause: ChangeCause,
     run: (transaction: Transaction) => Promise<Edits>,
   ): Promise<Edits> {
-    const edits = await this.transact(userId, run);
-    if (Object.values(edits).some(workouts => workouts.length > 0)) {
-      this.changes.emit({userId, cause, ...edits});
+    const change = await this.transact(userId, async transaction => {
+      const edits = await run(transaction);
+      if (Object.values(edits).every(workouts => workouts.length === 0)) {
+        return null;
+      }
+      await this.updateProjections(transaction, {userId, cause, ...edits});
+      return {userId, cause, ...edits};
+    });
+    if (change) {
+      this.changes.emit(change);
     }
-    return edits;
+    return change ?? NO_EDITS;
   }
 
-  private emitWipe(userId: string): void {
-    this.changes.emit({
-      userId,
-      cause: 'wipe',
-      added: [],
-      updated: [],
-      deleted: [],
-    });
+  private async updateProjections(
+    transaction: Transaction,
+    change: WorkoutChange,
+  ): Promise<void> {
+    await Promise.all(
+      this.projections.map(definition =>
+        updateProjection(transaction, definition, current =>
+          definition.applyChange(current, change),
+        ),
+      ),
+    );
   }
 }

@@ -159,7 +159,9 @@ export function invalidateHistoryOnChange(
 ): Unsubscribe {
   return workouts.onChange(({cause, added, deleted}) => {
     const hasActivityChanged =
-      cause === 'wipe' || added.length > 0 || deleted.length > 0;
+      ['wipe', 'repair'].includes(cause) ||
+      added.length > 0 ||
+      deleted.length > 0;
     dispatch(
       hasActivityChanged
         ? refetchHistory()

@@ -1,10 +1,22 @@
 import type {z} from 'zod';
+import {parseJson} from '../../domain/parseJson';
 import type {KeyValueStore} from '../../services/KeyValueStore';
 
 /** Values of one schema, stored under the keys `<prefix><name>/<id>`. */
 export interface Table<Value> {
   name: string;
   schema: z.ZodType<Value>;
+  /** True for values of the phone, whose keys have no prefix. */
+  isShared?: boolean;
+}
+
+/** A stored text was read, but is not JSON or does not match its schema. */
+export class InvalidValueError extends Error {
+  override readonly name = 'InvalidValueError';
+
+  constructor(key: string) {
+    super(`the value of key ${key} does not match its schema`);
+  }
 }
 
 /** `setMany` cannot remove a key, so a removal commits as this text first. */
@@ -20,21 +32,37 @@ export class Transaction {
   ) {}
 
   /** Missing ids are left out. The map keeps the order of `ids`. */
-  async getMany<Value>(
-    table: Table<Value>,
+  async getTexts(
+    table: Table<unknown>,
     ids: string[],
-  ): Promise<Map<string, Value>> {
+  ): Promise<Map<string, string>> {
     const keys = ids
       .map(id => this.getKey(table, id))
       .filter(key => !this.writes.has(key));
     const stored = keys.length > 0 ? await this.storage.getMany(keys) : {};
-    const values = new Map<string, Value>();
+    const texts = new Map<string, string>();
     for (const id of ids) {
       const key = this.getKey(table, id);
       const text = this.writes.get(key) ?? stored[key];
       if (text) {
-        values.set(id, table.schema.parse(JSON.parse(text)));
+        texts.set(id, text);
       }
+    }
+    return texts;
+  }
+
+  /** The parsed values of `getTexts`. Rejects with `InvalidValueError`. */
+  async getMany<Value>(
+    table: Table<Value>,
+    ids: string[],
+  ): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    for (const [id, text] of await this.getTexts(table, ids)) {
+      const value = parseJson(table.schema, text);
+      if (value === undefined) {
+        throw new InvalidValueError(this.getKey(table, id));
+      }
+      values.set(id, value);
     }
     return values;
   }
@@ -63,10 +91,11 @@ export class Transaction {
     this.writes.set(this.getKey(table, id), REMOVED);
   }
 
-  /** Removes every committed value of every table. */
-  async removeAll(): Promise<void> {
+  /** Removes every committed value under the prefix, except those of `keptTable`. */
+  async removeAllExcept(keptTable: Table<unknown>): Promise<void> {
+    const keptPrefix = this.getKey(keptTable, '');
     (await this.storage.getAllKeys())
-      .filter(key => key.startsWith(this.prefix))
+      .filter(key => key.startsWith(this.prefix) && !key.startsWith(keptPrefix))
       .forEach(key => this.writes.set(key, REMOVED));
   }
 
@@ -85,6 +114,6 @@ export class Transaction {
   }
 
   private getKey(table: Table<unknown>, id: string): string {
-    return `${this.prefix}${table.name}/${id}`;
+    return `${table.isShared ? '' : this.prefix}${table.name}/${id}`;
   }
 }

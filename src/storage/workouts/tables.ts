@@ -23,6 +23,9 @@ export const dateIndexTable = {name: 'date', schema: z.iso.date().nullable()};
 /** By sequence number: a date that had a pending change when it was enqueued. */
 export const queueTable = {name: 'queue', schema: z.iso.date()};
 
+/** By `<date>/<number>`: the original text of a day that was invalid. */
+export const quarantineTable = {name: 'quarantine', schema: z.string()};
+
 const stateTable = {
   name: 'state',
   schema: z.object({

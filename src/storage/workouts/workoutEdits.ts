@@ -4,7 +4,7 @@ import type {
   DownloadedChanges,
   UploadResult,
 } from '../WorkoutRepository';
-import {dayTable} from './tables';
+import {dayTable, quarantineTable} from './tables';
 import type {Transaction} from './Transaction';
 import {isInHistory, WorkoutEditor, type Edits} from './WorkoutEditor';
 
@@ -95,7 +95,7 @@ export async function removeSyncedWorkouts(
   const unsynced = [...days.values()]
     .flatMap(day => day.workouts)
     .filter(workout => workout.syncState !== 'synced');
-  await transaction.removeAll();
+  await transaction.removeAllExcept(quarantineTable);
   const editor = await WorkoutEditor.load(transaction, unsynced);
   unsynced.forEach(workout => editor.put(workout));
   editor.flush();
