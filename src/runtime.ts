@@ -7,8 +7,13 @@ import {invalidateHistoryOnChange} from './store/historyApi';
 import {createStore} from './store/store';
 import {AccountTask} from './tasks/account/AccountTask';
 import {GoalMonitor} from './tasks/background/GoalMonitor';
+import {reportStorageRepairs} from './tasks/background/reportStorageRepairs';
 import {startBackgroundTasks} from './tasks/background/startBackgroundTasks';
+import {BeltCareTask} from './tasks/beltCare/BeltCareTask';
+import {startCommunityTasks} from './tasks/community/startCommunityTasks';
 import {DeviceTask} from './tasks/connection/DeviceTask';
+import {ExportTask} from './tasks/export/ExportTask';
+import {HealthTask} from './tasks/health/HealthTask';
 import {LaunchTask} from './tasks/LaunchTask';
 import {ReminderTask} from './tasks/reminders/ReminderTask';
 import {SettingsTask} from './tasks/SettingsTask';
@@ -23,6 +28,9 @@ export interface Tasks {
   devices: DeviceTask;
   workout: WorkoutTask;
   reminders: ReminderTask;
+  health: HealthTask;
+  beltCare: BeltCareTask;
+  exporter: ExportTask;
 }
 
 export interface Runtime extends TaskContext {
@@ -36,16 +44,32 @@ function createTasks(context: TaskContext, accessToken: AccessToken): Tasks {
   const account = new AccountTask(context, accessToken, workout);
   const goalMonitor = new GoalMonitor(context);
   const reminders = new ReminderTask(context, goalMonitor);
+  const health = new HealthTask(context, settings);
+  const beltCare = new BeltCareTask(context, reminders);
+  const exporter = new ExportTask(context, account);
   const launch = new LaunchTask(context, [
     () => migrateStorage(context.services.storage),
     () => settings.load(),
     () => account.load(),
+    () => startCommunityTasks(context, accessToken),
     // The checkpoint is recovered before a device can connect and report.
     () => workout.load(),
     () => devices.load(),
     () => startBackgroundTasks(context, {workout, reminders, goalMonitor}),
+    () => health.start(),
+    () => beltCare.start(),
   ]);
-  return {launch, settings, account, devices, workout, reminders};
+  return {
+    launch,
+    settings,
+    account,
+    devices,
+    workout,
+    reminders,
+    health,
+    beltCare,
+    exporter,
+  };
 }
 
 /**
@@ -60,6 +84,7 @@ export function createRuntime(services: Services): Runtime {
   invalidateHistoryOnChange(workouts, store.dispatch);
 
   const context = {services, store, workouts, http};
+  reportStorageRepairs(context);
   const tasks = createTasks(context, accessToken);
   void tasks.launch.run();
   return {...context, tasks};

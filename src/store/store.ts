@@ -9,7 +9,9 @@ import type {AxiosInstance} from 'axios';
 import {serverApi} from '../api/serverApi';
 import type {WorkoutRepository} from '../storage/WorkoutRepository';
 import {accountSlice} from './accountSlice';
+import {beltCareSlice} from './beltCareSlice';
 import {devicesSlice} from './devicesSlice';
+import {healthSlice} from './healthSlice';
 import {historyApi} from './historyApi';
 import {launchSlice} from './launchSlice';
 import {remindersSlice} from './remindersSlice';
@@ -20,7 +22,9 @@ import {toastSlice} from './toastSlice';
 
 const reducer = combineSlices(
   accountSlice,
+  beltCareSlice,
   devicesSlice,
+  healthSlice,
   historyApi,
   launchSlice,
   remindersSlice,

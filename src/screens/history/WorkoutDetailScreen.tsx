@@ -19,6 +19,7 @@ import {
   useGetWorkoutQuery,
 } from '../../store/historyApi';
 import {useAppSelector} from '../../store/hooks';
+import {ExportTcxButton} from '../data/ExportTcxButton';
 import {WorkoutFacts} from './WorkoutFacts';
 
 export function WorkoutDetailScreen({
@@ -86,6 +87,7 @@ function WorkoutDetail({profile, workoutKey, onClose}: Props): ReactElement {
   return (
     <Screen header={header}>
       <WorkoutFacts workout={workout} profile={profile} />
+      <ExportTcxButton workout={workout} />
       <Button
         label="Delete"
         icon="delete-outline"

@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator} from 'react-native-paper';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow, type ListRowProps} from '../../components/ListRow';
+import {SectionTitle} from '../../components/SectionTitle';
+import {useTasks} from '../../contexts/RuntimeContext';
+import {
+  describeBackupCounts,
+  describeRestore,
+  EMPTY_EXPORT,
+  EXPORT_FAILURE,
+  RESTORE_FAILURE,
+  type Notice,
+} from './exportText';
+import {HealthRow} from './HealthRow';
+import {useNoticeAction} from './useNoticeAction';
+
+export function DataSection(): ReactElement {
+  const {exporter} = useTasks();
+  return (
+    <>
+      <SectionTitle>Your data</SectionTitle>
+      <ListGroup>
+        <HealthRow />
+        <FileRow
+          icon="table-arrow-right"
+          title="Export a spreadsheet"
+          subtitle="Every workout, as a CSV file"
+          progressText="Preparing your spreadsheet…"
+          failure={EXPORT_FAILURE}
+          perform={async () =>
+            (await exporter.shareCsv()) > 0 ? null : EMPTY_EXPORT
+          }
+        />
+        <FileRow
+          icon="tray-arrow-up"
+          title="Back up to a file"
+          subtitle="To keep, or to move to a new phone"
+          progressText="Preparing your backup…"
+          failure={EXPORT_FAILURE}
+          perform={() => exporter.shareBackup().then(describeBackupCounts)}
+        />
+        <FileRow
+          icon="backup-restore"
+          title="Restore a backup"
+          subtitle="Adds what’s missing, removes nothing"
+          progressText="Restoring…"
+          failure={RESTORE_FAILURE}
+          perform={() =>
+            exporter
+              .restoreBackup()
+              .then(result => result && describeRestore(result))
+          }
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+interface FileRowProps extends ListRowProps {
+  progressText: string;
+  failure: Notice;
+  perform: () => Promise<Notice | null>;
+}
+
+function FileRow({
+  progressText,
+  failure,
+  perform,
+  ...row
+}: FileRowProps): ReactElement {
+  const {run, isRunning, dialog} = useNoticeAction(perform, failure);
+  return isRunning ? (
+    <ListRow
+      {...row}
+      subtitle={progressText}
+      trailing={<ActivityIndicator size={22} aria-label={progressText} />}
+    />
+  ) : (
+    <>
+      <ListRow {...row} onPress={run} />
+      {dialog}
+    </>
+  );
+}

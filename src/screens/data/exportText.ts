@@ -1,0 +1,97 @@
+import {MAX_BACKUP_MEGABYTES, type BackupRefusal} from '../../domain/backup';
+import {formatCount, formatInteger} from '../../domain/format';
+import type {BackupCounts, RestoreSummary} from '../../tasks/export/ExportTask';
+
+export interface Notice {
+  title: string;
+  message: string;
+}
+
+export const EXPORT_FAILURE: Notice = {
+  title: 'Couldn’t create the file',
+  message: 'Check that your phone has free space, then try again.',
+};
+
+export const RESTORE_FAILURE: Notice = {
+  title: 'Couldn’t finish restoring',
+  message:
+    'The file couldn’t be read or saved. Check that it is a Treadle backup and that your phone has free space, then try again.',
+};
+
+export const EMPTY_EXPORT: Notice = {
+  title: 'No workouts yet',
+  message: 'You can export a spreadsheet after your first workout.',
+};
+
+const FIELD_LABELS: Record<string, string> = {
+  startedAt: 'start time',
+  endedAt: 'end time',
+  localDate: 'date',
+  durationSec: 'duration',
+  steps: 'step count',
+  distanceM: 'distance',
+  calories: 'calorie count',
+  avgSpeedKmh: 'speed',
+  speedSamplesKmh: 'speed',
+  intensity: 'intensity',
+  goalSteps: 'daily goal',
+  goalMinutes: 'daily goal',
+};
+
+export function describeBackupCounts({
+  workoutCount,
+  omittedCount,
+}: BackupCounts): Notice {
+  return {
+    title: 'Backup file created',
+    message: joinSentences([
+      `It holds ${formatCount(workoutCount, 'workout')} and your goals.`,
+      omittedCount > 0 &&
+        `It leaves out ${formatCount(omittedCount, 'workout')} with an impossible date or figure.`,
+      'Keep a copy somewhere other than this phone.',
+    ]),
+  };
+}
+
+export function describeRestore(
+  result: RestoreSummary | BackupRefusal,
+): Notice {
+  if ('reason' in result) {
+    return {
+      title: 'Can’t restore this file',
+      message: `${describeRefusal(result)} Nothing was changed.`,
+    };
+  }
+  const {addedCount, skippedCount, hasChangedProfile} = result;
+  const hasChanges = addedCount > 0 || hasChangedProfile;
+  return {
+    title: hasChanges ? 'Backup restored' : 'Nothing new to restore',
+    message: joinSentences([
+      `${formatCount(addedCount, 'workout')} added to History.`,
+      skippedCount > 0 &&
+        `${formatInteger(skippedCount)} already there or deleted from your account.`,
+      hasChangedProfile && 'Your body figures and goals are back too.',
+    ]),
+  };
+}
+
+function describeRefusal(refusal: BackupRefusal): string {
+  switch (refusal.reason) {
+    case 'tooLarge':
+      return `It is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`;
+    case 'notBackup':
+      return 'It isn’t a complete Treadle backup. Choose the file whose name starts with “treadle-backup”.';
+    case 'newerVersion':
+      return 'It was made by a newer version of Treadle. Update the app, then try again.';
+    case 'invalidSection':
+      return `The part of the backup that holds your ${refusal.section} is damaged.`;
+    case 'invalidWorkout': {
+      const label = FIELD_LABELS[refusal.field] ?? 'detail';
+      return `Workout ${formatInteger(refusal.workoutNumber)} in the backup has a missing or impossible ${label}.`;
+    }
+  }
+}
+
+function joinSentences(sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

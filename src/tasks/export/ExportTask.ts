@@ -1,0 +1,117 @@
+import {lightFormat} from 'date-fns';
+import {
+  getRestoredProfileChanges,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+  type Backup,
+  type BackupRefusal,
+  type SerializedBackup,
+} from '../../domain/backup';
+import {toLocalDate} from '../../domain/localDate';
+import type {UserProfile} from '../../domain/profile';
+import type {Workout} from '../../domain/workout';
+import {selectProfile} from '../../store/accountSlice';
+import type {AccountTask} from '../account/AccountTask';
+import type {TaskContext} from '../TaskContext';
+import {createCsv} from './createCsv';
+import {createTcx} from './createTcx';
+import {readAllWorkouts, restoreWorkouts} from './workoutTransfer';
+
+export type BackupCounts = Omit<SerializedBackup, 'text'>;
+
+export interface RestoreSummary {
+  addedCount: number;
+  /** Workouts that History already has, or whose deletion the server confirmed. */
+  skippedCount: number;
+  hasChangedProfile: boolean;
+}
+
+/** Shares the current user's data as files, and restores a backup. */
+export class ExportTask {
+  constructor(
+    private readonly context: TaskContext,
+    private readonly account: AccountTask,
+  ) {}
+
+  /** Resolves to the row count. Without a workout nothing is shared. */
+  async shareCsv(): Promise<number> {
+    const {clock, files} = this.context.services;
+    const {id, units} = this.requireProfile();
+    const workouts = await readAllWorkouts(this.context.workouts, id);
+    if (workouts.length > 0) {
+      await files.shareFile({
+        name: `treadle-workouts-${toLocalDate(clock.now())}.csv`,
+        mimeType: 'text/csv',
+        text: createCsv(workouts, units),
+      });
+    }
+    return workouts.length;
+  }
+
+  async shareTcx(workout: Workout): Promise<void> {
+    const time = lightFormat(new Date(workout.startedAt), 'HHmm');
+    await this.context.services.files.shareFile({
+      name: `treadle-${workout.localDate}-${time}.tcx`,
+      mimeType: 'application/vnd.garmin.tcx+xml',
+      text: createTcx(workout),
+    });
+  }
+
+  async shareBackup(): Promise<BackupCounts> {
+    const {clock, files} = this.context.services;
+    const profile = this.requireProfile();
+    const workouts = await readAllWorkouts(this.context.workouts, profile.id);
+    const {text, ...counts} = serializeBackup(
+      {profile, programs: [], workouts},
+      clock.now(),
+    );
+    await files.shareFile({
+      name: `treadle-backup-${toLocalDate(clock.now())}.json`,
+      mimeType: 'application/json',
+      text,
+    });
+    return counts;
+  }
+
+  /**
+   * Opens the file picker, and resolves to null when the user cancels. A refusal
+   * changes nothing. After a rejection the restore is safe to repeat.
+   */
+  async restoreBackup(): Promise<RestoreSummary | BackupRefusal | null> {
+    const {clock, files} = this.context.services;
+    const file = await files.pick();
+    if (!file) {
+      return null;
+    }
+    if (file.sizeBytes > MAX_BACKUP_BYTES) {
+      return {reason: 'tooLarge'};
+    }
+    const result = parseBackup(await file.readText(), clock.now());
+    return 'reason' in result ? result : this.mergeBackup(result);
+  }
+
+  private async mergeBackup(backup: Backup): Promise<RestoreSummary> {
+    const profile = this.requireProfile();
+    const changes = getRestoredProfileChanges(profile, backup.profile);
+    const hasChangedProfile = Object.keys(changes).length > 0;
+    if (hasChangedProfile) {
+      await this.account.updateProfile(changes);
+    }
+    const addedCount = await restoreWorkouts(
+      this.context.workouts,
+      profile.id,
+      backup.workouts,
+    );
+    const skippedCount = backup.workouts.length - addedCount;
+    return {addedCount, skippedCount, hasChangedProfile};
+  }
+
+  private requireProfile(): UserProfile {
+    const profile = selectProfile(this.context.store.getState());
+    if (!profile) {
+      throw new Error('the export requires a user, but profile is null');
+    }
+    return profile;
+  }
+}
