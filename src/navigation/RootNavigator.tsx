@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Portal} from 'react-native-paper';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {selectProfile} from '../store/accountSlice';
 import {useAppSelector} from '../store/hooks';
@@ -10,11 +11,22 @@ import {profileRoutes} from './profileRoutes';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
+/** A dialog stays inside its own screen, so it can never cover Stop on Control. */
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <Portal.Host>{children}</Portal.Host>;
+}
+
 /** A change of user changes `navigationKey`, which closes every open screen. */
 export function RootNavigator(): ReactElement {
   const userId = useAppSelector(state => selectProfile(state)?.id);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{headerShown: false}}>
       <Stack.Group navigationKey={userId ?? 'signedOut'}>
         {userId ? (
           <>
