@@ -65,10 +65,13 @@ test('Profile of a guest', async ({phone}) => {
 
 test('Profile of a signed-in user', async ({phone}) => {
   await openWithTwoDevices(phone, 'Sam');
-  await scrollTo(phone, 'Sam');
-  await phone.page.mouse.wheel(0, -1000);
+  await phone.getControl('Edit profile').scrollIntoViewIfNeeded();
   await phone.capture('profile');
-  await captureDialog(phone, 'Edit profile', 'profile-edit');
+  await phone.tap('Edit profile');
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Add a photo');
+  await (await chooser).setFiles('src/assets/icon.svg');
+  await captureDialog(phone, 'Save', 'profile-edit-error');
   await scrollTo(phone, /^Treadle \d/);
   await phone.capture('profile-end');
   await overrideSyncStatus(phone, {isOnline: false, pendingCount: 2});
@@ -105,6 +108,10 @@ test('Profile with long names, a failed backup and a session', async ({
   await phone.tap('Back');
   await phone.getControl('Edit profile').scrollIntoViewIfNeeded();
   await phone.capture('profile-long');
+  await overrideSyncStatus(phone, {isOnline: false});
+  await phone.capture('profile-offline');
+  await scrollTo(phone, /^Treadle \d/);
+  await phone.capture('profile-end-session');
 });
 
 test('Reminders', async ({phone}) => {
@@ -117,11 +124,12 @@ test('Reminders', async ({phone}) => {
   await phone.capture('profile-reminders-off');
   await phone.tap(/^Time to move 11:00/);
   await phone.capture('profile-reminder');
-  await captureDialog(phone, /^Change time/, 'profile-reminder-time');
+  await phone.tap(/^Change time/);
+  await phone.capture('profile-reminder-time');
+  await captureDialog(phone, 'Type the time', 'profile-reminder-time-typed');
 });
 
 test('Setup', async ({phone}) => {
-  await phone.getControl('Set up').scrollIntoViewIfNeeded();
   await phone.capture('setup-offer');
   await phone.tap('Set up');
   await phone.tap('Miles');

@@ -1,5 +1,3 @@
-import type {ReactElement} from 'react';
-import {Portal} from 'react-native-paper';
 import type {Reminder} from '../domain/reminder';
 import {DeviceScreen} from '../screens/profile/DeviceScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
@@ -15,13 +13,8 @@ export type ProfileParamList = {
   Setup: {pageIndex: number};
 };
 
-/** Keeps a screen's dialogs on it, so that none covers Stop when Control opens above. */
-function renderPortalHost({children}: {children: ReactElement}): ReactElement {
-  return <Portal.Host>{children}</Portal.Host>;
-}
-
 export const profileRoutes = (
-  <Stack.Group screenLayout={renderPortalHost}>
+  <Stack.Group>
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="Device" component={DeviceScreen} />
     <Stack.Screen name="Reminder" component={ReminderScreen} />

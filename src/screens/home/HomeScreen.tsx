@@ -3,6 +3,7 @@ import {Screen} from '../../components/Screen';
 import {useToday} from '../../components/useLocalTime';
 import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
+import {BeltCareNotice} from '../data/BeltCareNotice';
 import {DeviceCard} from './DeviceCard';
 import {HomeHeader} from './HomeHeader';
 import {MonthGrid} from './MonthGrid';
@@ -19,6 +20,7 @@ export function HomeScreen(): ReactElement | null {
     <Screen header={<HomeHeader profile={profile} today={today} />}>
       <TodayProgress profile={profile} today={today} />
       <DeviceCard />
+      <BeltCareNotice />
       <SetupOffer profile={profile} />
       <MonthGrid userId={profile.id} today={today} />
     </Screen>

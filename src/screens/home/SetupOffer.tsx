@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
+import {IconButton} from '../../components/IconButton';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {hasSetupDefaults, type UserProfile} from '../../domain/profile';
 import {useAppSelector} from '../../store/hooks';
@@ -36,35 +37,29 @@ export function SetupOffer({
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        icon="tune-variant"
-        title="Make the numbers yours"
-        subtitle="Four quick questions for truer steps and calories, and a goal that suits you."
-      />
-      <View style={styles.buttons}>
-        <Button
-          label="No thanks"
-          variant="text"
-          size="pill"
-          onPress={dismiss}
-        />
-        <Button
-          label="Set up"
-          variant="tonal"
-          size="pill"
-          onPress={openSetup}
-        />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">Make it yours</AppText>
+        <AppText variant="caption" color="textSecondary">
+          Weight, stride and goal
+        </AppText>
       </View>
+      <Button label="Set up" variant="tonal" size="pill" onPress={openSetup} />
+      <IconButton
+        icon="close"
+        label="No thanks"
+        color="textSecondary"
+        onPress={dismiss}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingTop: spacing.sm, paddingBottom: spacing.md},
-  buttons: {
+  card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.xs,
   },
+  text: {flex: 1},
 });

@@ -4,7 +4,8 @@ import {z} from 'zod';
 import {TextField} from '../../components/TextField';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {deviceNameSchema, type Device} from '../../domain/device';
-import {useAreDevicesLocked} from './deviceState';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsLinkBusy} from '../../tasks/workout/waitUntilSessionEnds';
 import {SubmitDialog} from './SubmitDialog';
 import {useSaveForm, useSubmission} from './useSaveForm';
 
@@ -46,7 +47,7 @@ export function RemoveDeviceDialog({device, onClose}: Props): ReactElement {
   const {devices} = useTasks();
   const submission = useSubmission(
     () => devices.removeDevice(device.id).then(() => navigation.goBack()),
-    useAreDevicesLocked(),
+    useAppSelector(selectIsLinkBusy),
   );
   return (
     <SubmitDialog

@@ -15,9 +15,10 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {selectUnits} from '../../store/accountSlice';
 import {selectSavedDevices} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
+import {selectIsLinkBusy} from '../../tasks/workout/waitUntilSessionEnds';
+import {BeltCareCard} from '../data/BeltCareCard';
 import {RemoveDeviceDialog, RenameDeviceDialog} from './DeviceDialogs';
 import {DeviceHero} from './DeviceHero';
-import {useAreDevicesLocked} from './deviceState';
 
 export function DeviceScreen({route}: RootScreenProps<'Device'>): ReactElement {
   const device = useAppSelector(state =>
@@ -35,7 +36,7 @@ export function DeviceScreen({route}: RootScreenProps<'Device'>): ReactElement {
 function DeviceDetails({device}: {device: Device}): ReactElement {
   const navigation = useNavigation();
   const units = useAppSelector(selectUnits);
-  const isLocked = useAreDevicesLocked();
+  const isLocked = useAppSelector(selectIsLinkBusy);
   const [dialog, setDialog] = useState<'rename' | 'remove'>();
   const dialogProps = {device, onClose: () => setDialog(undefined)};
   return (
@@ -48,6 +49,7 @@ function DeviceDetails({device}: {device: Device}): ReactElement {
         isLocked={isLocked}
         onRename={() => setDialog('rename')}
       />
+      <BeltCareCard device={device} />
       <ListGroup>
         <ListRow title="Model" value={device.model} />
         {device.capabilities.includes('speed') && (

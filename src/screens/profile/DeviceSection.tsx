@@ -7,14 +7,15 @@ import {SectionTitle} from '../../components/SectionTitle';
 import type {Device} from '../../domain/device';
 import {selectSavedDevices} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
+import {selectIsLinkBusy} from '../../tasks/workout/waitUntilSessionEnds';
 import {AddRow} from './AddRow';
-import {useAreDevicesLocked, useDeviceStatus} from './deviceState';
+import {useDeviceStatus} from './deviceState';
 import {SettingToggleRow} from './ToggleRow';
 
 export function DeviceSection(): ReactElement {
   const navigation = useNavigation();
   const devices = useAppSelector(selectSavedDevices);
-  const isLocked = useAreDevicesLocked();
+  const isLocked = useAppSelector(selectIsLinkBusy);
   return (
     <>
       <SectionTitle>Devices</SectionTitle>

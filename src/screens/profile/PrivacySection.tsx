@@ -21,7 +21,7 @@ export function PrivacySection({
         <ListGroup>
           <ToggleRow
             title="Crash reports"
-            subtitle="Always off for guests. Nothing leaves this phone."
+            subtitle="Always off for guests."
             isOn={false}
           />
         </ListGroup>

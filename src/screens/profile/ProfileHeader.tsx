@@ -81,7 +81,12 @@ function BackupFailureBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   titles: {flex: 1},
   status: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

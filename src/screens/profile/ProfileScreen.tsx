@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
+import {DataSection} from '../data/DataSection';
 import {AccountSection} from './AccountSection';
 import {BodySection} from './BodySection';
 import {DeviceSection} from './DeviceSection';
@@ -25,6 +26,7 @@ export function ProfileScreen(): ReactElement | null {
       <BodySection profile={profile} />
       <DeviceSection />
       <ReminderSection />
+      <DataSection />
       <PrivacySection profile={profile} />
       <AccountSection profile={profile} />
       <AppText isCentered variant="caption" color="textSecondary">

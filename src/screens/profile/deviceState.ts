@@ -2,24 +2,10 @@ import {useToday} from '../../components/useLocalTime';
 import type {Device} from '../../domain/device';
 import {toLocalDate, type LocalDate} from '../../domain/localDate';
 import {formatDate} from '../../domain/periods';
-import {
-  selectActiveDevice,
-  selectConnectionState,
-} from '../../store/devicesSlice';
+import {selectActiveDevice} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsSessionActive, selectStopState} from '../../store/sessionSlice';
 import type {ColorName} from '../../theme/colors';
 import {useConnectionAppearance} from '../home/useConnectionAppearance';
-
-/** True while `DeviceTask` would delay pairing, switching and removal. */
-export function useAreDevicesLocked(): boolean {
-  return useAppSelector(
-    state =>
-      selectIsSessionActive(state) ||
-      (selectStopState(state) !== 'none' &&
-        selectConnectionState(state) === 'connected'),
-  );
-}
 
 export function useIsActiveDevice({id}: Device): boolean {
   return useAppSelector(state => selectActiveDevice(state)?.id === id);

@@ -5,5 +5,5 @@ import {showToast} from '../../store/toastSlice';
 /** A rejection handler for a control that has no room for an inline error. */
 export function useFailureToast(): (error: unknown) => void {
   const dispatch = useAppDispatch();
-  return error => void dispatch(showToast(describeError(error)));
+  return error => dispatch(showToast(describeError(error)));
 }
