@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {clamp} from './clamp';
+import {parseDecimal} from './parseDecimal';
 import {
   PROFILE_LIMITS,
   type ProfileChanges,
@@ -41,7 +42,6 @@ const IMPERIAL_UNITS: Partial<
 
 /** "8000", or digits in groups of three: "8,000", "8.000" and "8 000". */
 const INTEGER_PATTERN = /^(\d+|\d{1,3}([.,\s]\d{3})+)$/;
-const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
 
 const numberFormat = new Intl.NumberFormat('en-GB', {maximumFractionDigits: 1});
 
@@ -80,7 +80,7 @@ function parseNumber(text: string, {isInteger}: Measure): number {
   if (isInteger) {
     return INTEGER_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
   }
-  return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return parseDecimal(text);
 }
 
 /** Parses typed text to a number in the measure's unit. */
