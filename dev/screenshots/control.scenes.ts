@@ -22,10 +22,14 @@ async function captureWithTimeFrozen(
   phone: Phone,
   name: string,
 ): Promise<void> {
-  const now = Date.now();
-  await phone.page.clock.setFixedTime(now);
+  // The preview's clock follows real time by calling its own `skip`.
+  await phone.page.evaluate(() => {
+    window.preview.clock.skip = async () => {};
+  });
   await phone.capture(name);
-  await phone.page.clock.setSystemTime(now);
+  await phone.page.evaluate(() =>
+    Reflect.deleteProperty(window.preview.clock, 'skip'),
+  );
 }
 
 test.beforeEach(({phone}) => phone.launchAsGuest({now: SCENE_TIME}));
@@ -173,9 +177,11 @@ test('the Summary of a workout that earns no points', async ({phone}) => {
       message: 'It overlaps a workout that already earned points.',
     },
   });
-  await addWorkouts(phone, [workout]);
-  await phone.page.evaluate(({id, localDate, mode}) => {
-    window.preview.runtime.store.dispatch({
+  await phone.page.evaluate(saved => {
+    const {store, workouts} = window.preview.runtime;
+    const {id, localDate, mode} = saved;
+    workouts.get = async () => saved;
+    store.dispatch({
       type: 'session/setLastEnded',
       payload: {
         key: {id, localDate},

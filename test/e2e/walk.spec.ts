@@ -24,7 +24,7 @@ test('a guest walks on the FTMS pad and finds the workout after a reload', async
 
   await phone.tap('Stop');
   await expect(phone.getText('Nice walk!')).toBeVisible();
-  const duration = await phone.getText(/^\d+:\d\d$/).innerText();
+  const duration = await phone.getText('Time').locator('+ *').innerText();
   await phone.tap('Done');
   await phone.page.reload();
   await phone.tap('History');

@@ -44,6 +44,15 @@ describe('every panel', () => {
     expect(screen.getByText(/may still be moving/)).toBeOnTheScreen();
   });
 
+  test('a lost link shows the speed as unknown, and not as zero', async () => {
+    const {app, device} = await renderControlScreen();
+    await startSession(app);
+
+    await app.run(() => device.setInRange(false));
+
+    expect(screen.getByLabelText('– km/h')).toBeOnTheScreen();
+  });
+
   test('with Bluetooth off, the notice opens the Bluetooth settings', async () => {
     const {app} = await renderControlScreen();
     await app.run(() => app.phone.connector.setBluetoothState('off'));

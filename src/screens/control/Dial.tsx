@@ -32,7 +32,8 @@ export function Dial({progress, status, value, caption}: Props): ReactElement {
     Math.round(height * MAX_WINDOW_HEIGHT_FRACTION),
   );
   const scale =
-    (diameter / MAX_DIAMETER) * SCALE_PER_EXTRA_CHARACTER ** (value.length - 3);
+    (diameter / MAX_DIAMETER) *
+    SCALE_PER_EXTRA_CHARACTER ** Math.max(0, value.length - 3);
   const {fontSize, lineHeight} = typography.figureHuge;
   return (
     <ProgressRing progress={progress} size={diameter}>

@@ -7,12 +7,16 @@ import {getSpeedRange, toCentiKmh} from '../../domain/speed';
 import {SPEED_UNIT_LABELS} from '../../domain/units';
 import type {PadMode} from '../../domain/workout';
 import {selectUnits} from '../../store/accountSlice';
+import {selectConnectionState} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSpeedKmh, selectTargetSpeedKmh} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
 import {selectStatusLabel} from '../session/statusSelectors';
 import {Dial} from './Dial';
 import {StepButton, type StepDirection} from './StepButton';
+
+/** A belt can keep running without a link, so "0.0" would be false. */
+const UNKNOWN_SPEED = '–';
 
 interface Props {
   device: Device;
@@ -49,6 +53,7 @@ function SpeedDial({device, mode}: Props): ReactElement {
   const status = useAppSelector(selectStatusLabel);
   const speedKmh = useAppSelector(selectSpeedKmh);
   const targetKmh = useAppSelector(selectTargetSpeedKmh);
+  const isConnected = useAppSelector(selectConnectionState) === 'connected';
   const {max} = getSpeedRange(device, mode);
   const speed = formatSpeed(speedKmh, units);
   const target = formatSpeed(targetKmh ?? speedKmh, units);
@@ -57,7 +62,7 @@ function SpeedDial({device, mode}: Props): ReactElement {
     <Dial
       progress={max > 0 ? toCentiKmh(speedKmh) / max : 0}
       status={status}
-      value={target}
+      value={isConnected ? target : UNKNOWN_SPEED}
       caption={speed === target ? unit : `${unit} · now ${speed}`}
     />
   );

@@ -14,6 +14,7 @@ import {
   useGetWorkoutQuery,
 } from '../../store/historyApi';
 import {useAppSelector} from '../../store/hooks';
+import {ShareWorkoutButton} from '../community/ShareWorkoutButton';
 import {PointsCard} from './PointsCard';
 import {SummaryHeading} from './SummaryHeading';
 
@@ -84,6 +85,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
       ) : (
         points && <PointsCard points={points} isGuest={profile.isGuest} />
       )}
+      <ShareWorkoutButton workout={workout} profile={profile} />
     </>
   );
 }
