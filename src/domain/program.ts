@@ -1,7 +1,11 @@
 import {z} from 'zod';
+import type {DeviceDescription} from './device';
+import {getSpeedRange, snapSpeed, toCentiKmh, toKmh} from './speed';
 import {MAX_WORKOUT_SEC} from './workout';
 
 export const PROGRAM_LIMITS = {
+  /** The user's own programs on one phone. */
+  programCount: 30,
   nameLength: 40,
   segmentCount: 50,
   segmentSec: {min: 10, max: 2 * 60 * 60},
@@ -46,6 +50,18 @@ export function sumSegmentSec(segments: Segment[]): number {
   return segments.reduce((sum, segment) => sum + segment.durationSec, 0);
 }
 
+/** The segments at the speeds that `device` will run. */
+export function fitSegments(
+  segments: Segment[],
+  device: DeviceDescription,
+): Segment[] {
+  const range = getSpeedRange(device, 'manual');
+  return segments.map(segment => ({
+    ...segment,
+    speedKmh: toKmh(snapSpeed(toCentiKmh(segment.speedKmh), range)),
+  }));
+}
+
 /** Returns null once `elapsedSec` reaches the end of the program. */
 export function findProgramPosition(
   {segments}: Program,
@@ -69,6 +85,16 @@ export function findProgramPosition(
 function createSegment(minutes: number, segmentSpeedKmh: number): Segment {
   return {durationSec: minutes * 60, speedKmh: segmentSpeedKmh};
 }
+
+/** What the editor appends. */
+export const NEW_SEGMENT = createSegment(5, 3);
+
+/** A new program begins as a warm-up, a walk and a cool-down. */
+export const STARTER_SEGMENTS = [
+  createSegment(3, 2.5),
+  createSegment(14, 4),
+  createSegment(3, 2.5),
+];
 
 export const BUILT_IN_PROGRAMS: Program[] = [
   {
