@@ -15,6 +15,7 @@ import {DeviceTask} from './tasks/connection/DeviceTask';
 import {ExportTask} from './tasks/export/ExportTask';
 import {HealthTask} from './tasks/health/HealthTask';
 import {LaunchTask} from './tasks/LaunchTask';
+import {ProgramTask} from './tasks/programs/ProgramTask';
 import {ReminderTask} from './tasks/reminders/ReminderTask';
 import {SettingsTask} from './tasks/SettingsTask';
 import type {TaskContext} from './tasks/TaskContext';
@@ -27,6 +28,7 @@ export interface Tasks {
   account: AccountTask;
   devices: DeviceTask;
   workout: WorkoutTask;
+  programs: ProgramTask;
   reminders: ReminderTask;
   health: HealthTask;
   beltCare: BeltCareTask;
@@ -41,12 +43,13 @@ function createTasks(context: TaskContext, accessToken: AccessToken): Tasks {
   const settings = new SettingsTask(context);
   const devices = new DeviceTask(context);
   const workout = new WorkoutTask(context, devices);
-  const account = new AccountTask(context, accessToken, workout);
+  const programs = new ProgramTask(context);
+  const account = new AccountTask(context, accessToken, workout, programs);
   const goalMonitor = new GoalMonitor(context);
   const reminders = new ReminderTask(context, goalMonitor);
   const health = new HealthTask(context, settings);
   const beltCare = new BeltCareTask(context, reminders);
-  const exporter = new ExportTask(context, account);
+  const exporter = new ExportTask(context, account, programs);
   const launch = new LaunchTask(context, [
     () => migrateStorage(context.services.storage),
     () => settings.load(),
@@ -65,6 +68,7 @@ function createTasks(context: TaskContext, accessToken: AccessToken): Tasks {
     account,
     devices,
     workout,
+    programs,
     reminders,
     health,
     beltCare,

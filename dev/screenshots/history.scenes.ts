@@ -97,3 +97,17 @@ test('sync states, with large figures in miles', async ({phone}) => {
   await phone.tap(/^Walk/);
   await phone.capture('workout-rejected');
 });
+
+for (const [name, control] of [
+  ['workout', /^Walk/],
+  ['records', 'Records'],
+] as const) {
+  test(`${name} while it fails and loads`, async ({phone}) => {
+    await addWorkouts(phone, [createSampleWorkout()]);
+    await phone.tap(control);
+    await disableReads(phone, 'fail');
+    await phone.capture(`${name}-error`);
+    await disableReads(phone, 'stall');
+    await phone.capture(`${name}-loading`);
+  });
+}

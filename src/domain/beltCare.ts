@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {parseDecimal} from './parseDecimal';
 import type {Workout} from './workout';
 
 const MIN_INTERVAL_HOURS = 5;
@@ -8,7 +9,7 @@ const INTERVAL_ERROR = `Enter a number from ${MIN_INTERVAL_HOURS} to ${MAX_INTER
 /** An interval as the user types it. */
 export const intervalHoursSchema = z
   .string()
-  .transform(text => Number(text.replace(',', '.')))
+  .transform(parseDecimal)
   .pipe(
     z
       .number(INTERVAL_ERROR)

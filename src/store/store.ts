@@ -14,6 +14,7 @@ import {devicesSlice} from './devicesSlice';
 import {healthSlice} from './healthSlice';
 import {historyApi} from './historyApi';
 import {launchSlice} from './launchSlice';
+import {programsSlice} from './programsSlice';
 import {remindersSlice} from './remindersSlice';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
@@ -27,6 +28,7 @@ const reducer = combineSlices(
   healthSlice,
   historyApi,
   launchSlice,
+  programsSlice,
   remindersSlice,
   serverApi,
   sessionSlice,

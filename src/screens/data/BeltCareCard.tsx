@@ -96,7 +96,7 @@ function BeltUse({care, onMarkDone}: BeltUseProps): ReactElement {
         subtitle={
           care.lubricatedAt
             ? `Last lubricated on ${formatDate(toLocalDate(new Date(care.lubricatedAt)), today)}`
-            : 'Use since you added this pad'
+            : 'Counted since you added this pad'
         }
       />
       <View style={styles.figures}>

@@ -35,7 +35,7 @@ export function DataSection(): ReactElement {
         <FileRow
           icon="tray-arrow-up"
           title="Back up to a file"
-          subtitle="To keep, or to move to a new phone"
+          subtitle="To keep, or for a new phone"
           progressText="Preparing your backup…"
           failure={EXPORT_FAILURE}
           perform={() => exporter.shareBackup().then(describeBackupCounts)}
@@ -43,7 +43,7 @@ export function DataSection(): ReactElement {
         <FileRow
           icon="backup-restore"
           title="Restore a backup"
-          subtitle="Adds what’s missing, removes nothing"
+          subtitle="Only adds what’s missing"
           progressText="Restoring…"
           failure={RESTORE_FAILURE}
           perform={() =>

@@ -20,7 +20,7 @@ function findProblem(status: HealthStatus): Problem | null {
   if (status.availability === 'needsInstall') {
     return {
       title: 'App needed',
-      message: 'Install or update it, and your new walks will follow.',
+      message: 'Your walks wait until it is installed or updated.',
       actionLabel: 'Install',
       action: 'requestAccess',
     };
@@ -69,9 +69,7 @@ export function HealthRow(): ReactElement {
         icon="heart"
         title={storeName}
         subtitle={
-          isUnsupported
-            ? 'Not available on this phone'
-            : 'Adds each new walk, with its steps'
+          isUnsupported ? 'Not available on this phone' : 'Adds each new walk'
         }
         trailing={
           <Toggle

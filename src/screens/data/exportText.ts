@@ -1,5 +1,6 @@
 import {MAX_BACKUP_MEGABYTES, type BackupRefusal} from '../../domain/backup';
 import {formatCount, formatInteger} from '../../domain/format';
+import {PROGRAM_LIMITS} from '../../domain/program';
 import type {BackupCounts, RestoreSummary} from '../../tasks/export/ExportTask';
 
 export interface Notice {
@@ -45,7 +46,7 @@ export function describeBackupCounts({
   return {
     title: 'Backup file created',
     message: joinSentences([
-      `It holds ${formatCount(workoutCount, 'workout')} and your goals.`,
+      `It holds ${formatCount(workoutCount, 'workout')}, your own programs and your goals.`,
       omittedCount > 0 &&
         `It leaves out ${formatCount(omittedCount, 'workout')} with an impossible date or figure.`,
       'Keep a copy somewhere other than this phone.',
@@ -62,14 +63,18 @@ export function describeRestore(
       message: `${describeRefusal(result)} Nothing was changed.`,
     };
   }
-  const {addedCount, skippedCount, hasChangedProfile} = result;
-  const hasChanges = addedCount > 0 || hasChangedProfile;
+  const {addedCount, skippedCount, programs, hasChangedProfile} = result;
+  const hasChanges = addedCount + programs.addedCount > 0 || hasChangedProfile;
   return {
     title: hasChanges ? 'Backup restored' : 'Nothing new to restore',
     message: joinSentences([
       `${formatCount(addedCount, 'workout')} added to History.`,
       skippedCount > 0 &&
-        `${formatInteger(skippedCount)} already there or deleted from your account.`,
+        `${formatInteger(skippedCount)} skipped: already here, or deleted earlier.`,
+      programs.addedCount > 0 &&
+        `${formatCount(programs.addedCount, 'program')} added.`,
+      programs.omittedCount > 0 &&
+        `${formatCount(programs.omittedCount, 'program')} left out, because you can keep up to ${PROGRAM_LIMITS.programCount}.`,
       hasChangedProfile && 'Your body figures and goals are back too.',
     ]),
   };
@@ -80,7 +85,7 @@ function describeRefusal(refusal: BackupRefusal): string {
     case 'tooLarge':
       return `It is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`;
     case 'notBackup':
-      return 'It isn’t a complete Treadle backup. Choose the file whose name starts with “treadle-backup”.';
+      return 'It isn’t a Treadle backup, or it is damaged. A backup’s name starts with “treadle-backup”.';
     case 'newerVersion':
       return 'It was made by a newer version of Treadle. Update the app, then try again.';
     case 'invalidSection':

@@ -126,6 +126,16 @@ describe('a backup', () => {
     expect(target.getProfile()).toMatchObject({weightKg: 78, goalSteps: 9000});
   });
 
+  it("brings back the user's own programs", async () => {
+    const segments = [{durationSec: 60, speedKmh: 3}];
+    const program = {id: 'mine', name: 'Mine', segments};
+    const source = await launchDataApp();
+    await source.tasks.programs.save(program);
+    const target = await launchDataApp();
+    await restore(target, await createBackupText(source));
+    expect(await target.tasks.programs.list()).toEqual([program]);
+  });
+
   it('with an invalid last workout changes nothing', async () => {
     const source = await launchWithHistory();
     await source.tasks.account.updateProfile({weightKg: 82});

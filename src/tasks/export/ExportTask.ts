@@ -13,6 +13,7 @@ import type {UserProfile} from '../../domain/profile';
 import type {Workout} from '../../domain/workout';
 import {selectProfile} from '../../store/accountSlice';
 import type {AccountTask} from '../account/AccountTask';
+import type {ProgramRestoreCounts, ProgramTask} from '../programs/ProgramTask';
 import type {TaskContext} from '../TaskContext';
 import {createCsv} from './createCsv';
 import {createTcx} from './createTcx';
@@ -24,6 +25,7 @@ export interface RestoreSummary {
   addedCount: number;
   /** Workouts that History already has, or whose deletion the server confirmed. */
   skippedCount: number;
+  programs: ProgramRestoreCounts;
   hasChangedProfile: boolean;
 }
 
@@ -32,6 +34,7 @@ export class ExportTask {
   constructor(
     private readonly context: TaskContext,
     private readonly account: AccountTask,
+    private readonly programs: ProgramTask,
   ) {}
 
   /** Resolves to the row count. Without a workout nothing is shared. */
@@ -62,8 +65,9 @@ export class ExportTask {
     const {clock, files} = this.context.services;
     const profile = this.requireProfile();
     const workouts = await readAllWorkouts(this.context.workouts, profile.id);
+    const programs = await this.programs.list();
     const {text, ...counts} = serializeBackup(
-      {profile, programs: [], workouts},
+      {profile, programs, workouts},
       clock.now(),
     );
     await files.shareFile({
@@ -103,8 +107,9 @@ export class ExportTask {
       profile.id,
       backup.workouts,
     );
+    const programs = await this.programs.restore(backup.programs);
     const skippedCount = backup.workouts.length - addedCount;
-    return {addedCount, skippedCount, hasChangedProfile};
+    return {addedCount, skippedCount, programs, hasChangedProfile};
   }
 
   private requireProfile(): UserProfile {

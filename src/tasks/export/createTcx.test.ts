@@ -59,3 +59,7 @@ it('gives a vibration workout trackpoints without distance', () => {
     Array(13).fill(0),
   );
 });
+
+it('omits a step count that exceeds the range of the schema', () => {
+  expect(exportActivity({steps: 65_536}).Lap).not.toHaveProperty('Extensions');
+});

@@ -3,6 +3,8 @@ import {MODE_APPEARANCE} from '../../components/modeAppearance';
 import type {Workout} from '../../domain/workout';
 
 const TRACKPOINT_INTERVAL_SEC = 5;
+/** `Steps` is an unsigned 16-bit integer. */
+const MAX_LAP_STEP_COUNT = 65_535;
 const SCHEMAS_URL = 'http://www.garmin.com/xmlschemas';
 
 const builder = new XmlBuilder({
@@ -32,7 +34,10 @@ export function createTcx(workout: Workout): string {
             Intensity: 'Active',
             TriggerMethod: 'Manual',
             Track: {Trackpoint: listTrackpoints(workout)},
-            Extensions: {'ns3:LX': {'ns3:Steps': workout.steps}},
+            Extensions:
+              workout.steps <= MAX_LAP_STEP_COUNT
+                ? {'ns3:LX': {'ns3:Steps': workout.steps}}
+                : undefined,
           },
           Notes: `${MODE_APPEARANCE[workout.mode].label}, recorded with Treadle`,
         },
