@@ -1,5 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {IconChoices} from '../../components/IconChoices';
+import {MODE_APPEARANCE} from '../../components/modeAppearance';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {clamp} from '../../domain/clamp';
 import type {Device} from '../../domain/device';
@@ -20,7 +22,6 @@ import {IntensityCard} from './IntensityCard';
 import {MotionControls} from './MotionControls';
 import type {StepDirection} from './StepButton';
 import {StepperCard} from './StepperCard';
-import {VibrationModeChips} from './VibrationModeChips';
 
 const DEFAULT_MINUTES = 10;
 
@@ -65,10 +66,11 @@ export function VibrationPanel({device, modeChips}: Props): ReactElement {
       }>
       {modeChips}
       <TimerDial minutes={minutes} />
-      <VibrationModeChips
-        modes={modes}
-        selectedMode={mode}
-        onSelect={setChosenMode}
+      <IconChoices
+        label="Mode"
+        choices={modes.map(value => ({value, ...MODE_APPEARANCE[value]}))}
+        value={mode}
+        onChange={setChosenMode}
         isDisabled={session !== null}
       />
       {device.capabilities.includes('intensity') && (

@@ -3,6 +3,14 @@ import {Banner} from '../../components/Banner';
 import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTasks} from '../../contexts/RuntimeContext';
 import type {Device} from '../../domain/device';
+import {canStartWalk} from '../../domain/session';
+import type {PlanMode, WorkoutPlan} from '../../domain/workoutPlan';
+import {useAppSelector} from '../../store/hooks';
+import {selectChosenPlan} from '../../store/programsSlice';
+import {selectSession} from '../../store/sessionSlice';
+import {PlanChoice} from '../programs/PlanChoice';
+import {ProgramProgress} from '../programs/ProgramProgress';
+import {TargetProgress} from '../programs/TargetProgress';
 import {ControlLayout} from './ControlLayout';
 import {InclineStepper} from './InclineStepper';
 import {MotionControls} from './MotionControls';
@@ -12,32 +20,67 @@ import {WalkFigures} from './WalkFigures';
 
 interface Props {
   device: Device;
-  mode: 'manual' | 'auto';
+  mode: PlanMode;
   modeChips: ReactNode;
+}
+
+/** The session's plan or, before a session, the chosen one if `mode` can run it. */
+function usePlan(device: Device, mode: PlanMode): WorkoutPlan | undefined {
+  return useAppSelector(state => {
+    const session = selectSession(state);
+    if (session) {
+      return session.plan;
+    }
+    const chosenPlan = selectChosenPlan(state);
+    return canStartWalk(device, mode, chosenPlan) ? chosenPlan : undefined;
+  });
 }
 
 /** Each child reads the store itself, so a status does not re-render the panel. */
 export function WalkPanel({device, mode, modeChips}: Props): ReactElement {
   const {workout} = useTasks();
   const isWindowShort = useIsWindowShort();
-  const {capabilities} = device;
-  const hasIncline = capabilities.includes('incline');
+  const isIdle = useAppSelector(state => selectSession(state) === null);
+  const plan = usePlan(device, mode);
+  const runningPlan = isIdle ? undefined : plan;
+  const hasIncline = device.capabilities.includes('incline');
   return (
     <ControlLayout
       device={device}
-      footer={<MotionControls onStart={() => workout.startWalk(mode)} />}>
-      {modeChips}
+      footer={<MotionControls onStart={() => workout.startWalk(mode, plan)} />}>
+      {/* The chips are disabled during a session, and the progress needs their room. */}
+      {!runningPlan && modeChips}
       <SpeedControl device={device} mode={mode} />
-      {mode === 'auto' ? (
-        <Banner
-          icon="shoe-print"
-          message="Walk near the front of the belt to go faster, and near the back to slow down."
-        />
-      ) : (
-        capabilities.includes('speed') && <PresetSpeeds device={device} />
+      {plan?.kind !== 'program' && <SpeedAid device={device} mode={mode} />}
+      {isIdle && <PlanChoice device={device} mode={mode} plan={plan} />}
+      {runningPlan?.kind === 'program' && (
+        <ProgramProgress program={runningPlan.program} device={device} />
       )}
-      <WalkFigures isCompact={isWindowShort || hasIncline} />
+      {runningPlan?.kind === 'target' && (
+        <TargetProgress target={runningPlan.target} />
+      )}
+      <WalkFigures
+        isCompact={isWindowShort || hasIncline || isIdle || !!plan}
+      />
       {hasIncline && <InclineStepper />}
     </ControlLayout>
   );
+}
+
+/** The presets or, in Auto, how to change the speed. */
+function SpeedAid({
+  device,
+  mode,
+}: Omit<Props, 'modeChips'>): ReactElement | null {
+  if (mode === 'auto') {
+    return (
+      <Banner
+        icon="shoe-print"
+        message="Walk near the front of the belt to go faster, and near the back to slow down."
+      />
+    );
+  }
+  return device.capabilities.includes('speed') ? (
+    <PresetSpeeds device={device} />
+  ) : null;
 }

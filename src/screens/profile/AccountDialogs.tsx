@@ -94,7 +94,7 @@ export function EraseDataDialog({onClose}: Props): ReactElement {
     <SubmitDialog
       isDestructive
       title="Erase your data?"
-      message="This erases your workouts and profile from this phone. It can’t be undone. Your devices and reminders stay."
+      message="This erases your workouts, programs and profile from this phone. It can’t be undone. Your devices and reminders stay."
       submitLabel="Erase"
       submission={submission}
       onClose={onClose}

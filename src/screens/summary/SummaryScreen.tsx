@@ -15,6 +15,7 @@ import {
 } from '../../store/historyApi';
 import {useAppSelector} from '../../store/hooks';
 import {ShareWorkoutButton} from '../community/ShareWorkoutButton';
+import {PlanResult} from '../programs/PlanResult';
 import {PointsCard} from './PointsCard';
 import {SummaryHeading} from './SummaryHeading';
 
@@ -69,6 +70,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
   return (
     <>
       <SummaryHeading workout={workout} />
+      <PlanResult workout={workout} />
       {workout.isPartial && (
         <Banner
           tone="warning"

@@ -24,6 +24,7 @@ import {ProfileRepository} from '../../storage/ProfileRepository';
 import {refreshProfile, selectProfile} from '../../store/accountSlice';
 import {selectIsOnline} from '../../store/syncSlice';
 import {showToast} from '../../store/toastSlice';
+import type {ProgramTask} from '../programs/ProgramTask';
 import {SyncTask} from '../sync/SyncTask';
 import type {TaskContext} from '../TaskContext';
 import type {WorkoutTask} from '../workout/WorkoutTask';
@@ -44,6 +45,7 @@ export class AccountTask {
     private readonly context: TaskContext,
     accessToken: AccessToken,
     workoutTask: WorkoutTask,
+    private readonly programs: ProgramTask,
   ) {
     const {storage, crashReporter} = context.services;
     this.profiles = new ProfileRepository(storage);
@@ -150,9 +152,11 @@ export class AccountTask {
   }
 
   eraseGuestData(): Promise<void> {
-    return this.activeUser.runChange(() => {
+    return this.activeUser.runChange(async () => {
       const {id} = this.requireProfile({isGuest: true});
-      return this.activeUser.deactivate({userId: id, scope: 'all'});
+      // Programs belong to the phone, so the removal of a user's keys misses them.
+      await this.programs.removeAll();
+      await this.activeUser.deactivate({userId: id, scope: 'all'});
     });
   }
 
