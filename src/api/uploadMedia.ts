@@ -35,13 +35,12 @@ export async function uploadMedia(
     });
   }
   const data = new FormData();
-  data.append('file', image.file);
+  // React Native's FormData also takes a file description, which the standard type omits.
+  data.append('file', image.file as Blob);
   const {url} = await fetchJson(http, zMedia, {
     method: 'POST',
     url: '/media',
     data,
-    // Without it axios sends its URL-encoded default, which Android refuses for a form.
-    headers: {'Content-Type': 'multipart/form-data'},
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
     onUploadProgress: ({progress = 0}) => onProgress?.(progress),

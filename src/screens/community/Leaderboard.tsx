@@ -32,8 +32,8 @@ export function Leaderboard({profile}: {profile: UserProfile}): ReactElement {
       header={
         data && (
           <>
-            <Podium leaderboard={data} userId={profile.id} today={today} />
             <StandingCard leaderboard={data} profile={profile} />
+            <Podium leaderboard={data} userId={profile.id} today={today} />
           </>
         )
       }

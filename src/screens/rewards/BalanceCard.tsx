@@ -21,7 +21,7 @@ function describeNextPoints(
     return 'New workouts count once they’re backed up';
   }
   if (streakDays === 0) {
-    return 'Earn a point for every minute you move';
+    return 'Every minute earns a point';
   }
   const remainingDays = STREAK_BONUS_DAYS - (streakDays % STREAK_BONUS_DAYS);
   return `${formatCount(remainingDays, 'more day')} for a streak bonus`;

@@ -41,7 +41,7 @@ export function Medal({
             fill={colors.surface}
             stroke={colors.surface}
           />
-          <G opacity={isEarned ? 1 : 0.3}>
+          <G opacity={isEarned ? 1 : 0.55}>
             <Path d={HEXAGON_PATH} fill={colors[tier]} stroke={colors[tier]} />
           </G>
         </G>

@@ -74,52 +74,52 @@ export function ServerList<Item>({
     !!error && !paging?.isFetchNextPageError && !isRefreshing;
   const isStale = items !== undefined && (!isOnline || hasRefreshFailed);
   return (
-    <FlatList
-      ref={ref}
-      role="list"
-      aria-label={subject}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderItem}
-      contentContainerStyle={useScreenContentStyle()}
-      onEndReached={loadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={startRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
-      ListHeaderComponent={
-        header || isStale ? (
-          <View style={styles.header}>
-            {isStale && (
-              <StaleDataBanner isOnline={isOnline} onRetry={startRefresh} />
-            )}
-            {header}
-          </View>
-        ) : null
-      }
-      ListEmptyComponent={
-        items ? (
-          emptyState
-        ) : (
-          <Placeholder
-            subject={subject}
-            isOnline={isOnline}
-            error={isRefreshing ? undefined : error}
-            onRetry={startRefresh}
+    <>
+      {isStale && (
+        <View style={styles.banner}>
+          <StaleDataBanner isOnline={isOnline} onRetry={startRefresh} />
+        </View>
+      )}
+      <FlatList
+        ref={ref}
+        role="list"
+        aria-label={subject}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        contentContainerStyle={useScreenContentStyle()}
+        onEndReached={loadNextPage}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={startRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
           />
-        )
-      }
-      ListFooterComponent={
-        isOnline && paging?.hasNextPage ? (
-          <PagingFooter paging={paging} />
-        ) : null
-      }
-    />
+        }
+        ListHeaderComponent={
+          header ? <View style={styles.header}>{header}</View> : null
+        }
+        ListEmptyComponent={
+          items ? (
+            emptyState
+          ) : (
+            <Placeholder
+              subject={subject}
+              isOnline={isOnline}
+              error={isRefreshing ? undefined : error}
+              onRetry={startRefresh}
+            />
+          )
+        }
+        ListFooterComponent={
+          isOnline && paging?.hasNextPage ? (
+            <PagingFooter paging={paging} />
+          ) : null
+        }
+      />
+    </>
   );
 }
 
@@ -156,4 +156,11 @@ function Placeholder({
   );
 }
 
-const styles = StyleSheet.create({header: {gap: spacing.md}});
+const styles = StyleSheet.create({
+  banner: {
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  header: {gap: spacing.md},
+});

@@ -69,7 +69,7 @@ export class EventStream {
     );
     this.failureCount += 1;
     this.cancelRetry = this.services.clock.setTimeout(
-      () => void this.connect(),
+      () => this.connect(),
       Math.round(maxDelayMs * (1 - Math.random() / 4)),
     );
   }

@@ -1,0 +1,89 @@
+import {screen} from '@testing-library/react-native';
+import {PRIYA, SAM} from '../../../test/support/AccountPhone';
+import {
+  relaunchOffline,
+  renderMemberApp,
+  setOnline,
+} from '../../../test/support/communitySteps';
+import {serverApi} from '../../api/serverApi';
+
+async function listCacheKeys(app) {
+  return (await app.phone.storage.getAllKeys()).filter(key =>
+    key.includes('/cache/'),
+  );
+}
+
+/** Opens every cached query once. */
+async function fillCache() {
+  const app = await renderMemberApp();
+  app.grantPoints(30);
+  app.tables.addPost(app.priya, {text: 'Hello'});
+  app.tables.addReward({title: 'Socks', cost: 50});
+  for (const name of ['Community', 'Leaderboard', 'Rewards', 'My rewards']) {
+    await app.tap(name);
+  }
+  return app;
+}
+
+test('every cached screen shows after an offline relaunch', async () => {
+  const app = await relaunchOffline(await fillCache());
+  await app.tap('Community');
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+  await app.tap('Leaderboard');
+  expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
+  await app.tap('Rewards');
+  expect(screen.getByText('Socks')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Your balance: 30 points/)).toBeOnTheScreen();
+  await app.tap('My rewards');
+  expect(screen.getByText('Nothing redeemed yet')).toBeOnTheScreen();
+});
+
+test('an invalidation keeps restored data that no screen has shown yet', async () => {
+  const app = await relaunchOffline(await fillCache());
+  await app.run(() =>
+    app.store.dispatch(serverApi.util.invalidateTags(['Points'])),
+  );
+  await app.tap('Rewards');
+  expect(screen.getByLabelText(/^Your balance: 30 points/)).toBeOnTheScreen();
+});
+
+test('only the first page of the feed is stored', async () => {
+  const app = await renderMemberApp();
+  Array.from({length: 25}, () =>
+    app.tables.addPost(app.priya, {text: 'Hello'}),
+  );
+  await app.tap('Community');
+  await app.tap('Show more');
+  await (await relaunchOffline(app)).tap('Community');
+  expect(screen.getByLabelText('the feed').props.data).toHaveLength(20);
+});
+
+test('an unreadable cache is ignored', async () => {
+  const first = await fillCache();
+  await first.phone.storage.setMany({
+    [`user/${first.sam.user.id}/cache/feed`]: '{"posts":1}',
+  });
+  await (await relaunchOffline(first)).tap('Community');
+  expect(
+    screen.getByText('Connect to the internet to see the feed.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['sign-out', account => account.signOut()],
+  ['account deletion', account => account.deleteAccount(SAM.password)],
+])('%s removes the stored cache', async (_name, leave) => {
+  const app = await fillCache();
+  expect(await listCacheKeys(app)).toHaveLength(5);
+  await app.run(() => leave(app.tasks.account));
+  expect(await listCacheKeys(app)).toEqual([]);
+});
+
+test('the next user sees nothing of the cache', async () => {
+  const app = await fillCache();
+  await app.run(() => app.tasks.account.signOut());
+  await app.run(() => app.tasks.account.signIn(PRIYA));
+  await setOnline(app, false);
+  await app.tap('Rewards');
+  expect(screen.getByLabelText(/^Your balance: not loaded/)).toBeOnTheScreen();
+});
