@@ -1,5 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
+import {version} from '../../package.json';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const readText = path => readFileSync(path, 'utf8');
@@ -157,5 +158,11 @@ test('a release is never signed with the debug key', () => {
 
   expect(releaseBuildType).toContain(
     'signingConfig signingConfigs.findByName("release")',
+  );
+});
+
+test('versionName is the version of package.json', () => {
+  expect(readText('android/app/build.gradle')).toContain(
+    `versionName "${version}"`,
   );
 });

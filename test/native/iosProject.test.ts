@@ -1,5 +1,6 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import plist from 'plist';
+import {version} from '../../package.json';
 
 const readText = path => readFileSync(path, 'utf8');
 const readPlist = name => plist.parse(readText(`ios/Treadle/${name}`));
@@ -86,3 +87,21 @@ test.each(['AppIcon.appiconset', 'LaunchMark.imageset'])(
     ).toEqual([]);
   },
 );
+
+test('both configurations have the version of package.json', () => {
+  expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([
+    version,
+    version,
+  ]);
+});
+
+test('the scene manifest names a scene delegate that exists', () => {
+  const [{UISceneDelegateClassName}] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const [, className] = UISceneDelegateClassName.split('.');
+
+  expect(readText('ios/Treadle/AppDelegate.swift')).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
