@@ -1,4 +1,5 @@
-export type FaultArea = 'bluetooth' | 'sync' | 'storage' | 'render' | 'service';
+export type FaultArea =
+  'bluetooth' | 'sync' | 'storage' | 'render' | 'service' | 'uncaught';
 
 /** Reports hold no token, request body or health data. */
 export interface CrashReporter {

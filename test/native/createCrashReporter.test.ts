@@ -88,3 +88,39 @@ test('a report has no message, header or body', () => {
 test('a thrown string is reported by its type alone', () => {
   expect(recordError('SECRET').message).toBe('sync: string {}');
 });
+
+describe('an uncaught error', () => {
+  function throwUncaught(error, {isDebug}) {
+    const crashlyticsHandler = jest.fn();
+    let globalHandler = crashlyticsHandler;
+    jest.replaceProperty(global, '__DEV__', isDebug);
+    jest.replaceProperty(global, 'ErrorUtils', {
+      getGlobalHandler: () => globalHandler,
+      setGlobalHandler: handler => (globalHandler = handler),
+    });
+    createReporter();
+    globalHandler(error, true);
+    return crashlyticsHandler.mock.lastCall;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reaches Crashlytics without its message', () => {
+    const [actual] = throwUncaught(new TypeError('SECRET'), {isDebug: false});
+
+    expect(actual.message).toBe('uncaught: TypeError {}');
+    expect(actual.stack).not.toContain('SECRET');
+  });
+
+  test('stays fatal', () => {
+    const [, isFatal] = throwUncaught(new Error(), {isDebug: false});
+
+    expect(isFatal).toBe(true);
+  });
+
+  test('keeps its message in a debug build', () => {
+    const expected = new Error('failed');
+
+    expect(throwUncaught(expected, {isDebug: true})[0]).toBe(expected);
+  });
+});

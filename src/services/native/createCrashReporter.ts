@@ -37,6 +37,17 @@ function redactError(area: FaultArea, error: unknown): Error {
   return redacted;
 }
 
+/**
+ * Wraps the global handler that `getCrashlytics` installs. That handler reports
+ * the message, and so does the native crash that follows it.
+ */
+function redactUncaughtErrors(): void {
+  const reportError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    reportError(redactError('uncaught', error), isFatal),
+  );
+}
+
 /** firebase.json keeps collection off until `setEnabled(true)`. */
 export function createCrashReporter(): CrashReporter {
   // Firebase is linked only when its configuration file exists, and importing
@@ -46,6 +57,10 @@ export function createCrashReporter(): CrashReporter {
   }
   const firebase: Crashlytics = require('@react-native-firebase/crashlytics');
   const crashlytics = firebase.getCrashlytics();
+  // Crashlytics collects nothing in a debug build, where LogBox needs the message.
+  if (!__DEV__) {
+    redactUncaughtErrors();
+  }
   let isEnabled = false;
   return {
     setEnabled(shouldEnable) {
