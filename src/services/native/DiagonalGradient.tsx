@@ -2,15 +2,17 @@ import type {ReactElement} from 'react';
 import LinearGradient from 'react-native-linear-gradient';
 import type {GradientProps} from '../Services';
 
-const TOP_LEFT = {x: 0, y: 0};
-const BOTTOM_RIGHT = {x: 1, y: 1};
+/** Clockwise from the top: towards the bottom right, at any aspect ratio. */
+const ANGLE_DEGREES = 135;
+const CENTER = {x: 0.5, y: 0.5};
 
 export function DiagonalGradient({colors, style}: GradientProps): ReactElement {
   return (
     <LinearGradient
       colors={colors}
-      start={TOP_LEFT}
-      end={BOTTOM_RIGHT}
+      useAngle
+      angle={ANGLE_DEGREES}
+      angleCenter={CENTER}
       style={style}
     />
   );
