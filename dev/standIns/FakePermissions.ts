@@ -7,7 +7,7 @@ export class FakePermissions implements Permissions {
   bluetoothStatus: PermissionStatus = 'granted';
   /** The user's response to the prompt, which appears only while `denied`. */
   promptResult: PermissionStatus = 'granted';
-  readonly openedSettings: Array<'app' | 'bluetooth'> = [];
+  readonly openedSettings: Array<'app' | 'bluetooth' | 'location'> = [];
 
   async checkBluetooth(): Promise<PermissionStatus> {
     return this.bluetoothStatus;
@@ -26,5 +26,9 @@ export class FakePermissions implements Permissions {
 
   async openBluetoothSettings(): Promise<void> {
     this.openedSettings.push('bluetooth');
+  }
+
+  async openLocationSettings(): Promise<void> {
+    this.openedSettings.push('location');
   }
 }

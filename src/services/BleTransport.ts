@@ -50,3 +50,10 @@ export interface BleTransport {
   /** Connects, requests a large MTU and discovers services, until `signal` aborts. */
   connect(bleId: string, signal: AbortSignal): Promise<BleConnection>;
 }
+
+/** A scan's error on Android 11 and earlier while location services are off. */
+export class LocationOffError extends Error {
+  constructor() {
+    super('a Bluetooth scan requires location services, which are off');
+  }
+}

@@ -8,4 +8,6 @@ export interface Permissions {
   openAppSettings(): Promise<void>;
   /** Opens the closest place at which the user can switch Bluetooth on. */
   openBluetoothSettings(): Promise<void>;
+  /** Android only: up to version 11, a scan requires location services. */
+  openLocationSettings(): Promise<void>;
 }

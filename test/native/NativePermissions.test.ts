@@ -67,3 +67,11 @@ test("iOS opens the app's settings in place of the Bluetooth settings", async ()
 
   expect(openSettings).toHaveBeenCalledWith('application');
 });
+
+test('Android opens its location settings', async () => {
+  await permissions.openLocationSettings();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith(
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  );
+});

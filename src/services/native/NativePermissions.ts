@@ -67,6 +67,10 @@ export class NativePermissions implements Permissions {
       : this.openAppSettings();
   }
 
+  openLocationSettings(): Promise<void> {
+    return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  }
+
   private publishStatus(statuses: LibraryStatus[]): PermissionStatus {
     const status = combineStatuses(statuses);
     if (status === 'granted') {

@@ -1,11 +1,19 @@
-import {BleManager, ScanMode, State, type Device} from 'react-native-ble-plx';
+import {
+  BleError,
+  BleErrorCode,
+  BleManager,
+  ScanMode,
+  State,
+  type Device,
+} from 'react-native-ble-plx';
 import {createEmitter, type Unsubscribe} from '../../domain/subscription';
 import type {AppLifecycle} from '../AppLifecycle';
-import type {
-  BleAdvertisement,
-  BleConnection,
-  BleTransport,
-  BluetoothState,
+import {
+  LocationOffError,
+  type BleAdvertisement,
+  type BleConnection,
+  type BleTransport,
+  type BluetoothState,
 } from '../BleTransport';
 import {decodeBase64} from './base64';
 import type {NativePermissions} from './NativePermissions';
@@ -40,6 +48,13 @@ function convertAdvertisement(device: Device): BleAdvertisement {
       ? decodeBase64(device.manufacturerData)
       : undefined,
   };
+}
+
+function convertScanError(error: Error): Error {
+  return error instanceof BleError &&
+    error.errorCode === BleErrorCode.LocationServicesDisabled
+    ? new LocationOffError()
+    : error;
 }
 
 /**
@@ -83,13 +98,13 @@ export class PlxTransport implements BleTransport {
         {allowDuplicates: true, scanMode: ScanMode.LowLatency},
         (error, device) => {
           if (error) {
-            onError(error);
+            onError(convertScanError(error));
           } else if (device) {
             onAdvertisement(convertAdvertisement(device));
           }
         },
       )
-      .catch(onError);
+      .catch(error => onError(convertScanError(error)));
     return () => {
       manager.stopDeviceScan().catch(onError);
     };
