@@ -12,6 +12,7 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  'aria-live'?: 'polite';
   children: ReactNode;
 }
 
@@ -19,6 +20,7 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: Props): ReactElement {
@@ -30,6 +32,8 @@ export function AppText({
         1,
         MAX_SCALED_FONT_SIZE / variantStyle.fontSize,
       )}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={liveRegion}
       {...textProps}
       style={[
         variantStyle,

@@ -6,6 +6,7 @@ import {useColors} from '../theme/useColors';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 
 const TONES = {
   info: {icon: 'information', color: 'primary', fill: 'surfaceVariant'},
@@ -32,6 +33,9 @@ export function Banner({
 }: Props): ReactElement {
   const colors = useColors();
   const {color, fill} = TONES[tone];
+  useAnnouncement(
+    tone === 'error' ? [title, message].filter(Boolean).join('. ') : undefined,
+  );
   return (
     <View style={[styles.banner, {backgroundColor: colors[fill]}]}>
       <Icon name={icon} color={color} />

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
-import {radius, spacing} from '../theme/tokens';
-import {useColors} from '../theme/useColors';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {FormScrollView} from './FormScrollView';
+import {ModalCard} from './ModalCard';
 
 interface Props {
   title: string;
@@ -22,31 +22,19 @@ export function Dialog({
   onDismiss,
   children,
 }: Props): ReactElement {
-  const colors = useColors();
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={onDismiss !== undefined}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Close"
-        contentContainerStyle={[
-          styles.card,
-          {backgroundColor: colors.surface},
-        ]}>
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {message ? <AppText color="textSecondary">{message}</AppText> : null}
-          {children}
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <ModalCard onDismiss={onDismiss}>
+      <FormScrollView
+        role="dialog"
+        aria-label={title}
+        contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {message ? <AppText color="textSecondary">{message}</AppText> : null}
+        {children}
+      </FormScrollView>
+    </ModalCard>
   );
 }
 
@@ -94,7 +82,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  card: {maxHeight: '92%', margin: spacing.xl, borderRadius: radius.lg},
   content: {gap: spacing.md, padding: spacing.xl},
   confirm: {marginTop: spacing.xs},
 });

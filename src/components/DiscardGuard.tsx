@@ -1,27 +1,46 @@
 import {
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {ConfirmDialog} from './Dialog';
 
 interface Props {
   isActive: boolean;
+  /** Closes the screen without asking: set it after a save or a deletion. */
+  isFinished?: boolean;
   title: string;
   message: string;
   cancelLabel: string;
 }
 
 /** While `isActive`, asks before any back button or gesture closes the screen. */
-export function DiscardGuard({isActive, ...text}: Props): ReactElement | null {
+export function DiscardGuard({
+  isActive,
+  isFinished = false,
+  ...text
+}: Props): ReactElement | null {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({data}) => {
+  usePreventRemove(isActive && !isFinished, ({data}) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
+    // Done on a Summary that covers this screen would otherwise have no visible effect.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
   });
+  // In an effect, so that the guard is inactive by then.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
   return blockedAction ? (
     <ConfirmDialog
       {...text}

@@ -1,10 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {spacing} from '../theme/tokens';
 import {useColors} from '../theme/useColors';
+import {FormScrollView} from './FormScrollView';
 
 /** The distance that keeps content clear of the tab bar or the home bar. */
 function useBottomClearance(): number {
@@ -47,14 +48,13 @@ export function Screen({
       />
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.content,
             {paddingBottom: footer ? spacing.md : bottomClearance},
           ]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

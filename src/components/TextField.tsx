@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useContext, useRef, useState, type ReactElement} from 'react';
 import {
   useController,
   type Control,
@@ -9,10 +9,12 @@ import {StyleSheet, View} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import {radius, spacing} from '../theme/tokens';
 import {AppText} from './AppText';
+import {FocusedFieldContext} from './FormScrollView';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
-  'label' | 'value' | 'error' | 'right'
+  'label' | 'value' | 'error' | 'right' | 'onFocus' | 'onBlur'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -38,6 +40,18 @@ export function TextField<Values extends FieldValues, Output = Values>({
   const {field, fieldState} = useController({control, name});
   const [isRevealed, setIsRevealed] = useState(false);
   const errorMessage = fieldState.error?.message;
+  useAnnouncement(errorMessage);
+  const container = useRef<View>(null);
+  const focusedField = useContext(FocusedFieldContext);
+
+  function handleBlur(): void {
+    // The next field's focus event can arrive first.
+    if (focusedField.current === container.current) {
+      focusedField.current = null;
+    }
+    field.onBlur();
+  }
+
   const revealButton = (
     <TextInput.Icon
       icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
@@ -46,7 +60,7 @@ export function TextField<Values extends FieldValues, Output = Values>({
     />
   );
   return (
-    <View style={styles.field}>
+    <View ref={container} collapsable={false} style={styles.field}>
       <AppText aria-hidden variant="captionStrong" color="textSecondary">
         {label}
       </AppText>
@@ -56,7 +70,10 @@ export function TextField<Values extends FieldValues, Output = Values>({
         accessibilityLabel={label}
         value={field.value}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        onFocus={() => {
+          focusedField.current = container.current;
+        }}
+        onBlur={handleBlur}
         error={fieldState.invalid}
         secureTextEntry={isPassword && !isRevealed}
         right={

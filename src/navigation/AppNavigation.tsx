@@ -6,9 +6,8 @@ import {
 } from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {Portal, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {useServices} from '../contexts/RuntimeContext';
-import {GuestMergeDialog} from '../screens/auth/GuestMergeDialog';
 import {LaunchScreen} from '../screens/launch/LaunchScreen';
 import {RenderErrorScreen} from '../screens/session/RenderErrorScreen';
 import {SessionLayout} from '../screens/session/SessionLayout';
@@ -17,7 +16,6 @@ import {useAppSelector} from '../store/hooks';
 import {selectLaunchStatus} from '../store/launchSlice';
 import {RootNavigator} from './RootNavigator';
 import type {RootStackParamList} from './routes';
-import {ToastHost} from './ToastHost';
 
 export function AppNavigation(): ReactElement {
   const {crashReporter} = useServices();
@@ -26,14 +24,11 @@ export function AppNavigation(): ReactElement {
     return <LaunchScreen />;
   }
   return (
-    <>
-      <ErrorBoundary
-        FallbackComponent={RenderErrorScreen}
-        onError={error => crashReporter.recordError('render', error)}>
-        <Navigation />
-      </ErrorBoundary>
-      <ToastHost />
-    </>
+    <ErrorBoundary
+      FallbackComponent={RenderErrorScreen}
+      onError={error => crashReporter.recordError('render', error)}>
+      <Navigation />
+    </ErrorBoundary>
   );
 }
 
@@ -44,10 +39,7 @@ function Navigation(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <SessionLayout navigationRef={navigationRef}>
-        <Portal.Host>
-          <RootNavigator />
-          <GuestMergeDialog />
-        </Portal.Host>
+        <RootNavigator />
       </SessionLayout>
     </NavigationContainer>
   );

@@ -9,7 +9,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectIsSessionActive} from '../../store/sessionSlice';
 import {useAction} from './useAction';
 
-/** Offers the guest's workouts after a sign-in. It never covers Stop. */
+/** Offers the guest's workouts after a sign-in, once no session is active. */
 export function GuestMergeDialog(): ReactElement | null {
   const offer = useAppSelector(selectMergeOffer);
   const isSessionActive = useAppSelector(selectIsSessionActive);

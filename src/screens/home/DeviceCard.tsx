@@ -12,6 +12,7 @@ import {
   MODE_APPEARANCE,
 } from '../../components/modeAppearance';
 import {PadIllustration} from '../../components/PadIllustration';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import type {Device} from '../../domain/device';
 import {isVibrationMode} from '../../domain/workout';
 import {selectActiveDevice, selectSavedDevices} from '../../store/devicesSlice';
@@ -20,7 +21,6 @@ import {selectSession} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
 import {ActiveDeviceRow} from './ActiveDeviceRow';
 import {OtherDeviceRow} from './OtherDeviceRow';
-import {useIsShortScreen} from './useIsShortScreen';
 
 const ADD_DEVICE_TITLE = 'Connect your pad or plate';
 
@@ -74,7 +74,7 @@ function AddDeviceCard(): ReactElement {
       onPress={() => navigation.navigate('AddDevice')}
     />
   );
-  return useIsShortScreen() ? (
+  return useIsWindowShort() ? (
     <Card style={styles.card}>
       <AppText isCentered role="heading" variant="section">
         {ADD_DEVICE_TITLE}

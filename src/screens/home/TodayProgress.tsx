@@ -5,6 +5,7 @@ import {ErrorState} from '../../components/EmptyState';
 import {FigureTile} from '../../components/Figure';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Skeleton} from '../../components/Skeleton';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {formatDistance, formatInteger} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
 import type {UserProfile} from '../../domain/profile';
@@ -13,7 +14,6 @@ import {useAppDispatch} from '../../store/hooks';
 import {useTodayActivity} from '../../store/useTodayActivity';
 import {spacing} from '../../theme/tokens';
 import {GoalRing} from './GoalRing';
-import {useIsShortScreen} from './useIsShortScreen';
 
 const RING_SIZE = 208;
 const SHORT_SCREEN_RING_SIZE = 188;
@@ -27,7 +27,7 @@ interface Props {
 export function TodayProgress({profile, today}: Props): ReactElement {
   const {activity, goals, isError} = useTodayActivity(profile, today);
   const dispatch = useAppDispatch();
-  const ringSize = useIsShortScreen() ? SHORT_SCREEN_RING_SIZE : RING_SIZE;
+  const ringSize = useIsWindowShort() ? SHORT_SCREEN_RING_SIZE : RING_SIZE;
   if (isError) {
     return (
       <ErrorState

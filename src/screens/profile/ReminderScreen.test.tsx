@@ -69,3 +69,53 @@ test('a refused permission shows Notifications off with a link to settings', asy
   expect(screen.getByText('11:00 · Notifications off')).toBeOnTheScreen();
   expect(phone.permissions.openedSettings).toEqual(['app']);
 });
+
+describe('leaving the editor', () => {
+  const queryQuestion = () => screen.queryByText('Discard your changes?');
+
+  async function renderChangedReminder() {
+    const app = await renderGuestProfile();
+    await app.tap(/11:00 · Weekdays/);
+    await app.tap('Sunday');
+    return app;
+  }
+
+  test('an unchanged reminder closes without a question', async () => {
+    const app = await renderGuestProfile();
+    await app.tap(/11:00 · Weekdays/);
+
+    await app.tap('Back');
+
+    expect(screen.queryByText('Edit reminder')).toBeNull();
+  });
+
+  test('Keep editing keeps the changes', async () => {
+    const app = await renderChangedReminder();
+    await app.tap('Back');
+
+    await app.tap('Keep editing');
+
+    expect(screen.getByRole('checkbox', {name: 'Sunday'})).toBeChecked();
+  });
+
+  test('Discard keeps the saved reminder', async () => {
+    const app = await renderChangedReminder();
+    await app.tap('Back');
+
+    await app.tap('Discard');
+
+    expect(screen.getByText('11:00 · Weekdays')).toBeOnTheScreen();
+  });
+
+  test('Done on a Summary above the editor returns to it and asks', async () => {
+    const app = await renderChangedReminder();
+    await app.addDevice();
+    await app.run(() => app.tasks.workout.startWalk('manual'));
+    await app.advance(90_000);
+    await app.tap('Stop');
+
+    await app.tap('Done');
+
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+});

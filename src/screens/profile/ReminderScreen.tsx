@@ -4,6 +4,7 @@ import {v4 as createUuid} from 'uuid';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ChoiceList} from '../../components/ChoiceList';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -38,16 +39,15 @@ function createReminder(): Reminder {
 
 /** Adds or edits a reminder. Saving switches it on, as an alarm clock does. */
 export function ReminderScreen({
-  navigation,
   route,
 }: RootScreenProps<'Reminder'>): ReactElement {
   const {reminders} = useTasks();
   const existing = route.params?.reminder;
   const [initial] = useState(existing ?? createReminder);
+  const [isFinished, setIsFinished] = useState(false);
+  const finish = (): void => setIsFinished(true);
   const {form, submission} = useSaveForm(reminderSchema, initial, reminder =>
-    reminders
-      .save({...reminder, enabled: true})
-      .then(() => navigation.goBack()),
+    reminders.save({...reminder, enabled: true}).then(finish),
   );
   const {errorMessage, isSubmitting, submit} = submission;
   return (
@@ -57,10 +57,7 @@ export function ReminderScreen({
           title={existing ? 'Edit reminder' : 'New reminder'}
           action={
             existing && (
-              <DeleteReminderButton
-                id={existing.id}
-                onDeleted={() => navigation.goBack()}
-              />
+              <DeleteReminderButton id={existing.id} onDeleted={finish} />
             )
           }
         />
@@ -100,6 +97,13 @@ export function ReminderScreen({
             onChange={field.onChange}
           />
         )}
+      />
+      <DiscardGuard
+        isActive={form.formState.isDirty}
+        isFinished={isFinished}
+        title="Discard your changes?"
+        message="This reminder hasn’t been saved."
+        cancelLabel="Keep editing"
       />
     </Screen>
   );

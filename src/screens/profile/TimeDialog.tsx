@@ -1,11 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
 import {enGB, registerTranslation, TimePicker} from 'react-native-paper-dates';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
-import {radius, spacing} from '../../theme/tokens';
-import {useColors} from '../../theme/useColors';
+import {ModalCard} from '../../components/ModalCard';
+import {spacing} from '../../theme/tokens';
 
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
@@ -28,7 +27,6 @@ interface Props {
  * the session bar, and not `Dialog`, whose scrolling would take the dial's drag.
  */
 export function TimeDialog({time, onChange, onClose}: Props): ReactElement {
-  const colors = useColors();
   const [selection, setSelection] = useState(parseTime(time));
   const [isTyping, setIsTyping] = useState(false);
 
@@ -38,15 +36,8 @@ export function TimeDialog({time, onChange, onClose}: Props): ReactElement {
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Close"
-        contentContainerStyle={[
-          styles.card,
-          {backgroundColor: colors.surface},
-        ]}>
+    <ModalCard onDismiss={onClose}>
+      <View style={styles.content}>
         <TimePicker
           {...selection}
           use24HourClock
@@ -77,8 +68,8 @@ export function TimeDialog({time, onChange, onClose}: Props): ReactElement {
           />
           <Button label="OK" onPress={confirm} style={styles.button} />
         </View>
-      </Modal>
-    </Portal>
+      </View>
+    </ModalCard>
   );
 }
 
@@ -98,12 +89,7 @@ function formatTime({hours, minutes}: Selection): string {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.xl,
-    margin: spacing.xl,
-    padding: spacing.screen,
-    borderRadius: radius.lg,
-  },
+  content: {gap: spacing.xl, padding: spacing.screen},
   buttons: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   button: {flexGrow: 1},
 });

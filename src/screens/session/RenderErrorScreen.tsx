@@ -3,6 +3,7 @@ import type {FallbackProps} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {ErrorState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {ToastHost} from '../../navigation/ToastHost';
 import {selectConnectionState} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession} from '../../store/sessionSlice';
@@ -20,16 +21,19 @@ export function RenderErrorScreen({
       selectConnectionState(state) === 'connected',
   );
   return (
-    <Screen footer={hasDevice && <LargeStopButton />}>
-      <View style={styles.content}>
-        <SessionAlerts />
-        <ErrorState
-          title="Something went wrong"
-          message="This screen couldn't be shown. Your workouts are safe, and one in progress is still being recorded."
-          onRetry={resetErrorBoundary}
-        />
-      </View>
-    </Screen>
+    <>
+      <Screen footer={hasDevice && <LargeStopButton />}>
+        <View style={styles.content}>
+          <SessionAlerts />
+          <ErrorState
+            title="Something went wrong"
+            message="This screen couldn't be shown. Your workouts are safe, and one in progress is still being recorded."
+            onRetry={resetErrorBoundary}
+          />
+        </View>
+      </Screen>
+      <ToastHost position="top" />
+    </>
   );
 }
 

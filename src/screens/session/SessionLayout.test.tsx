@@ -1,10 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
 import {
   listTodaysWorkouts,
   renderControlScreen,
   startSession,
 } from '../../../test/support/controlSteps';
 import {FAKE_PLATE} from '../../../test/support/FakeDevice';
+import {showToast} from '../../store/toastSlice';
 import * as DialModule from '../control/Dial';
 
 const STOP_WARNING = 'Use the remote or the power switch.';
@@ -162,5 +165,38 @@ describe('after a render error', () => {
     await app.tap('Retry');
 
     expect(querySessionBar()).toBeOnTheScreen();
+  });
+});
+
+describe('toasts', () => {
+  function getToastTop() {
+    const {wrapperStyle} = screen.UNSAFE_getByType(Snackbar).props;
+    return StyleSheet.flatten(wrapperStyle).top;
+  }
+
+  test('on Control a toast is at the top, away from Stop', async () => {
+    const {app} = await renderControlScreen();
+
+    await app.run(() => app.store.dispatch(showToast('Saved.')));
+
+    expect(getToastTop()).toBe(0);
+  });
+
+  test('elsewhere a toast is not at the top, beside the session bar', async () => {
+    const {app} = await renderHomeDuringWalk();
+
+    await app.run(() => app.store.dispatch(showToast('Saved.')));
+
+    expect(getToastTop()).toBeUndefined();
+  });
+
+  test('VoiceOver reads a toast', async () => {
+    const {app} = await renderControlScreen();
+
+    await app.run(() => app.store.dispatch(showToast('Goal reached.')));
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Goal reached.', {queue: true});
   });
 });

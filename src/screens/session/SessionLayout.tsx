@@ -12,6 +12,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import type {RootStackParamList} from '../../navigation/routes';
+import {ToastHost} from '../../navigation/ToastHost';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession} from '../../store/sessionSlice';
 import {shadows, spacing} from '../../theme/tokens';
@@ -30,7 +31,7 @@ interface Props {
 
 /**
  * Places the session bar and alerts above `children`. They are its siblings, so
- * that no dialog or keyboard covers Stop.
+ * that no dialog, toast or keyboard covers Stop.
  */
 export function SessionLayout({navigationRef, children}: Props): ReactElement {
   const colors = useColors();
@@ -73,7 +74,10 @@ export function SessionLayout({navigationRef, children}: Props): ReactElement {
         </View>
       )}
       <SafeAreaInsetsContext value={contentInsets}>
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          {children}
+          <ToastHost position={isControlOpen ? 'top' : 'bottom'} />
+        </View>
       </SafeAreaInsetsContext>
     </View>
   );

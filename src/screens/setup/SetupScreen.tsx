@@ -9,6 +9,7 @@ import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {getMeasure} from '../../domain/measures';
 import {
@@ -21,7 +22,6 @@ import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
 import {sizes, spacing} from '../../theme/tokens';
 import {useAction} from '../auth/useAction';
-import {useIsShortScreen} from '../home/useIsShortScreen';
 import {UNIT_CHOICES} from '../profile/profileText';
 import {MeasureSlider} from './MeasureSlider';
 import {SETUP_PAGES, type SetupPage} from './setupPages';
@@ -118,10 +118,10 @@ interface QuestionProps {
 }
 
 function Question({page, draft, onChange}: QuestionProps): ReactElement {
-  const isShortScreen = useIsShortScreen();
+  const isWindowShort = useIsWindowShort();
   return (
     <>
-      {!isShortScreen && (
+      {!isWindowShort && (
         <View style={styles.icon}>
           <IconBadge
             icon={page.icon}
