@@ -8,6 +8,7 @@ import {communityRoutes} from './communityRoutes';
 import {deviceRoutes} from './deviceRoutes';
 import {historyRoutes} from './historyRoutes';
 import {profileRoutes} from './profileRoutes';
+import {programRoutes} from './programRoutes';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
             {deviceRoutes}
             {historyRoutes}
             {profileRoutes}
+            {programRoutes}
           </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -10,6 +10,7 @@ import type {CommunityParamList} from './communityRoutes';
 import type {DeviceParamList} from './deviceRoutes';
 import type {HistoryParamList} from './historyRoutes';
 import type {ProfileParamList} from './profileRoutes';
+import type {ProgramParamList} from './programRoutes';
 
 export type TabParamList = {
   Home: undefined;
@@ -25,7 +26,8 @@ export type RootStackParamList = {
   CommunityParamList &
   DeviceParamList &
   HistoryParamList &
-  ProfileParamList;
+  ProfileParamList &
+  ProgramParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
