@@ -89,3 +89,13 @@ test('a redemption spends points, and another user sees the stock fall', async (
     observer.getText(`50 points to go · ${stock - 1} left`),
   ).toBeVisible();
 });
+
+test('loading the demo data again adds no posts', async ({
+  phone,
+  serverUrl,
+}) => {
+  await loadDemoData(serverUrl);
+  await signInAsPriya(phone, serverUrl);
+  await phone.tap('Community');
+  await expect(phone.page.getByText(/^A month of meetings/)).toHaveCount(1);
+});

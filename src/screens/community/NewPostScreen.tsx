@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {TextField} from '../../components/TextField';
@@ -14,7 +16,6 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsOnline} from '../../store/syncSlice';
 import {showToast} from '../../store/toastSlice';
 import {spacing} from '../../theme/tokens';
-import {DiscardGuard} from './DiscardGuard';
 import {PhotoField} from './PhotoField';
 import {RulesDialog} from './RulesDialog';
 import {usePostForm} from './usePostForm';
@@ -31,12 +32,14 @@ export function NewPostScreen({
   const text = useWatch({control: post.form.control, name: 'text'});
   const [areRulesShown, setAreRulesShown] = useState(false);
 
+  // Without focus, going back would close the screen on top, which can be Control.
+  const shouldClose = useIsFocused() && post.isPublished;
   useEffect(() => {
-    if (post.isPublished) {
+    if (shouldClose) {
       dispatch(showToast('Your post is in the feed.'));
       navigation.goBack();
     }
-  }, [dispatch, navigation, post.isPublished]);
+  }, [dispatch, navigation, shouldClose]);
 
   function publish(): void {
     setAreRulesShown(false);
@@ -105,7 +108,12 @@ export function NewPostScreen({
           onCancel={() => setAreRulesShown(false)}
         />
       )}
-      <DiscardGuard isActive={hasChanges && !post.isPublished} />
+      <DiscardGuard
+        title="Discard this post?"
+        message="What you’ve added will be lost."
+        cancelLabel="Keep writing"
+        isActive={hasChanges && !post.isPublished}
+      />
     </Screen>
   );
 }
