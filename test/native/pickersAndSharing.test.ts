@@ -4,12 +4,20 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import Share from 'react-native-share';
 import {nativeFiles} from '../../src/services/native/nativeFiles';
 import {nativeImagePicker} from '../../src/services/native/nativeImagePicker';
+import {setPlatform} from './setPlatform';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-file-access', () => ({
   Dirs: {CacheDir: '/cache'},
-  FileSystem: {readFile: jest.fn(), stat: jest.fn(), writeFile: jest.fn()},
+  FileSystem: {
+    exists: jest.fn(),
+    mkdir: jest.fn(),
+    unlink: jest.fn(),
+    readFile: jest.fn(),
+    stat: jest.fn(),
+    writeFile: jest.fn(),
+  },
 }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
@@ -60,14 +68,26 @@ describe('sharing', () => {
     });
 
     expect(FileSystem.writeFile).toHaveBeenCalledWith(
-      '/cache/My walks.csv',
+      '/cache/shared/My walks.csv',
       'a,b',
     );
     expect(Share.open).toHaveBeenCalledWith({
-      url: 'file:///cache/My%20walks.csv',
+      url: 'file:///cache/shared/My%20walks.csv',
       type: 'text/csv',
       failOnCancel: false,
     });
+  });
+
+  test('removes the previous file before the next share', async () => {
+    FileSystem.exists.mockResolvedValueOnce(true);
+
+    await nativeFiles.shareFile({
+      name: 'a.csv',
+      mimeType: 'text/csv',
+      text: '',
+    });
+
+    expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/shared');
   });
 
   test('shares text without treating a dismissal as an error', async () => {
@@ -106,6 +126,24 @@ describe('the file picker', () => {
     await (await nativeFiles.pick()).readText();
 
     expect(FileSystem.readFile).toHaveBeenCalledWith('content://backup');
+  });
+
+  test('iOS removes its copy after reading it', async () => {
+    setPlatform('ios');
+    pick.mockResolvedValue([{...document, uri: 'file:///tmp/backup.json'}]);
+
+    await (await nativeFiles.pick()).readText();
+
+    expect(FileSystem.unlink).toHaveBeenCalledWith('file:///tmp/backup.json');
+  });
+
+  test("Android never removes the user's own file", async () => {
+    setPlatform('android');
+    pick.mockResolvedValue([document]);
+
+    await (await nativeFiles.pick()).readText();
+
+    expect(FileSystem.unlink).not.toHaveBeenCalled();
   });
 
   test('resolves to null when cancelled', async () => {
