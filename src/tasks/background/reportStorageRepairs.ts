@@ -2,7 +2,7 @@ import {selectIsSignedIn} from '../../store/accountSlice';
 import {showToast} from '../../store/toastSlice';
 import type {TaskContext} from '../TaskContext';
 
-/** Tells the user how to recover the workouts of a quarantined day. */
+/** Tells the user how the workouts of a quarantined day can return. */
 export function reportStorageRepairs({
   workouts,
   store,
@@ -17,12 +17,10 @@ export function reportStorageRepairs({
       new Error('an invalid stored day was quarantined'),
     );
     const remedy = selectIsSignedIn(store.getState())
-      ? 'Sign out and in again'
-      : 'Restore a backup';
+      ? 'Those that were backed up will return by themselves.'
+      : 'Restore a backup to bring them back.';
     store.dispatch(
-      showToast(
-        `Some workouts on this phone were damaged. ${remedy} to bring them back.`,
-      ),
+      showToast(`Some workouts on this phone were damaged. ${remedy}`),
     );
   });
 }
