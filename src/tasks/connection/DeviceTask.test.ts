@@ -228,3 +228,13 @@ describe('a saved device', () => {
     expect(phone.state.devices.saved).toEqual([]);
   });
 });
+
+test('an invalid saved device blocks neither the launch nor the other devices', async () => {
+  const {phone} = await connectFakeDevice();
+  const {values} = phone.standIns.storage;
+  const list = JSON.parse(values.get('devices'));
+  values.set('devices', JSON.stringify({...list, saved: [...list.saved, {}]}));
+  await phone.relaunch();
+  await phone.advanceSec(1);
+  expect(phone.state.devices.connection).toBe('connected');
+});

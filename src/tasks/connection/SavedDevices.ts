@@ -8,7 +8,7 @@ import {
   type DeviceDescription,
 } from '../../domain/device';
 import {createDefaultPresets, fitPresets} from '../../domain/speed';
-import {StoredValue} from '../../storage/StoredValue';
+import {keepValidItems, RepairableValue} from '../../storage/RepairableValue';
 import {setSavedDevices, type SavedDeviceList} from '../../store/devicesSlice';
 import type {TaskContext} from '../TaskContext';
 
@@ -19,17 +19,21 @@ const listSchema = z.object({
   activeDeviceId: z.string().nullable(),
 });
 
+const recoverySchema = z
+  .object({saved: keepValidItems(deviceSchema)})
+  .transform(({saved}) => ({saved, activeDeviceId: saved.at(-1)?.id ?? null}));
+
 /** Keeps the saved devices in storage and in the store. */
 export class SavedDevices {
-  private readonly stored: StoredValue<SavedDeviceList>;
+  private readonly stored: RepairableValue<SavedDeviceList>;
 
   constructor(private readonly context: TaskContext) {
-    this.stored = new StoredValue<SavedDeviceList>(
-      context.services.storage,
-      'devices',
-      listSchema,
-      {saved: [], activeDeviceId: null},
-    );
+    this.stored = new RepairableValue<SavedDeviceList>(context.services, {
+      key: 'devices',
+      schema: listSchema,
+      recoverySchema,
+      defaultValue: {saved: [], activeDeviceId: null},
+    });
   }
 
   async load(): Promise<void> {

@@ -7,13 +7,25 @@ import {
   workoutSchema,
   type Workout,
 } from '../../domain/workout';
-import {StoredValue} from '../../storage/StoredValue';
+import {keepValidItems, RepairableValue} from '../../storage/RepairableValue';
 import type {TaskContext} from '../TaskContext';
+
+/** The total at which a program or a target stops the belt. */
+const targetSchema = z
+  .object({
+    metric: z.enum(['durationSec', 'distanceM', 'steps']),
+    value: z.number(),
+  })
+  .optional();
 
 const checkpointSchema = z.object({
   /** The session in progress. */
   open: z
-    .object({recording: recordingSchema, reading: readingSchema})
+    .object({
+      recording: recordingSchema,
+      reading: readingSchema,
+      target: targetSchema,
+    })
     .nullable(),
   /** Where an interrupted walk ended, in case the device's counters continued. */
   resumePoint: z
@@ -22,6 +34,8 @@ const checkpointSchema = z.object({
       deviceId: z.string(),
       mode: workoutModeSchema,
       reading: readingSchema,
+      /** What remains of the target, counted from `reading`. */
+      target: targetSchema,
     })
     .nullable(),
   /** A Stop that no status has confirmed. */
@@ -34,6 +48,14 @@ const checkpointSchema = z.object({
     .nullable(),
   unsavedWorkouts: z.array(workoutSchema),
   lastEndedAtMs: z.number(),
+});
+
+const recoverySchema = z.object({
+  open: checkpointSchema.shape.open.catch(null),
+  resumePoint: checkpointSchema.shape.resumePoint.catch(null),
+  pendingStop: checkpointSchema.shape.pendingStop.catch(null),
+  unsavedWorkouts: keepValidItems(workoutSchema),
+  lastEndedAtMs: checkpointSchema.shape.lastEndedAtMs.catch(0),
 });
 
 export type Checkpoint = z.infer<typeof checkpointSchema>;
@@ -52,19 +74,19 @@ const EMPTY_CHECKPOINT: Checkpoint = {
  */
 export class Checkpoints {
   value = EMPTY_CHECKPOINT;
-  private readonly stored: StoredValue<Checkpoint>;
+  private readonly stored: RepairableValue<Checkpoint>;
   /** Workouts of a checkpoint that `load` could not read; undefined until it is read. */
   private inheritedWorkouts?: Workout[];
   private latestWrite: Promise<void> = Promise.resolve();
   private isWriteQueued = false;
 
   constructor(private readonly context: TaskContext) {
-    this.stored = new StoredValue(
-      context.services.storage,
-      'checkpoint',
-      checkpointSchema,
-      EMPTY_CHECKPOINT,
-    );
+    this.stored = new RepairableValue(context.services, {
+      key: 'checkpoint',
+      schema: checkpointSchema,
+      recoverySchema,
+      defaultValue: EMPTY_CHECKPOINT,
+    });
   }
 
   /** Never rejects: a device stays controllable when storage fails. */
@@ -108,6 +130,10 @@ export class Checkpoints {
     this.value = releaseAll(this.value);
     this.inheritedWorkouts = this.inheritedWorkouts?.flatMap(release);
     await this.stored.update(releaseAll);
+    if (!successorId) {
+      // Invalid text has no known owner, so every erasure removes it.
+      await this.stored.removeQuarantinedText();
+    }
   }
 
   private async write(): Promise<void> {
