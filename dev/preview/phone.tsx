@@ -20,7 +20,7 @@ const standIns = createStandIns();
 const runtime = createRuntime({
   ...standIns,
   clock,
-  connector: createDeviceConnector(bluetooth, clock),
+  connector: createDeviceConnector(bluetooth, clock, standIns.lifecycle),
   storage: browserStorage,
   tokenStore: browserTokenStore,
   imagePicker: browserImagePicker,

@@ -4,6 +4,7 @@ import type {CancelTimer, Clock} from '../services/Clock';
 const COMMAND_EXPIRY_MS = 5000;
 /** How long an incomplete write delays commands that are not urgent. */
 const WRITE_TIMEOUT_MS = 2000;
+const POLL_KEY = 'poll';
 
 export interface QueuedCommand {
   /** A new command replaces a queued one with the same key. */
@@ -18,6 +19,11 @@ export interface QueuedCommand {
 
 export interface Poll {
   intervalMs: number;
+  /**
+   * Set where the device accepts a poll halfway between two write slots. A burst
+   * of commands then neither stops the polls nor waits for one.
+   */
+  fitsBetweenSlots?: boolean;
   /** It may return undefined only after it has called `stopPolling`. */
   write(): Promise<unknown> | undefined;
 }
@@ -44,6 +50,7 @@ export class CommandQueue {
   private urgentCommand?: QueuedCommand;
   private poll?: Poll;
   private lastWrite?: LastWrite;
+  private lastPollMs = -Infinity;
   private cancelTimer?: CancelTimer;
   private isDraining = false;
   private isClosed = false;
@@ -123,12 +130,30 @@ export class CommandQueue {
       return 0;
     }
     const {timeMs, gapMs, isPending} = this.lastWrite;
+    const idleGapMs = this.poll && !hasCommand ? this.poll.intervalMs : 0;
     const requiredGapMs = Math.max(
-      gapMs,
-      this.poll && !hasCommand ? this.poll.intervalMs : 0,
+      this.isPollDueBetweenSlots()
+        ? this.halfIntervalMs
+        : Math.max(gapMs, idleGapMs),
       isPending && !this.urgentCommand ? WRITE_TIMEOUT_MS : 0,
     );
     return Math.max(0, timeMs + requiredGapMs - this.clock.now());
+  }
+
+  private get halfIntervalMs(): number {
+    return this.writeIntervalMs / 2;
+  }
+
+  private isPollDueBetweenSlots(): boolean {
+    const {poll, lastWrite} = this;
+    if (!poll?.fitsBetweenSlots || !lastWrite || this.urgentCommand) {
+      return false;
+    }
+    const pollTimeMs = lastWrite.timeMs + this.halfIntervalMs;
+    return (
+      lastWrite.key !== POLL_KEY &&
+      Math.abs(pollTimeMs - this.lastPollMs) >= poll.intervalMs
+    );
   }
 
   private getReadyEntry(): Entry | undefined {
@@ -141,15 +166,22 @@ export class CommandQueue {
     const entry = this.getReadyEntry();
     // Repeats alternate with polls; otherwise no status could confirm them.
     const isPollDue = poll && urgentCommand?.key === this.lastWrite?.key;
-    if (urgentCommand && !isPollDue) {
+    if (poll && this.isPollDueBetweenSlots()) {
+      this.writePoll(poll, this.halfIntervalMs);
+    } else if (urgentCommand && !isPollDue) {
       this.urgentCommand = undefined;
       this.writeCommand(urgentCommand);
     } else if (entry && !urgentCommand) {
       this.entries.shift();
       this.writeCommand(entry.command);
     } else if (poll) {
-      this.writeCommand({key: 'poll', write: poll.write});
+      this.writePoll(poll);
     }
+  }
+
+  private writePoll({write}: Poll, gapMs?: number): void {
+    this.lastPollMs = this.clock.now();
+    this.writeCommand({key: POLL_KEY, write, gapMs});
   }
 
   private writeCommand({key, write, gapMs}: QueuedCommand): void {

@@ -1,17 +1,22 @@
 import type {DeviceStatus} from '../domain/device';
 import {createEmitter, type Unsubscribe} from '../domain/subscription';
+import type {AppLifecycle} from '../services/AppLifecycle';
 import type {BleCharacteristic, BleConnection} from '../services/BleTransport';
 import type {CancelTimer, Clock} from '../services/Clock';
+import {BackgroundWaker} from './BackgroundWaker';
 import {CommandQueue, type Poll} from './CommandQueue';
 import type {FrameLog} from './FrameLog';
-import {expandUuid, findCharacteristic, type SerialProfile} from './gatt';
+import {findCharacteristic, type SerialProfile} from './gatt';
 
-const DEVICE_INFORMATION_SERVICE = expandUuid('180a');
-/** As long as a paused session lasts, so that a resume by remote is recorded. */
-const KEEP_AWAKE_MS = 10 * 60 * 1000;
 const SETUP_ATTEMPT_COUNT = 5;
 
 export type WriteFrame = (frame: Uint8Array) => Promise<void>;
+
+export interface ChannelOptions {
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  frameLog: FrameLog;
+}
 
 /**
  * One connection as a protocol sees it: logged I/O, the command queue and the
@@ -20,33 +25,31 @@ export type WriteFrame = (frame: Uint8Array) => Promise<void>;
  * Phones suspend timers in the background but still deliver Bluetooth events,
  * so every notification drains the queue. That is not enough for a polled
  * device, whose reply arrives before the next write slot, or for a handshake.
- * There the channel keeps one GATT read in flight, and each completion drains
- * the queue.
+ * There a `BackgroundWaker` drains it.
  */
 export class DeviceChannel {
+  readonly clock: Clock;
   readonly queue: CommandQueue;
   status?: DeviceStatus;
   statusTimeMs = 0;
   private readonly statuses = createEmitter<DeviceStatus>();
   private readonly notifications = createEmitter();
   private readonly timers = new Map<string, CancelTimer>();
-  private wakeCharacteristic?: BleCharacteristic;
+  private readonly frameLog: FrameLog;
+  private readonly waker: BackgroundWaker;
   private isPolled = false;
-  private isWakeReadPending = false;
-  private lastActivityMs: number;
   private isClosed = false;
 
   constructor(
     private readonly connection: BleConnection,
-    readonly clock: Clock,
-    private readonly frameLog: FrameLog,
+    {clock, lifecycle, frameLog}: ChannelOptions,
     writeIntervalMs: number,
   ) {
+    this.clock = clock;
+    this.frameLog = frameLog;
     this.queue = new CommandQueue(clock, writeIntervalMs);
-    this.lastActivityMs = clock.now();
-    this.wakeCharacteristic = connection.characteristics.find(
-      ({serviceUuid, isReadable}) =>
-        serviceUuid === DEVICE_INFORMATION_SERVICE && isReadable,
+    this.waker = new BackgroundWaker(connection, clock, lifecycle, () =>
+      this.queue.drain(),
     );
   }
 
@@ -77,7 +80,7 @@ export class DeviceChannel {
   ): Promise<void> {
     this.frameLog.record('write', characteristic.uuid, loggedValue);
     const completion = this.connection.write(characteristic, value);
-    this.startWakeRead();
+    this.waker.startRead();
     return completion;
   }
 
@@ -113,7 +116,7 @@ export class DeviceChannel {
         return step();
       };
       this.queue.enqueue({key: 'setup', write, gapMs});
-      this.startWakeRead();
+      this.waker.startRead();
     });
   }
 
@@ -159,7 +162,7 @@ export class DeviceChannel {
   /** From here on, a device that is not polled drains the queue by itself. */
   finishSetup(): void {
     if (!this.isPolled) {
-      this.wakeCharacteristic = undefined;
+      this.waker.close();
     }
   }
 
@@ -177,7 +180,7 @@ export class DeviceChannel {
     this.status = isRunning ? status : {...status, speedKmh: 0};
     this.statusTimeMs = this.clock.now();
     if (isRunning || status.transition) {
-      this.lastActivityMs = this.statusTimeMs;
+      this.waker.noteActivity();
     }
     this.statuses.emit(this.status);
   }
@@ -190,34 +193,7 @@ export class DeviceChannel {
   close(): void {
     this.isClosed = true;
     this.queue.close();
+    this.waker.close();
     this.timers.forEach(cancelTimer => cancelTimer());
-  }
-
-  /** The value is discarded and not logged: it can be a serial number. */
-  private startWakeRead(): void {
-    const startMs = this.clock.now();
-    if (
-      !this.wakeCharacteristic ||
-      this.isWakeReadPending ||
-      this.isClosed ||
-      startMs - this.lastActivityMs > KEEP_AWAKE_MS
-    ) {
-      return;
-    }
-    this.isWakeReadPending = true;
-    this.connection.read(this.wakeCharacteristic).then(
-      () => {
-        this.queue.drain();
-        this.isWakeReadPending = false;
-        // A read that takes no time would loop without yielding.
-        if (this.clock.now() !== startMs) {
-          this.startWakeRead();
-        }
-      },
-      () => {
-        // The next write tries again.
-        this.isWakeReadPending = false;
-      },
-    );
   }
 }

@@ -16,8 +16,9 @@ export interface ConnectionTarget {
   advertisedName: string;
   /** Set for a saved device, so that it never changes protocol. */
   protocol?: string;
-  /** Set for a saved device; overrides the unit that the protocol infers. */
+  /** The saved device's unit. `mph` corrects a protocol that infers km/h. */
   targetUnit?: TargetUnit;
+  isTargetUnitVerified?: boolean;
 }
 
 /** The device matches no protocol. Nothing was written to it. */

@@ -130,7 +130,7 @@ export class GuardedLink implements DeviceLink {
 
   /**
    * A target also starts some pads, so it needs a recent status of a running
-   * belt. Waiting for one lets a poll through during a long burst of targets.
+   * belt. Where polls need a whole slot, waiting lets one through in a long burst.
    */
   private enqueueTarget(
     key: string,

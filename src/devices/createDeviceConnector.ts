@@ -1,6 +1,7 @@
+import type {AppLifecycle} from '../services/AppLifecycle';
 import type {BleConnection, BleTransport} from '../services/BleTransport';
 import type {Clock} from '../services/Clock';
-import {DeviceChannel} from './DeviceChannel';
+import {DeviceChannel, type ChannelOptions} from './DeviceChannel';
 import {
   UnsupportedDeviceError,
   type ConnectionTarget,
@@ -15,6 +16,7 @@ import {PROTOCOLS} from './protocols';
 export function createDeviceConnector(
   transport: BleTransport,
   clock: Clock,
+  lifecycle: AppLifecycle,
 ): DeviceConnector {
   const frameLogs = new Map<string, FrameLog>();
   /** Remembered, because only some of a machine's packets state its kind. */
@@ -50,7 +52,11 @@ export function createDeviceConnector(
       const connection = await transport.connect(target.bleId, signal);
       try {
         const frameLog = getFrameLog(target.bleId);
-        return await openLink(connection, target, {clock, frameLog, signal});
+        return await openLink(connection, target, signal, {
+          clock,
+          lifecycle,
+          frameLog,
+        });
       } catch (error) {
         await Promise.allSettled([connection.close()]);
         throw error;
@@ -82,23 +88,18 @@ function selectProtocol(
 async function openLink(
   connection: BleConnection,
   target: ConnectionTarget,
-  options: {clock: Clock; frameLog: FrameLog; signal: AbortSignal},
+  signal: AbortSignal,
+  options: ChannelOptions,
 ): Promise<DeviceLink> {
-  const {clock, frameLog, signal} = options;
   const {writeIntervalMs, openDriver} = selectProtocol(connection, target);
-  const channel = new DeviceChannel(
-    connection,
-    clock,
-    frameLog,
-    writeIntervalMs,
-  );
+  const channel = new DeviceChannel(connection, options, writeIntervalMs);
   connection.onDisconnect(() => channel.close());
   try {
     const driver = await runUntilInterrupted(connection, signal, () =>
       openDriver(channel, target),
     );
     channel.finishSetup();
-    frameLog.description = driver.description;
+    options.frameLog.description = driver.description;
     return new GuardedLink(connection, channel, driver);
   } catch (error) {
     channel.close();

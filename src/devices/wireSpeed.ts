@@ -1,5 +1,6 @@
-import type {TargetUnit} from '../domain/device';
+import type {DeviceDescription, TargetUnit} from '../domain/device';
 import {KM_PER_MILE} from '../domain/units';
+import type {ConnectionTarget} from './DeviceConnector';
 
 /** Callers round to 0.01 km/h, so 1.9 mph can arrive just below its value. */
 const ROUNDING_TOLERANCE_KMH = 0.004999;
@@ -23,6 +24,23 @@ export function convertToWireSpeed(
   return Math.floor(
     ((speedKmh + ROUNDING_TOLERANCE_KMH) / convertToKmh(1, unit)) * scale,
   );
+}
+
+/**
+ * Applies a saved correction to mph. The remote can imitate an overshoot, so a
+ * correction can be wrong. Until it is verified, the minimum is the one whose
+ * wire value is within the device's range in both units.
+ */
+export function applyUnitCorrection(
+  description: DeviceDescription,
+  {targetUnit, isTargetUnitVerified}: ConnectionTarget,
+): DeviceDescription {
+  if (targetUnit !== 'mph' || description.targetUnit === 'mph') {
+    return description;
+  }
+  const minUnit = isTargetUnitVerified ? 'kmh' : 'mph';
+  const minSpeedKmh = convertToKmh(description.minSpeedKmh, minUnit);
+  return {...description, targetUnit, minSpeedKmh};
 }
 
 /** True when the reported `maxSpeed` is plausible only as mph. */

@@ -9,6 +9,7 @@ import {
 import type {WorkoutPlan} from './workoutPlan';
 
 export const PET_TIME_LIMIT_SEC = 30 * 60;
+export const PAUSE_TIMEOUT_SEC = 10 * 60;
 export const INTENSITY_RANGE = {min: 1, max: 10} as const;
 export const VIBRATION_MINUTES_RANGE = {min: 1, max: 30} as const;
 

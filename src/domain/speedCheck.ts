@@ -1,7 +1,10 @@
 import type {CentiKmh} from './speed';
+import {KM_PER_MILE} from './units';
 
 /** Around 1.61, the ratio at which a belt runs when it takes km/h as mph. */
 const MPH_RATIO = {min: 1.45, max: 1.75};
+/** A console reports its speed to 0.1 mph at worst. */
+const MPH_TOLERANCE: CentiKmh = 10;
 const EARLY_OVERSHOOT_MARGIN: CentiKmh = 100;
 
 /** A written target that no status has confirmed yet. */
@@ -27,6 +30,20 @@ export function isOvershoot(
   const isHoldingMph =
     isSteady && ratio >= MPH_RATIO.min && reported !== write.speedBefore;
   return ratio <= MPH_RATIO.max && (isFarPastTarget || isHoldingMph);
+}
+
+/**
+ * The stricter test for a verified device, whose console can still be switched
+ * to miles: a steady `reported` is the mph value of `write`.
+ */
+export function isExactOvershoot(
+  write: SpeedWrite,
+  reported: CentiKmh,
+): boolean {
+  return (
+    Math.abs(reported - write.speed * KM_PER_MILE) <= MPH_TOLERANCE &&
+    reported !== write.speedBefore
+  );
 }
 
 /** True when a steady `reported` shows that a target sent as mph was taken as km/h. */

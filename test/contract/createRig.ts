@@ -1,6 +1,7 @@
 import {DEVICE_MODELS, type DeviceModelId} from '../../dev/simulator/catalogue';
 import type {Quirks} from '../../dev/simulator/Quirks';
 import {SimulatedBleTransport} from '../../dev/simulator/SimulatedBleTransport';
+import {FakeAppLifecycle} from '../../dev/standIns/FakeAppLifecycle';
 import {SuspendableClock} from '../../dev/standIns/SuspendableClock';
 import {createDeviceConnector} from '../../src/devices/createDeviceConnector';
 import type {ConnectionTarget} from '../../src/devices/DeviceConnector';
@@ -21,7 +22,8 @@ export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
   const appClock = new SuspendableClock(clock);
   const transport = new SimulatedBleTransport(clock, [id]);
   const device = transport.getDevice(id);
-  const connector = createDeviceConnector(transport, appClock);
+  const lifecycle = new FakeAppLifecycle();
+  const connector = createDeviceConnector(transport, appClock, lifecycle);
   device.overrideQuirks(quirks);
 
   async function connect(target: Partial<ConnectionTarget> = {}) {
@@ -35,7 +37,13 @@ export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
     return link;
   }
 
-  return {clock, appClock, transport, device, connector, connect};
+  /** Moves the app to the background and suspends its timers. */
+  function suspendApp() {
+    lifecycle.setForeground(false);
+    appClock.suspend();
+  }
+
+  return {clock, transport, device, connector, connect, suspendApp};
 }
 
 export async function createConnectedRig(

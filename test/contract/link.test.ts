@@ -211,8 +211,8 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('keeps reporting while timers are suspended', async () => {
-    const {clock, appClock, device, getStatus} = await createRunningRig(id);
-    appClock.suspend();
+    const {clock, suspendApp, device, getStatus} = await createRunningRig(id);
+    suspendApp();
     device.loseNextWrites(2);
     await clock.advance(60000);
     expect(device.getState().elapsedSec - getStatus().elapsedSec).toBeLessThan(
@@ -221,8 +221,9 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('writes a queued Stop while timers are suspended', async () => {
-    const {clock, appClock, link, getCommandNames} = await createRunningRig(id);
-    appClock.suspend();
+    const {clock, suspendApp, link, getCommandNames} =
+      await createRunningRig(id);
+    suspendApp();
     link.send({cmd: 'setSpeed', value: 4});
     link.send({cmd: 'stop'});
     await clock.advance(2000);
@@ -230,9 +231,9 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('connects while timers are suspended', async () => {
-    const {appClock, link, connect} = await createConnectedRig(id);
+    const {suspendApp, link, connect} = await createConnectedRig(id);
     await link.close();
-    appClock.suspend();
+    suspendApp();
     expect((await connect()).description).toEqual(link.description);
   });
 

@@ -229,9 +229,9 @@ test('a FitShow console without a pause command is stopped instead', async () =>
 });
 
 test('a polled pad is followed through a pause while timers are suspended', async () => {
-  const {clock, appClock, device, getStatus} =
+  const {clock, suspendApp, device, getStatus} =
     await createRunningRig('walkingPadA1');
-  appClock.suspend();
+  suspendApp();
   device.remote.stop();
   await clock.advance(9 * 60000);
   device.remote.start();
@@ -240,8 +240,8 @@ test('a polled pad is followed through a pause while timers are suspended', asyn
 });
 
 test('a pad that is idle for over 10 min does not keep a suspended app awake', async () => {
-  const {clock, appClock, device} = await createConnectedRig('walkingPadA1');
-  appClock.suspend();
+  const {clock, suspendApp, device} = await createConnectedRig('walkingPadA1');
+  suspendApp();
   await clock.advance(11 * 60000);
   const {writeCount} = device;
   await clock.advance(60000);

@@ -52,6 +52,7 @@ test.each(PROTOCOL_PADS)(
       program: {id: 'short', name: 'Short', segments},
     });
     await phone.waitUntil(() => pad.getState().phase === 'countdown');
+    phone.standIns.lifecycle.setForeground(false);
     phone.appClock.suspend();
 
     const actualSpeedsKmh: number[] = [];
@@ -73,6 +74,7 @@ test.each(['vibrationPlate', 'speraxP3Max'] as const)(
     const {phone, pad} = await connectSimulatedDevice(modelId);
     phone.workout.startVibration({mode: 'burn', intensity: 7, minutes: 2});
     await phone.waitUntil(() => pad.getState().isVibrating);
+    phone.standIns.lifecycle.setForeground(false);
     phone.appClock.suspend();
     await phone.advanceSec(123);
 

@@ -47,8 +47,8 @@ export async function connectSimulatedDevice(
   const transport = new QueueingTransport(clock, [modelId]);
   const pad = transport.getDevice(modelId);
   pad.overrideQuirks(quirks);
-  const phone = new TaskPhone(clock, appClock =>
-    createDeviceConnector(transport, appClock),
+  const phone: TaskPhone = new TaskPhone(clock, appClock =>
+    createDeviceConnector(transport, appClock, phone.standIns.lifecycle),
   );
   await phone.launch();
   await phone.account.continueAsGuest();

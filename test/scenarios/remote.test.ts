@@ -51,3 +51,24 @@ test('quick taps continue from the speed that the remote set', async () => {
   expect(pad.getState().speedKmh).toBe(4.3);
   expect(phone.live.targetSpeedKmh).toBe(4.3);
 });
+
+test.each(['fullPad', 'speraxP3Max'] as const)(
+  'Resume on %s starts the belt, although the last session was vibration',
+  async modelId => {
+    const {phone, pad, startByRemote, stopByRemote} =
+      await connectSimulatedDevice(modelId);
+    phone.workout.startVibration({mode: 'burn', intensity: 7, minutes: 1});
+    await phone.advanceSec(70);
+    await startByRemote(3);
+    await phone.advanceSec(10);
+    await stopByRemote('pause');
+
+    phone.workout.resume();
+    await phone.advanceSec(10);
+
+    expect(pad.getState()).toMatchObject({
+      phase: 'running',
+      isVibrating: false,
+    });
+  },
+);

@@ -14,6 +14,9 @@ const RANGE_TOLERANCE_KMH = 0.01;
 
 const SPERAX_START_KMH = 0.2;
 
+/** Set these variables to search more sequences than the default run does. */
+const {SAFETY_SEED = '20270617', SAFETY_RUN_COUNT = '20'} = process.env;
+
 const PLANS: WorkoutPlan[] = [
   {
     kind: 'program',
@@ -218,8 +221,8 @@ test.each([
         },
       ),
       {
-        numRuns: 20,
-        seed: 20270617,
+        numRuns: Number(SAFETY_RUN_COUNT),
+        seed: Number(SAFETY_SEED),
         unbiased: true,
         endOnFailure: true,
       },

@@ -1,6 +1,6 @@
 import {formatSpeed} from '../../src/domain/format';
 import {convertToKm} from '../../src/domain/units';
-import {connectSimulatedDevice} from './connectSimulatedDevice';
+import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
 
 const TWO_MPH_KMH = convertToKm(2, 'mi');
 
@@ -99,6 +99,38 @@ test('a km/h pad that was mistaken for an mph pad recovers after one walk', asyn
   await walkAtRemoteSpeed();
 
   expect(await walkAtRemoteSpeed()).toBe(3.6);
+});
+
+test.each(PROTOCOL_PADS)(
+  '%s gets no target below its range after a mistaken correction',
+  async modelId => {
+    const {phone, pad, listCommands} = await connectSimulatedDevice(modelId);
+    phone.devices.recordTargetUnit(phone.activeDevice.id, {
+      targetUnit: 'mph',
+      isTargetUnitVerified: false,
+    });
+    phone.devices.reconnect();
+    await phone.advanceSec(5);
+    phone.workout.startWalk();
+    await phone.advanceSec(10);
+    pad.remote.setSpeed(3);
+    await phone.advanceSec(5);
+    phone.workout.setSpeed(0);
+    await phone.advanceSec(2);
+
+    expect(listCommands('setSpeed').at(-1).value).toBe(pad.model.minSpeedKmh);
+  },
+);
+
+test('a verified pad that is switched to miles is stopped and corrected', async () => {
+  const {phone, pad} = await connectSimulatedDevice('merachPad');
+  pad.overrideQuirks({takesMphTargets: true});
+  phone.workout.startWalk();
+  phone.workout.setSpeed(3);
+  await phone.advanceSec(30);
+
+  expect(pad.getState().phase).toBe('idle');
+  expect(phone.activeDevice.targetUnit).toBe('mph');
 });
 
 test.each(['fullPad', 'speraxRm01', 'urevoPad'] as const)(

@@ -12,7 +12,7 @@ import {DiagonalGradient} from './DiagonalGradient';
 import {encryptedTokenStore} from './encryptedTokenStore';
 import {getServerUrl} from './getServerUrl';
 import {healthExporter} from './healthExporter';
-import {nativeFiles} from './nativeFiles';
+import {nativeFiles, removeSharedFiles} from './nativeFiles';
 import {nativeHaptics} from './nativeHaptics';
 import {nativeImagePicker} from './nativeImagePicker';
 import {NativePermissions} from './NativePermissions';
@@ -27,17 +27,21 @@ declare const process: {env: {TREADLE_SERVER_URL?: string}};
 export function createNativeServices(): Services {
   const permissions = new NativePermissions();
   const transport = new PlxTransport(permissions, appStateLifecycle);
+  const crashReporter = createCrashReporter();
+  removeSharedFiles().catch(error =>
+    crashReporter.recordError('storage', error),
+  );
   return {
     serverUrl: getServerUrl(process.env.TREADLE_SERVER_URL),
     sockets: webSocketConnector,
     clock: systemClock,
-    connector: createDeviceConnector(transport, systemClock),
+    connector: createDeviceConnector(transport, systemClock, appStateLifecycle),
     permissions,
     storage: createKeyValueStore(),
     tokenStore: encryptedTokenStore,
     network: createNetworkMonitor(),
     lifecycle: appStateLifecycle,
-    crashReporter: createCrashReporter(),
+    crashReporter,
     haptics: nativeHaptics,
     keepAwake: createKeepAwake(),
     imagePicker: nativeImagePicker,

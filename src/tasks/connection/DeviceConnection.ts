@@ -7,7 +7,7 @@ import {
   setConnectionState,
 } from '../../store/devicesSlice';
 import type {TaskContext} from '../TaskContext';
-import {openLink, toConnectionTarget} from './openLink';
+import {openLink} from './openLink';
 import type {SavedDevices} from './SavedDevices';
 
 /** The first retries are quick enough to continue an interrupted session. */
@@ -79,8 +79,7 @@ export class DeviceConnection {
     }
     store.dispatch(setConnectionState('connecting'));
     try {
-      const target = toConnectionTarget(device);
-      this.adopt(device.id, await openLink(services, target, controller));
+      this.adopt(device.id, await openLink(services, device, controller));
     } catch {
       // A saved device is switched off most of the time, so this is no fault.
       if (!isCancelled) {

@@ -15,7 +15,7 @@ import type {TaskContext} from '../TaskContext';
 import {waitUntilLinkIsFree} from '../workout/waitUntilSessionEnds';
 import {DeviceConnection} from './DeviceConnection';
 import {DeviceScanner} from './DeviceScanner';
-import {openLink, toConnectionTarget} from './openLink';
+import {openLink} from './openLink';
 import {SavedDevices} from './SavedDevices';
 
 /**
@@ -149,9 +149,7 @@ export class DeviceTask {
     }
     await this.connection.disable();
     const known = this.savedDevices.findByBleId(found.bleId);
-    const {bleId, advertisedName} = found;
-    const target = known ? toConnectionTarget(known) : {bleId, advertisedName};
-    const link = await openLink(services, target, attempt);
+    const link = await openLink(services, known ?? found, attempt);
     const unsubscribe = link.onDisconnect(() => attempt.abort());
     try {
       const device = await this.savedDevices.add(found, link.description);

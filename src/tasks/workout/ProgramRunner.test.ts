@@ -71,14 +71,60 @@ test('a segment that begins while the belt slows writes no speed', async () => {
   expect(device.speedKmh).toBe(1);
 });
 
-test('a program does not continue after a lost link has ended its session', async () => {
-  const {phone, device} = await startPlan(PROGRAM_PLAN, 20);
-  device.setInRange(false);
-  device.commands.length = 0;
-  await phone.advanceSec(15);
-  device.setInRange(true);
-  await phone.advanceSec(100);
-  expect(device.commands).toEqual([]);
+describe('after a lost link has ended its session', () => {
+  async function interruptPlan(plan, durationSec, outageSec) {
+    const fixture = await startPlan(plan, durationSec);
+    const {phone, device} = fixture;
+    device.setInRange(false);
+    device.commands.length = 0;
+    await phone.advanceSec(outageSec);
+    device.setInRange(true);
+    return fixture;
+  }
+
+  test('a program sets no more speeds, and stops the belt at its end', async () => {
+    const {phone, device} = await interruptPlan(PROGRAM_PLAN, 20, 15);
+    await phone.advanceSec(100);
+
+    expect(device.commands).toEqual([{cmd: 'stop'}]);
+    expect(await phone.listWorkouts()).toMatchObject([{durationSec: 90}]);
+  });
+
+  const TARGET_PLAN = {
+    kind: 'target',
+    target: {metric: 'durationSec', value: 300},
+  };
+
+  test('a target counts both parts of the walk', async () => {
+    const {phone, device} = await interruptPlan(TARGET_PLAN, 100, 30);
+    await phone.advanceSec(300);
+
+    expect(device.state).toBe('idle');
+    expect(await phone.listWorkouts()).toMatchObject([
+      {durationSec: 100},
+      {durationSec: 200},
+    ]);
+  });
+
+  test('a target that passed in the outage stops the belt on reconnect', async () => {
+    const {phone, device} = await interruptPlan(TARGET_PLAN, 100, 400);
+    await phone.advanceSec(30);
+    expect(device.commands).toEqual([{cmd: 'stop'}]);
+  });
+
+  test('a target does not stop a later walk', async () => {
+    const {phone, device} = await interruptPlan(TARGET_PLAN, 100, 15);
+    device.setInRange(false);
+    device.pressRemote({cmd: 'stop'});
+    await phone.advanceSec(3600);
+    device.pressRemote({cmd: 'start'});
+    await phone.advanceSec(400);
+    device.setInRange(true);
+    await phone.advanceSec(30);
+
+    expect(phone.live.current.phase).toBe('running');
+    expect(device.commands).toEqual([]);
+  });
 });
 
 test.each([

@@ -1,10 +1,13 @@
 import {
   calculateDeltas,
+  getGapSec,
   hasCounterReset,
   isMoving,
   type Reading,
 } from '../../domain/counters';
+import {PAUSE_TIMEOUT_SEC} from '../../domain/session';
 import {MIN_WORKOUT_SEC} from '../../domain/workout';
+import type {WorkoutPlan} from '../../domain/workoutPlan';
 import {selectProfile} from '../../store/accountSlice';
 import {selectActiveDevice} from '../../store/devicesSlice';
 import {selectSettings} from '../../store/settingsSlice';
@@ -30,7 +33,8 @@ export class SessionDetector {
     const resumePoint = this.takeResumePoint(current, previous);
     if (resumePoint && isWalking) {
       const {mode, reading} = resumePoint;
-      this.recorder.begin({mode}, 'running', reading);
+      const plan = getRemainingPlan(resumePoint, current);
+      this.recorder.begin({mode, plan}, 'running', reading);
     } else if (resumePoint) {
       this.saveFinishedWalk(resumePoint, current);
     } else if (
@@ -79,4 +83,19 @@ export class SessionDetector {
       this.recorder.end('recovered');
     }
   }
+}
+
+/**
+ * An interrupted program or target still stops the belt at its end, but sets no
+ * more speeds. After a longer standstill than a pause, this is another walk.
+ */
+function getRemainingPlan(
+  {reading, target}: ResumePoint,
+  current: Reading,
+): WorkoutPlan | undefined {
+  const stationarySec =
+    getGapSec(reading, current) - calculateDeltas(reading, current).durationSec;
+  return target && stationarySec < PAUSE_TIMEOUT_SEC
+    ? {kind: 'target', target}
+    : undefined;
 }

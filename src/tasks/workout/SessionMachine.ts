@@ -1,6 +1,7 @@
 import {isMoving, isSlowing, type Reading} from '../../domain/counters';
 import {
   isSupervisedMode,
+  PAUSE_TIMEOUT_SEC,
   type EndReason,
   type Session,
   type SessionPhase,
@@ -25,7 +26,7 @@ const PHASE_TIMEOUTS_MS = {
   starting: 15_000,
   /** Extended by each status that shows the belt slowing. */
   pausing: 4000,
-  paused: 10 * 60_000,
+  paused: PAUSE_TIMEOUT_SEC * 1000,
 } as const;
 /** In Auto, the belt starts when the user steps on. */
 const AUTO_START_TIMEOUT_MS = 60_000;

@@ -20,7 +20,12 @@ import {
   type SessionOptions,
   type SessionPhase,
 } from '../../domain/session';
-import {MAX_WORKOUT_SEC, MIN_WORKOUT_SEC} from '../../domain/workout';
+import {
+  MAX_WORKOUT_SEC,
+  MIN_WORKOUT_SEC,
+  type Workout,
+} from '../../domain/workout';
+import {getPlanTarget} from '../../domain/workoutPlan';
 import {selectProfile} from '../../store/accountSlice';
 import {selectActiveDevice} from '../../store/devicesSlice';
 import {selectSession, setSession, setTotals} from '../../store/sessionSlice';
@@ -73,7 +78,8 @@ export class SessionRecorder {
         lastEndedAtMs > timeMs + MAX_FUTURE_END_MS ? 0 : lastEndedAtMs,
     });
     const {id, userId, deviceId, localDate} = recording;
-    this.open = {recording, reading: baseline};
+    const target = options.plan && getPlanTarget(options.plan);
+    this.open = {recording, reading: baseline, target};
     void this.checkpoints.update({open: this.open, resumePoint: null});
     store.dispatch(
       setSession({
@@ -110,7 +116,7 @@ export class SessionRecorder {
     }
     const previous = this.open.reading;
     const recording = addInterval(this.open.recording, previous, reading);
-    this.open = {recording, reading};
+    this.open = {...this.open, recording, reading};
     if (recording.localDate !== this.session?.localDate) {
       this.update({localDate: recording.localDate});
     }
@@ -149,19 +155,12 @@ export class SessionRecorder {
   }
 
   private close(open: OpenSession, reason: EndReason): void {
-    const {recording} = open;
-    const {userId, deviceId, mode} = recording;
     const isPartial = isInterruption(reason);
-    const workout = createWorkout(recording, isPartial);
-    const canContinue = isPartial && !isSupervisedMode(mode);
-    // A part that is too short to save is counted by its continuation instead.
-    const reading =
-      workout.durationSec < MIN_WORKOUT_SEC
-        ? rewindReading(open.reading, recording.measured)
-        : open.reading;
+    const workout = createWorkout(open.recording, isPartial);
+    const canContinue = isPartial && !isSupervisedMode(workout.mode);
     void this.checkpoints.update({
       open: null,
-      resumePoint: canContinue ? {userId, deviceId, mode, reading} : null,
+      resumePoint: canContinue ? createResumePoint(open, workout) : null,
     });
     this.saver.submit(workout, reason);
   }
@@ -185,4 +184,24 @@ export class SessionRecorder {
       this.begin({mode: session.mode}, session.phase, open.reading);
     }
   }
+}
+
+function createResumePoint(
+  {recording, reading, target}: OpenSession,
+  workout: Workout,
+): Checkpoint['resumePoint'] {
+  const {userId, deviceId, mode, measured} = recording;
+  const identity = {userId, deviceId, mode};
+  // A part that is too short to save is counted by its continuation instead.
+  if (workout.durationSec < MIN_WORKOUT_SEC) {
+    return {...identity, reading: rewindReading(reading, measured), target};
+  }
+  return {
+    ...identity,
+    reading,
+    target: target && {
+      ...target,
+      value: Math.max(1, target.value - workout[target.metric]),
+    },
+  };
 }

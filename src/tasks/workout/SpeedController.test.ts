@@ -149,6 +149,17 @@ describe('a new device', () => {
     expect(phone.activeDevice.isTargetUnitVerified).toBe(false);
   });
 
+  test('is not trusted after it has held its maximum', async () => {
+    const {phone, device} = await startNewPad();
+    device.pressRemote({cmd: 'setSpeed', value: 5.8});
+    await phone.advanceSec(1);
+    phone.workout.setSpeed(6);
+    await phone.advanceSec(10);
+
+    expect(device.speedKmh).toBe(6);
+    expect(phone.activeDevice.isTargetUnitVerified).toBe(false);
+  });
+
   test('is stopped on the first status that is far past the target', async () => {
     const {phone, device} = await startNewPad();
     device.pressRemote({cmd: 'setSpeed', value: 3.5});

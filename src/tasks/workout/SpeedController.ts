@@ -10,6 +10,7 @@ import {
   type SpeedRange,
 } from '../../domain/speed';
 import {
+  isExactOvershoot,
   isOvershoot,
   isUndershoot,
   type SpeedWrite,
@@ -28,6 +29,11 @@ const STEADY_DURATION_MS = 3000;
 const MIN_TOLERANCE: CentiKmh = 5;
 const MAX_WRITE_ATTEMPTS = 3;
 
+interface PendingWrite extends SpeedWrite {
+  attemptCount: number;
+  wasReached?: boolean;
+}
+
 /** Owns the target speed. It is the only sender of `setSpeed`. */
 export class SpeedController {
   readonly overshoots = createEmitter();
@@ -37,7 +43,7 @@ export class SpeedController {
   private reported: CentiKmh = 0;
   /** The reported speed before the writes that are still unconfirmed. */
   private confirmed: CentiKmh = 0;
-  private write: (SpeedWrite & {attemptCount: number}) | null = null;
+  private write: PendingWrite | null = null;
   private steadySinceMs = 0;
 
   constructor(
@@ -116,14 +122,16 @@ export class SpeedController {
     const tolerance = Math.max(MIN_TOLERANCE, range.increment / 2);
     const isReached = Math.abs(reported - write.speed) <= tolerance;
     const wasIgnored = !isReached && reported === write.speedBefore;
-    if (device.isTargetUnitVerified && isReached) {
-      this.followDevice(range);
-    } else if (
-      !device.isTargetUnitVerified &&
-      isOvershoot(write, reported, isSteady)
-    ) {
+    const hasOvershot = device.isTargetUnitVerified
+      ? isSteady && isExactOvershoot(write, reported)
+      : isOvershoot(write, reported, isSteady);
+    if (hasOvershot) {
       this.recordTargetUnit(device, 'mph', false);
       this.overshoots.emit();
+    } else if (device.isTargetUnitVerified && (isReached || write.wasReached)) {
+      this.followDevice(range);
+      // An overshooting belt also passes its target, so the check goes on.
+      this.write = isSteady ? null : {...write, wasReached: true};
     } else if (isSteady && isReached) {
       this.acceptHeldSpeed(device, range, write);
     } else if (
@@ -133,22 +141,27 @@ export class SpeedController {
     ) {
       this.writeTarget(device, range, write.attemptCount + 1);
     } else if (isSteady) {
-      // A change by the remote can pass for an overshoot. This undoes its correction.
-      if (!device.isTargetUnitVerified && isUndershoot(write, reported)) {
+      // The remote imitated an overshoot, or the console was switched back to km.
+      if (device.targetUnit === 'mph' && isUndershoot(write, reported)) {
         this.recordTargetUnit(device, 'kmh', false);
       }
       this.followDevice(range);
     }
   }
 
-  /** A speed that the belt would hold without the write proves nothing. */
+  /**
+   * A speed that the belt would hold without the write proves nothing. Nor does
+   * a limit of the range, to which the device clamps a target in the wrong unit.
+   */
   private acceptHeldSpeed(
     device: Device,
     range: SpeedRange,
     write: SpeedWrite,
   ): void {
     const isTargetUnitVerified =
-      write.speed > range.min && this.reported !== write.speedBefore;
+      write.speed > range.min &&
+      write.speed < range.max &&
+      this.reported !== write.speedBefore;
     const {link} = this.monitor;
     if (isTargetUnitVerified && link) {
       // The link's unit, because a corrected one applies only to the next link.

@@ -118,12 +118,13 @@ export class WorkoutTask {
   }
 
   resume(): void {
+    const {session} = this.recorder;
     if (
-      this.recorder.session?.phase === 'paused' &&
+      session?.phase === 'paused' &&
       this.checkConnected() &&
       this.checkStationary()
     ) {
-      this.sendStart();
+      this.sendStart(session);
     }
   }
 
@@ -178,10 +179,9 @@ export class WorkoutTask {
       return;
     }
     const {reading} = this.monitor;
-    const {mode, intensity} = options;
     // With automatic recording off, Start records a belt that already runs.
     if (
-      mode === 'manual' &&
+      options.mode === 'manual' &&
       reading?.motion === 'belt' &&
       !reading.isDecelerating &&
       !this.stops.isPending
@@ -192,15 +192,16 @@ export class WorkoutTask {
       this.checkStationary() &&
       this.recorder.begin(options, 'starting', this.createBaseline())
     ) {
-      this.monitor.send({cmd: 'setMode', value: mode});
-      if (intensity) {
-        this.monitor.send({cmd: 'setIntensity', value: intensity});
-      }
-      this.sendStart();
+      this.sendStart(options);
     }
   }
 
-  private sendStart(): void {
+  /** Also on Resume: the link's mode can be that of an earlier session. */
+  private sendStart({mode, intensity}: SessionOptions): void {
+    this.monitor.send({cmd: 'setMode', value: mode});
+    if (intensity) {
+      this.monitor.send({cmd: 'setIntensity', value: intensity});
+    }
     this.stops.noteStart();
     this.monitor.send({cmd: 'start'});
     this.machine.enterPhase('starting');

@@ -17,7 +17,8 @@ const OTHER_MACHINE_DATA_UUIDS = ['2ace', '2ad1', '2ad2'].map(expandUuid);
 /** The FitShow console protocol: polled, with `02 … 03` frames. */
 export const fitshow: Protocol = {
   name: 'fitshow',
-  writeIntervalMs: 300,
+  // Twice the shortest gap that other clients use, so that a poll fits between.
+  writeIntervalMs: 400,
   statusUuid: PROFILE.notifyUuid,
   matchAdvertisement: ({name}) => (findModel(name) ? 'pad' : undefined),
   isOtherMachine: ({name, manufacturerData: data}) =>

@@ -16,7 +16,7 @@ export async function openFitshowDriver(
   target: ConnectionTarget,
 ): Promise<DeviceDriver> {
   const model = findModel(target.advertisedName) ?? STANDARD_MODEL;
-  const driver = new FitshowDriver(channel, model, target.targetUnit);
+  const driver = new FitshowDriver(channel, model);
   await driver.performHandshake();
   return driver;
 }
@@ -31,7 +31,6 @@ class FitshowDriver implements DeviceDriver {
   constructor(
     private readonly channel: DeviceChannel,
     private readonly model: FitshowModel,
-    private readonly savedUnit?: TargetUnit,
   ) {
     this.target = new CombinedTarget(channel);
     this.write = channel.openSerialPort(codec.PROFILE, frame =>
@@ -75,6 +74,7 @@ class FitshowDriver implements DeviceDriver {
     );
     channel.startPolling({
       intervalMs: POLL_INTERVAL_MS,
+      fitsBetweenSlots: true,
       write: () => write(codec.STATUS_FRAME),
     });
   }
@@ -120,9 +120,12 @@ class FitshowDriver implements DeviceDriver {
     return this.write(codec.encodeTarget(speedTenths, inclinePercent));
   }
 
-  /** The console uses one unit for ranges, statuses and targets. */
+  /**
+   * The console uses one unit for ranges, statuses and targets. A wrong unit
+   * therefore causes no overshoot, and a saved correction does not apply.
+   */
   private getUnit(): TargetUnit {
-    return this.savedUnit ?? this.speedRange?.unit ?? 'mph';
+    return this.speedRange?.unit ?? 'mph';
   }
 
   /** In the console's unit. A target of zero would stop the belt. */

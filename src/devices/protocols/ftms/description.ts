@@ -51,7 +51,6 @@ function describeSpeedRange(
 export async function readDescription(
   channel: DeviceChannel,
   model: FtmsModel,
-  savedTargetUnit?: TargetUnit,
 ): Promise<DeviceDescription> {
   // A machine without a control point could not be stopped from the app.
   channel.getCharacteristic(SERVICE_UUID, CONTROL_POINT_UUID);
@@ -69,7 +68,6 @@ export async function readDescription(
     ? decodeRange(inclineValue, 10)
     : undefined;
   const targetUnit =
-    savedTargetUnit ??
     model.targetUnit ??
     (speedRange && isImperialRange(speedRange.max) ? 'mph' : 'kmh');
   const capabilities: Capability[] = [];

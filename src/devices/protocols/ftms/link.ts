@@ -4,7 +4,7 @@ import type {ConnectionTarget} from '../../DeviceConnector';
 import {findCharacteristic} from '../../gatt';
 import {isStationary} from '../../MotionControl';
 import type {DeviceDriver, StartStep, StopContext} from '../../Protocol';
-import {convertToWireSpeed} from '../../wireSpeed';
+import {applyUnitCorrection, convertToWireSpeed} from '../../wireSpeed';
 import {startMerachUnlock} from '../merach';
 import {BeltTracker} from './BeltTracker';
 import * as codec from './codec';
@@ -21,7 +21,10 @@ export async function openFtmsDriver(
   target: ConnectionTarget,
 ): Promise<DeviceDriver> {
   const model = findModel(target.advertisedName) ?? STANDARD_MODEL;
-  const description = await readDescription(channel, model, target.targetUnit);
+  const description = applyUnitCorrection(
+    await readDescription(channel, model),
+    target,
+  );
   const driver = new FtmsDriver(channel, model, description);
   await driver.subscribeAll();
   if (model.needsKingsmithHandshake) {

@@ -1,9 +1,9 @@
-import type {DeviceCommand, TargetUnit} from '../../../domain/device';
+import type {DeviceCommand} from '../../../domain/device';
 import {isVibrationMode, type WorkoutMode} from '../../../domain/workout';
 import type {DeviceChannel} from '../../DeviceChannel';
 import type {ConnectionTarget} from '../../DeviceConnector';
 import type {DeviceDriver, StartStep} from '../../Protocol';
-import {convertToWireSpeed} from '../../wireSpeed';
+import {applyUnitCorrection, convertToWireSpeed} from '../../wireSpeed';
 import {
   CAPABILITIES_UUID,
   COMMAND_UUID,
@@ -28,7 +28,7 @@ export async function openJsonGattDriver(
   if (!capabilities) {
     throw new Error(`characteristic ${CAPABILITIES_UUID} has an invalid value`);
   }
-  return new JsonGattDriver(channel, capabilities, target.targetUnit ?? 'kmh');
+  return new JsonGattDriver(channel, capabilities, target);
 }
 
 class JsonGattDriver implements DeviceDriver {
@@ -42,9 +42,12 @@ class JsonGattDriver implements DeviceDriver {
   constructor(
     private readonly channel: DeviceChannel,
     {elapsedWrapSec, ...capabilities}: CapabilitiesMessage,
-    targetUnit: TargetUnit,
+    target: ConnectionTarget,
   ) {
-    this.description = {...capabilities, protocol: 'jsonGatt', targetUnit};
+    this.description = applyUnitCorrection(
+      {...capabilities, protocol: 'jsonGatt', targetUnit: 'kmh'},
+      target,
+    );
     this.elapsedWrapSec = elapsedWrapSec;
     channel.subscribe(
       channel.getCharacteristic(SERVICE_UUID, STATUS_UUID),

@@ -1,13 +1,9 @@
-import type {
-  DeviceDescription,
-  DeviceStatus,
-  TargetUnit,
-} from '../../../domain/device';
+import type {DeviceDescription, DeviceStatus} from '../../../domain/device';
 import type {WorkoutMode} from '../../../domain/workout';
 import type {DeviceChannel, WriteFrame} from '../../DeviceChannel';
 import type {ConnectionTarget} from '../../DeviceConnector';
 import type {DeviceDriver, StartStep, StopContext} from '../../Protocol';
-import {convertToWireSpeed} from '../../wireSpeed';
+import {applyUnitCorrection, convertToWireSpeed} from '../../wireSpeed';
 import * as codec from './codec';
 
 const POLL_INTERVAL_MS = 750;
@@ -21,7 +17,7 @@ export async function openKingsmithDriver(
   channel: DeviceChannel,
   target: ConnectionTarget,
 ): Promise<DeviceDriver> {
-  const driver = new KingsmithDriver(channel, target.targetUnit ?? 'kmh');
+  const driver = new KingsmithDriver(channel, target);
   await driver.performHandshake();
   return driver;
 }
@@ -42,7 +38,7 @@ class KingsmithDriver implements DeviceDriver {
 
   constructor(
     private readonly channel: DeviceChannel,
-    private readonly targetUnit: TargetUnit,
+    private readonly target: ConnectionTarget,
   ) {
     const decodeMessages = codec.createMessageDecoder();
     this.write = channel.openSerialPort(codec.PROFILE, chunk =>
@@ -62,14 +58,14 @@ class KingsmithDriver implements DeviceDriver {
       protocol: 'kingsmith',
       type: 'pad',
       model: 'KingSmith WalkingPad',
-      targetUnit: this.targetUnit,
+      targetUnit: 'kmh',
     } as const;
     // What a pad set to miles does with a speed varies, so none is offered.
     if (this.settings?.isImperial) {
       const range = {minSpeedKmh: 0, maxSpeedKmh: 0, speedIncrementKmh: 0};
       return {...common, ...range, capabilities: ['auto']};
     }
-    return {
+    const description: DeviceDescription = {
       ...common,
       capabilities: this.startsAtStoredSpeed
         ? ['speed', 'auto']
@@ -78,6 +74,7 @@ class KingsmithDriver implements DeviceDriver {
       maxSpeedKmh: this.settings?.maxSpeedKmh || DEFAULT_MAX_SPEED_KMH,
       speedIncrementKmh: 0.1,
     };
+    return applyUnitCorrection(description, this.target);
   }
 
   async performHandshake(): Promise<void> {
@@ -128,9 +125,10 @@ class KingsmithDriver implements DeviceDriver {
   }
 
   writeSpeed(speedKmh: number): Promise<void> {
+    const {minSpeedKmh, targetUnit} = this.description;
     const speedTenths = convertToWireSpeed(
-      Math.max(speedKmh, MIN_SPEED_KMH),
-      this.targetUnit,
+      Math.max(speedKmh, minSpeedKmh),
+      targetUnit,
       10,
     );
     return this.write(codec.encodeSpeed(speedTenths));

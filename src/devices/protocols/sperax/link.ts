@@ -1,4 +1,4 @@
-import type {DeviceDescription, TargetUnit} from '../../../domain/device';
+import type {DeviceDescription} from '../../../domain/device';
 import {
   isVibrationMode,
   VIBRATION_MODES,
@@ -10,7 +10,7 @@ import type {DeviceChannel, WriteFrame} from '../../DeviceChannel';
 import type {ConnectionTarget} from '../../DeviceConnector';
 import {isStationary} from '../../MotionControl';
 import type {DeviceDriver, StartStep} from '../../Protocol';
-import {convertToWireSpeed} from '../../wireSpeed';
+import {applyUnitCorrection, convertToWireSpeed} from '../../wireSpeed';
 import * as codec from './codec';
 import {getModel, type SperaxModel} from './models';
 
@@ -24,7 +24,6 @@ function getVibrationLevel(mode: VibrationMode): number {
 function describeDevice(
   {minSpeedKmh, maxSpeedKmh, minLevel, maxLevel}: codec.DeviceInfo,
   {model, inclineRange}: SperaxModel,
-  targetUnit: TargetUnit,
 ): DeviceDescription {
   const vibrationModes = VIBRATION_MODES.filter(mode => {
     const level = getVibrationLevel(mode);
@@ -44,7 +43,7 @@ function describeDevice(
     maxSpeedKmh,
     speedIncrementKmh: 0.1,
     inclineRange,
-    targetUnit,
+    targetUnit: 'kmh',
   };
 }
 
@@ -72,7 +71,7 @@ export async function openSperaxDriver(
     throw new Error('the Sperax device information query has no reply');
   }
   const model = getModel(target.advertisedName);
-  const description = describeDevice(reply, model, target.targetUnit ?? 'kmh');
+  const description = applyUnitCorrection(describeDevice(reply, model), target);
   driver = new SperaxDriver(channel, write, description);
   return driver;
 }
@@ -95,6 +94,8 @@ class SperaxDriver implements DeviceDriver {
     this.target = new CombinedTarget(channel);
     channel.startPolling({
       intervalMs: POLL_INTERVAL_MS,
+      // The maker's app was captured writing 94 ms apart.
+      fitsBetweenSlots: true,
       write: () => this.writePoll(),
     });
   }
@@ -153,11 +154,12 @@ class SperaxDriver implements DeviceDriver {
     if (!this.isMetric) {
       return undefined;
     }
-    const {targetUnit, inclineRange} = this.description;
+    const {targetUnit, minSpeedKmh, inclineRange} = this.description;
     const {speedKmh, inclinePercent} = this.target.update(...change);
-    const speedTenths = Math.max(
-      convertToWireSpeed(speedKmh, targetUnit, 10),
-      codec.START_SPEED_TENTHS,
+    const speedTenths = convertToWireSpeed(
+      Math.max(speedKmh, minSpeedKmh),
+      targetUnit,
+      10,
     );
     return this.write(
       codec.encodeRun(speedTenths, inclineRange ? inclinePercent : 0),
