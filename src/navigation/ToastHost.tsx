@@ -26,7 +26,9 @@ export function ToastHost({position}: Props): ReactElement | null {
   if (!toast) {
     return null;
   }
-  const dismiss = (): void => void dispatch(dismissToast(toast.id));
+  const dismiss = (): void => {
+    dispatch(dismissToast(toast.id));
+  };
   return (
     <Snackbar
       key={toast.id}

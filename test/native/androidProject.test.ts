@@ -1,6 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
-import {version} from '../../package.json';
+import {version as appVersion} from '../../package.json';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const readText = path => readFileSync(path, 'utf8');
@@ -163,6 +163,6 @@ test('a release is never signed with the debug key', () => {
 
 test('versionName is the version of package.json', () => {
   expect(readText('android/app/build.gradle')).toContain(
-    `versionName "${version}"`,
+    `versionName "${appVersion}"`,
   );
 });
