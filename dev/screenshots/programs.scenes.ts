@@ -1,5 +1,5 @@
 import {PROGRAM_LIMITS} from '../../src/domain/program';
-import {pairDevice, startSession} from '../browser/deviceSteps';
+import {pairDevice, startSession, tapRepeatedly} from '../browser/deviceSteps';
 import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {SCENE_TIME} from './historyData';
@@ -27,16 +27,31 @@ test.beforeEach(async ({phone}) => {
   await phone.tap('Start');
 });
 
-test('a program from the chooser to the Summary', async ({phone}) => {
+test('a built-in program', async ({phone}) => {
   await phone.capture('programs-entry');
   await phone.tap(/Plan your walk/);
   await phone.capture('programs-list');
   await phone.tap(/^3-minute intervals, /);
   await phone.capture('programs-chosen');
   await startSession(phone);
-  await phone.skip(13.5 * MINUTE_MS);
+  await phone.skip(4 * MINUTE_MS);
   await phone.capture('programs-running');
-  await phone.skip(20 * MINUTE_MS);
+});
+
+test('a completed program', async ({phone}) => {
+  await phone.page.evaluate(() =>
+    window.preview.runtime.tasks.programs.save({
+      id: 'sample',
+      name: 'Quick stretch',
+      segments: [2.5, 4].map(speedKmh => ({durationSec: 45, speedKmh})),
+    }),
+  );
+  await phone.tap(/Plan your walk/);
+  await phone.tap(/^Quick stretch, /);
+  await startSession(phone);
+  await phone.skip(MINUTE_MS);
+  await phone.capture('programs-last-segment');
+  await phone.skip(MINUTE_MS);
   await phone.capture('programs-completed');
 });
 
@@ -46,13 +61,14 @@ test('a target from the picker to the Summary', async ({phone}) => {
   await phone.tap('Steps');
   await phone.tap('Preset 2,000 steps');
   await phone.capture('target-picker');
+  await tapRepeatedly(phone, 'Decrease target', 17);
   await phone.tap('Set target');
   await phone.capture('target-chosen');
   await startSession(phone);
   await phone.tap(/Preset 5/);
-  await phone.skip(7 * MINUTE_MS);
+  await phone.skip(1.5 * MINUTE_MS);
   await phone.capture('target-running');
-  await phone.skip(13 * MINUTE_MS);
+  await phone.skip(2 * MINUTE_MS);
   await phone.capture('target-reached');
 });
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {Banner} from '../../components/Banner';
@@ -127,7 +127,7 @@ function ProgramOption({program, device}: OptionProps): ReactElement {
       action={BUILT_IN_PROGRAMS.includes(program) ? builtInAction : editAction}
       onPress={() => {
         dispatch(choosePlan({kind: 'program', programId: program.id}));
-        navigation.goBack();
+        navigation.dispatch(StackActions.popTo('Control'));
       }}
     />
   );

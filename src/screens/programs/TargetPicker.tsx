@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -42,13 +42,11 @@ export function TargetPicker({header}: {header: ReactNode}): ReactElement {
   function chooseTarget(): void {
     const target = toTarget(metric, amount, scale);
     dispatch(choosePlan({kind: 'target', target}));
-    navigation.goBack();
+    navigation.dispatch(StackActions.popTo('Control'));
   }
 
   return (
-    <Screen
-      header={header}
-      footer={<Button label="Set target" onPress={chooseTarget} />}>
+    <Screen header={header}>
       <IconChoices
         label="Kind of target"
         choices={METRICS.map(value => ({value, ...scales[value]}))}
@@ -60,6 +58,8 @@ export function TargetPicker({header}: {header: ReactNode}): ReactElement {
         scale={scale}
         onChange={value => setAmounts({...amounts, [metric]: value})}
       />
+      {/* In the footer, the second tap of a double tap would land on Control's Start. */}
+      <Button label="Set target" onPress={chooseTarget} />
       <AppText isCentered variant="caption" color="textSecondary">
         The belt slows to a stop when you reach your target.
       </AppText>

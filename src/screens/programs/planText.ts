@@ -6,10 +6,11 @@ import type {WorkoutTarget} from '../../domain/workoutPlan';
 
 /** "33 min", "2 min 30 s" or "1 h 5 min". */
 export function describeDuration(durationSec: number): string {
+  const wholeSec = Math.round(durationSec);
   const parts = [
-    {count: Math.floor(durationSec / 3600), unit: 'h'},
-    {count: Math.floor(durationSec / 60) % 60, unit: 'min'},
-    {count: durationSec % 60, unit: 's'},
+    {count: Math.floor(wholeSec / 3600), unit: 'h'},
+    {count: Math.floor(wholeSec / 60) % 60, unit: 'min'},
+    {count: wholeSec % 60, unit: 's'},
   ];
   return parts
     .filter(({count}) => count > 0)
