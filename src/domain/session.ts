@@ -6,7 +6,7 @@ import {
   type WorkoutKey,
   type WorkoutMode,
 } from './workout';
-import type {WorkoutPlan} from './workoutPlan';
+import {canRunProgram, type WorkoutPlan} from './workoutPlan';
 
 export const PET_TIME_LIMIT_SEC = 30 * 60;
 export const PAUSE_TIMEOUT_SEC = 10 * 60;
@@ -66,17 +66,19 @@ export interface EndedSession {
 
 /** A program needs Manual and speed control. Pet Mode takes no plan. */
 export function canStartWalk(
-  {type, capabilities}: DeviceDescription,
+  device: DeviceDescription,
   mode: PadMode,
   plan?: WorkoutPlan,
 ): boolean {
   if (plan?.kind === 'program') {
-    return mode === 'manual' && capabilities.includes('speed');
+    return canRunProgram(device, mode);
   }
   if (plan && mode === 'pet') {
     return false;
   }
-  return mode === 'manual' ? type === 'pad' : capabilities.includes(mode);
+  return mode === 'manual'
+    ? device.type === 'pad'
+    : device.capabilities.includes(mode);
 }
 
 /** Pet and vibration sessions never pause and never run without the app. */

@@ -17,6 +17,7 @@ export type ScanPhase =
   | 'permissionDenied'
   | 'permissionBlocked'
   | 'bluetoothOff'
+  | 'locationOff'
   | 'unsupported'
   | 'scanning'
   /** With an empty `foundDevices`, nothing was found. */

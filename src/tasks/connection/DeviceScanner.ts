@@ -1,5 +1,8 @@
 import type {Unsubscribe} from '../../domain/subscription';
-import type {BluetoothState} from '../../services/BleTransport';
+import {
+  LocationOffError,
+  type BluetoothState,
+} from '../../services/BleTransport';
 import type {PermissionStatus} from '../../services/Permissions';
 import {
   addFoundDevice,
@@ -19,6 +22,13 @@ const UNAVAILABLE_PHASES = {
   unknown: 'idle',
 } as const;
 
+/** The phases that the user resolves in the phone's settings. */
+const SETTINGS_PHASES: ScanPhase[] = [
+  'permissionDenied',
+  'permissionBlocked',
+  'locationOff',
+];
+
 /** Runs the scan, and starts it by itself once permission or Bluetooth returns. */
 export class DeviceScanner {
   /** Incremented by `stop`, so that a late permission result is ignored. */
@@ -30,9 +40,7 @@ export class DeviceScanner {
     const {store, services} = context;
     services.lifecycle.onChange(isForeground => {
       const phase = selectScanPhase(store.getState());
-      const lacksPermission =
-        phase === 'permissionDenied' || phase === 'permissionBlocked';
-      if (isForeground && lacksPermission) {
+      if (isForeground && SETTINGS_PHASES.includes(phase)) {
         void this.run(() => services.permissions.checkBluetooth());
       }
     });
@@ -100,6 +108,10 @@ export class DeviceScanner {
 
   /** The Bluetooth subscription stays: switching Bluetooth off can cause the error. */
   private handleError(error: unknown): void {
+    if (error instanceof LocationOffError) {
+      this.setPhase('locationOff');
+      return;
+    }
     this.context.services.crashReporter.recordError('bluetooth', error);
     this.setPhase('failed');
   }
