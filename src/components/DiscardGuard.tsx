@@ -1,5 +1,6 @@
 import {
   StackActions,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   useRoute,
@@ -35,12 +36,14 @@ export function DiscardGuard({
       navigation.dispatch(StackActions.popTo(route.name, route.params));
     }
   });
-  // In an effect, so that the guard is inactive by then.
+  // In an effect, so that the guard is inactive by then, and only with the
+  // focus, because `goBack` closes the topmost screen.
+  const shouldClose = useIsFocused() && isFinished;
   useEffect(() => {
-    if (isFinished) {
+    if (shouldClose) {
       navigation.goBack();
     }
-  }, [isFinished, navigation]);
+  }, [navigation, shouldClose]);
   return blockedAction ? (
     <ConfirmDialog
       {...text}
