@@ -1,7 +1,11 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {FAKE_PLATE} from '../../../test/support/FakeDevice';
 import {createTestPhone, renderGuestApp} from '../../../test/support/renderApp';
-import {UnsupportedDeviceError} from '../../devices/DeviceConnector';
+import {
+  UnsupportedDeviceError,
+  type DeviceConnector,
+} from '../../devices/DeviceConnector';
+import {LocationOffError} from '../../services/BleTransport';
 import {selectSavedDevices} from '../../store/devicesSlice';
 
 const SCAN_MS = 15_000;
@@ -117,6 +121,37 @@ describe('without Bluetooth', () => {
     await renderAddDevice(phone);
 
     expect(screen.getByText("This phone can't connect")).toBeOnTheScreen();
+  });
+});
+
+describe('with Location off on Android 11', () => {
+  async function renderFailedScan() {
+    const phone = createPhoneNearPad();
+    const connector: DeviceConnector = phone.connector;
+    jest
+      .spyOn(connector, 'scan')
+      .mockImplementationOnce((_onDevice, onError) => {
+        void Promise.resolve(new LocationOffError()).then(onError);
+        return () => {};
+      });
+    return renderAddDevice(phone);
+  }
+
+  test('the screen links to the location settings', async () => {
+    const app = await renderFailedScan();
+
+    await app.tap('Turn on Location');
+
+    expect(app.phone.permissions.openedSettings).toEqual(['location']);
+  });
+
+  test('the scan restarts on the return from the settings', async () => {
+    const app = await renderFailedScan();
+
+    await app.run(() => app.phone.lifecycle.setForeground(false));
+    await app.run(() => app.phone.lifecycle.setForeground(true));
+
+    expect(screen.getByText('Fake Pad')).toBeOnTheScreen();
   });
 });
 

@@ -63,6 +63,19 @@ export function ScanStatus({onPair}: Props): ReactElement {
           />
         </EmptyState>
       );
+    case 'locationOff':
+      return (
+        <EmptyState
+          icon="map-marker-off"
+          title="Location is off"
+          message="This version of Android finds Bluetooth devices only while Location is on. Treadle never uses your location.">
+          <Button
+            label="Turn on Location"
+            onPress={() => permissions.openLocationSettings()}
+          />
+          <Button label="Retry" variant="tonal" onPress={startScan} />
+        </EmptyState>
+      );
     case 'unsupported':
       return (
         <EmptyState
