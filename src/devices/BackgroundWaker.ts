@@ -6,8 +6,6 @@ import {expandUuid} from './gatt';
 
 /** Device Information, then Generic Access: their reads have no side effect. */
 const PREFERRED_SERVICE_UUIDS = ['180a', '1800'].map(expandUuid);
-/** As long as a paused session lasts, so that a resume by remote is recorded. */
-const IDLE_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** On iOS, a read of a notifying characteristic arrives as a notification. */
 function findWakeCharacteristic(
@@ -31,7 +29,6 @@ function findWakeCharacteristic(
 export class BackgroundWaker {
   private characteristic?: BleCharacteristic;
   private isReadPending = false;
-  private lastActivityMs: number;
   private readonly unsubscribe: Unsubscribe;
 
   constructor(
@@ -41,16 +38,7 @@ export class BackgroundWaker {
     private readonly onWake: () => void,
   ) {
     this.characteristic = findWakeCharacteristic(connection.characteristics);
-    this.lastActivityMs = clock.now();
-    this.unsubscribe = lifecycle.onChange(() => {
-      this.noteActivity();
-      this.startRead();
-    });
-  }
-
-  /** Reads end `IDLE_TIMEOUT_MS` after the last call. */
-  noteActivity(): void {
-    this.lastActivityMs = this.clock.now();
+    this.unsubscribe = lifecycle.onChange(() => this.startRead());
   }
 
   /** The value is discarded and not logged: it can be a serial number. */
@@ -59,8 +47,7 @@ export class BackgroundWaker {
     if (
       !this.characteristic ||
       this.isReadPending ||
-      this.lifecycle.isForeground() ||
-      startMs - this.lastActivityMs > IDLE_TIMEOUT_MS
+      this.lifecycle.isForeground()
     ) {
       return;
     }

@@ -179,9 +179,6 @@ export class DeviceChannel {
     // A paused console can keep reporting its last speed.
     this.status = isRunning ? status : {...status, speedKmh: 0};
     this.statusTimeMs = this.clock.now();
-    if (isRunning || status.transition) {
-      this.waker.noteActivity();
-    }
     this.statuses.emit(this.status);
   }
 

@@ -239,11 +239,12 @@ test('a polled pad is followed through a pause while timers are suspended', asyn
   expect(getStatus().state).toBe('running');
 });
 
-test('a pad that is idle for over 10 min does not keep a suspended app awake', async () => {
-  const {clock, suspendApp, device} = await createConnectedRig('walkingPadA1');
+test('a remote start after an idle hour is reported while timers are suspended', async () => {
+  const {clock, suspendApp, device, getStatus} =
+    await createConnectedRig('walkingPadA1');
   suspendApp();
-  await clock.advance(11 * 60000);
-  const {writeCount} = device;
-  await clock.advance(60000);
-  expect(device.writeCount).toBe(writeCount);
+  await clock.advance(60 * 60000);
+  device.remote.start();
+  await clock.advance(START_MS);
+  expect(getStatus().state).toBe('running');
 });
