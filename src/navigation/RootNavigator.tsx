@@ -12,6 +12,12 @@ import {programRoutes} from './programRoutes';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a drag that starts anywhere closes the screen, also on Stop.
+  fullScreenGestureEnabled: false,
+};
+
 /** A dialog stays inside its own screen, so it can never cover Stop on Control. */
 function renderScreenLayout({
   children,
@@ -27,7 +33,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{headerShown: false}}>
+      screenOptions={SCREEN_OPTIONS}>
       <Stack.Group navigationKey={userId ?? 'signedOut'}>
         {userId ? (
           <>
