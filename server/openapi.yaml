@@ -510,8 +510,8 @@ components:
         code:
           type: string
           description: >
-            Stable. One of invalid_request, body_too_large, unauthorized, invalid_credentials,
-            invalid_reset_code, email_taken, forbidden, not_found, method_not_allowed,
+            Stable. One of invalid_request, body_too_large, unauthorized, account_deleted,
+            invalid_credentials, invalid_reset_code, email_taken, forbidden, not_found, method_not_allowed,
             rate_limited, rules_not_accepted, id_conflict, not_enough_points, out_of_stock,
             unsupported_image, image_too_large, unavailable, internal.
         message: {type: string, description: Names the cause.}
@@ -676,6 +676,8 @@ components:
         - goalMinutes
         - isPartial
         - pointsAwarded
+        - goalPoints
+        - streakPoints
       properties:
         id: {type: string}
         deviceId: {type: string}
@@ -698,6 +700,8 @@ components:
         goalMinutes: {type: integer}
         isPartial: {type: boolean}
         pointsAwarded: {type: integer, description: 'The per-minute points, without bonuses.'}
+        goalPoints: {type: integer, description: The goal bonus that this workout earned.}
+        streakPoints: {type: integer, description: The streak bonus that this workout earned.}
         noPointsReason: {$ref: '#/components/schemas/NoPointsReason'}
     WorkoutBatch:
       type: object
@@ -715,11 +719,13 @@ components:
       enum: [synced, deleted, rejected]
     WorkoutResult:
       type: object
-      required: [id, syncState, pointsAwarded]
+      required: [id, syncState, pointsAwarded, goalPoints, streakPoints]
       properties:
         id: {type: string}
         syncState: {$ref: '#/components/schemas/UploadState'}
         pointsAwarded: {type: integer, description: The per-minute points. 0 unless synced.}
+        goalPoints: {type: integer, description: The goal bonus that this workout earned.}
+        streakPoints: {type: integer, description: The streak bonus that this workout earned.}
         noPointsReason: {$ref: '#/components/schemas/NoPointsReason'}
         error: {$ref: '#/components/schemas/ApiError'}
     WorkoutBatchResult:
@@ -731,7 +737,7 @@ components:
           items: {$ref: '#/components/schemas/WorkoutResult'}
     WorkoutChanges:
       type: object
-      required: [workouts, deletedIds, cursor, hasMore]
+      required: [workouts, deletedIds, cursor, hasMore, checksum]
       properties:
         workouts:
           type: array
@@ -742,6 +748,9 @@ components:
           items: {type: string}
         cursor: {type: string, description: 'Store it, also after the last page, for the next sync.'}
         hasMore: {type: boolean, description: Can be true on an empty page.}
+        checksum:
+          type: integer
+          description: The unsigned XOR of the first 32 bits of the id of each of the user's stored workouts.
 
     PointsReason:
       type: string

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"os"
 	"os/signal"
@@ -62,13 +63,19 @@ func runWithApp(run func(*app.App, config.Config, *slog.Logger) error) error {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
-	redis.SetLogger(redisLogger{logger})
+	logger := configureLogging(os.Stderr, settings.LogLevel)
 	server, err := app.New(settings, logger, time.Now)
 	if err != nil {
 		return err
 	}
 	return errors.Join(run(server, settings, logger), server.Close())
+}
+
+// configureLogging returns a logger of JSON lines, and makes go-redis use it.
+func configureLogging(output io.Writer, level slog.Level) *slog.Logger {
+	logger := slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: level}))
+	redis.SetLogger(redisLogger{logger})
+	return logger
 }
 
 // redisLogger passes the messages of go-redis to slog. They would otherwise be plain text on stderr.

@@ -20,7 +20,11 @@ func NormalizeEmail(email string) string {
 
 func parseEmail(email string) (string, error) {
 	email = NormalizeEmail(email)
-	return email, validation.CheckValue("email", email, "max=254,email", "Enter a valid e-mail address.")
+	if err := validation.CheckValue("email", email, "max=254,email", "Enter a valid e-mail address."); err != nil {
+		return "", err
+	}
+	// SMTP servers need not deliver to a non-ASCII address, which could then never get a reset code.
+	return email, validation.CheckValue("email", email, "printascii", "Use an address without accents or other special letters.")
 }
 
 func (s *Service) hashNewPassword(password string) (string, error) {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"unicode"
 
 	"gorm.io/gorm"
 
@@ -31,7 +32,7 @@ type ProfileUpdate struct {
 // UpdateProfile applies update and returns the changed user. It returns InvalidRequest.
 func (s *Service) UpdateProfile(ctx context.Context, userID string, update ProfileUpdate) (User, error) {
 	if update.DisplayName != nil {
-		update.DisplayName = new(strings.Join(strings.Fields(*update.DisplayName), " "))
+		update.DisplayName = new(normalizeDisplayName(*update.DisplayName))
 		if err := validation.CheckValue("displayName", *update.DisplayName, "max=40", "Use a name of at most 40 characters."); err != nil {
 			return User{}, err
 		}
@@ -57,6 +58,18 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, update Profi
 		return nil
 	})
 	return user, err
+}
+
+// normalizeDisplayName returns name on one line, without the control characters that would hide or
+// reorder the text that other users see.
+func normalizeDisplayName(name string) string {
+	visible := strings.Map(func(r rune) rune {
+		if unicode.In(r, unicode.Cc, unicode.Bidi_Control) && !unicode.IsSpace(r) {
+			return -1
+		}
+		return r
+	}, name)
+	return strings.Join(strings.Fields(visible), " ")
 }
 
 func replaceAvatar(tx *gorm.DB, userID, previousID, nextID string) error {

@@ -40,17 +40,26 @@ type resetCode struct {
 	ExpiresAt    time.Time
 }
 
-// RequestPasswordReset schedules a reset e-mail. It also succeeds for an unknown address.
+// RequestPasswordReset schedules a reset e-mail in place of any unsent one, whose retry would
+// invalidate the new code. It also succeeds for an unknown address.
 func (s *Service) RequestPasswordReset(ctx context.Context, email string) error {
-	db := s.DB.WithContext(ctx)
-	user, err := findUserByEmail(db, email)
+	user, err := findUserByEmail(s.DB.WithContext(ctx), email)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}
 	if err != nil {
 		return err
 	}
-	return outbox.Add(db, outbox.Job{Kind: SendResetCodeJob, SubjectID: user.ID, UserID: &user.ID})
+	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		if _, err := LockUser(tx, user.ID); err != nil {
+			return err
+		}
+		if err := outbox.Cancel(tx, SendResetCodeJob, user.ID); err != nil {
+			return err
+		}
+		expiresAt := tx.NowFunc().Add(resetCodeLifetime)
+		return outbox.Add(tx, outbox.Job{Kind: SendResetCodeJob, SubjectID: user.ID, UserID: &user.ID, ExpiresAt: &expiresAt})
+	})
 }
 
 // SendResetCode replaces the user's reset code and e-mails the new one. The code is generated here
@@ -95,6 +104,9 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, passwor
 			return err
 		}
 		if isAccepted, err = s.consumeResetCode(tx, userID, code); err != nil || !isAccepted {
+			return err
+		}
+		if err := outbox.Cancel(tx, SendResetCodeJob, userID); err != nil {
 			return err
 		}
 		return tx.Model(&user).UpdateColumns(User{PasswordHash: passwordHash, TokenVersion: user.TokenVersion + 1}).Error

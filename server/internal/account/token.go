@@ -18,8 +18,8 @@ type tokenClaims struct {
 	Version int `json:"ver"`
 }
 
-// Authenticate returns the session of token, or ErrUnauthorized. Once token is older than
-// tokenRenewalAge, the session holds a new token.
+// Authenticate returns the session of token, ErrUnauthorized or ErrAccountDeleted. Once token is
+// older than tokenRenewalAge, the session holds a new token.
 func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },

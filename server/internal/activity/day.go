@@ -3,12 +3,16 @@
 package activity
 
 import (
+	"cmp"
 	"slices"
 	"time"
 )
 
 // Workout is the part of a workout that counts towards its date.
 type Workout struct {
+	ID string
+	// Revision is the workout's position in the upload order.
+	Revision    int64
 	LocalDate   time.Time
 	StartedAt   time.Time
 	DurationSec int
@@ -60,6 +64,27 @@ func summarizeDay(userID string, date time.Time, workouts []Workout) Day {
 	first := slices.MinFunc(workouts, func(a, b Workout) int { return a.StartedAt.Compare(b.StartedAt) })
 	day.IsGoalMet = day.Steps >= first.GoalSteps || durationSec/60 >= first.GoalMinutes
 	return day
+}
+
+// FindGoalWorkoutIDs returns, for each date whose goal is met, the ID of the workout whose upload
+// last met it. The keys are the dates in the form of a bonus's RefID.
+func FindGoalWorkoutIDs(workouts []Workout) map[string]string {
+	idsByRef := map[string]string{}
+	for date, dateWorkouts := range groupByDate(workouts) {
+		slices.SortFunc(dateWorkouts, func(a, b Workout) int { return cmp.Compare(a.Revision, b.Revision) })
+		for count := len(dateWorkouts); summarizeDay("", date, dateWorkouts[:count]).IsGoalMet; count-- {
+			idsByRef[formatDate(date)] = dateWorkouts[count-1].ID
+		}
+	}
+	return idsByRef
+}
+
+func groupByDate(workouts []Workout) map[time.Time][]Workout {
+	workoutsByDate := map[time.Time][]Workout{}
+	for _, workout := range workouts {
+		workoutsByDate[workout.LocalDate] = append(workoutsByDate[workout.LocalDate], workout)
+	}
+	return workoutsByDate
 }
 
 func formatDate(date time.Time) string {

@@ -19,10 +19,7 @@ func UpdateRollups(tx *gorm.DB, userID string, dates []time.Time, workouts []Wor
 	if err != nil {
 		return nil, err
 	}
-	workoutsByDate := map[time.Time][]Workout{}
-	for _, workout := range workouts {
-		workoutsByDate[workout.LocalDate] = append(workoutsByDate[workout.LocalDate], workout)
-	}
+	workoutsByDate := groupByDate(workouts)
 	var days, goalChanges []Day
 	stepDeltas := map[time.Time]int{}
 	for _, date := range dates {

@@ -62,6 +62,8 @@ func TestRegistrationNamesTheInvalidField(t *testing.T) {
 		{"empty address", " ", apitest.Password, "email"},
 		{"address without a domain", "ada", apitest.Password, "email"},
 		{"address with a line break", "ada@treadle.test\r\nBcc: bob@treadle.test", apitest.Password, "email"},
+		{"address with a non-ASCII local part", "rené@treadle.test", apitest.Password, "email"},
+		{"address with a non-ASCII domain", "ada@bücher.test", apitest.Password, "email"},
 		{"address over 254 characters", strings.Repeat("a", 250) + "@treadle.test", apitest.Password, "email"},
 		{"password of 7 characters", "ada@treadle.test", "ééééééé", "password"},
 		{"password of 75 bytes in 25 characters", "ada@treadle.test", strings.Repeat("歩", 25), "password"},

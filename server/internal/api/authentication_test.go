@@ -99,7 +99,7 @@ func TestTheTokenOfADeletedAccountIsRefused(t *testing.T) {
 
 	user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: apitest.Password}).RequireStatus(http.StatusNoContent)
 
-	user.Send(http.MethodGet, "/me", nil).RequireError(http.StatusUnauthorized, apperror.Unauthorized)
+	user.Send(http.MethodGet, "/me", nil).RequireError(http.StatusUnauthorized, apperror.AccountDeleted)
 }
 
 func TestADatabaseOutageIsNotReportedAsAnInvalidToken(t *testing.T) {

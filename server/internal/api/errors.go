@@ -15,6 +15,7 @@ import (
 var statusByCode = map[apperror.Code]int{
 	apperror.InvalidRequest:     http.StatusBadRequest,
 	apperror.Unauthorized:       http.StatusUnauthorized,
+	apperror.AccountDeleted:     http.StatusUnauthorized,
 	apperror.InvalidCredentials: http.StatusForbidden,
 	apperror.InvalidResetCode:   http.StatusForbidden,
 	apperror.Forbidden:          http.StatusForbidden,

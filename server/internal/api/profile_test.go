@@ -70,6 +70,13 @@ func TestADisplayNameIsTrimmedToOneLine(t *testing.T) {
 	assert.Equal(t, "Ada King", patchProfile(user, map[string]any{"displayName": " Ada \n King "}).DisplayName)
 }
 
+func TestADisplayNameLosesItsControlCharacters(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).RegisterUser()
+
+	assert.Equal(t, "Ada King", patchProfile(user, map[string]any{"displayName": "A\x00da\tKing \u202e"}).DisplayName)
+}
+
 func TestADisplayNameHolds40Emoji(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()

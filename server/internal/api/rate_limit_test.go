@@ -8,6 +8,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"treadle/server/internal/api/contract"
 	"treadle/server/internal/apitest"
 	"treadle/server/internal/apperror"
 )
@@ -74,4 +75,19 @@ func TestForwardedForIdentifiesClientsBehindATrustedProxy(t *testing.T) {
 	server := apitest.NewServer(t, productionRateLimits, apitest.Env{"TRUSTED_PROXIES": "127.0.0.0/8"})
 
 	assert.Equal(t, 31, countAllowedLogins(server))
+}
+
+func TestWorkoutUploadsAreRateLimitedByUser(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, productionRateLimits)
+	user := server.RegisterUser()
+	// An invalid workout counts as a request and needs no transaction.
+	workout := apitest.NewWorkout(getMorning(1), 0, 0)
+	for range 600 {
+		user.UploadWorkouts(workout)
+	}
+
+	batch := contract.WorkoutBatch{Workouts: []contract.WorkoutUpload{workout}}
+	user.Send(http.MethodPost, "/workouts/batch", batch).RequireError(http.StatusTooManyRequests, apperror.RateLimited)
+	server.RegisterUser().Send(http.MethodPost, "/workouts/batch", batch).RequireStatus(http.StatusOK)
 }

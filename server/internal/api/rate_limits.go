@@ -17,6 +17,7 @@ var operationRateLimits = map[string]ratelimit.Rule{
 	"requestPasswordReset": {Name: "requestPasswordReset", Count: 20, Interval: time.Hour},
 	"confirmPasswordReset": {Name: "confirmPasswordReset", Count: 30, Interval: time.Hour},
 	"deleteAccount":        {Name: "deleteAccount", Count: 10, Interval: 15 * time.Minute},
+	"uploadWorkouts":       {Name: "uploadWorkouts", Count: 600, Interval: time.Hour},
 	"createPost":           {Name: "createPost", Count: 20, Interval: time.Hour},
 	"likePost":             likeRateLimit,
 	"unlikePost":           likeRateLimit,

@@ -29,7 +29,9 @@ func TestASecondPhoneDownloadsEveryFieldOfAWorkout(t *testing.T) {
 	expected, err := json.Marshal(struct {
 		contract.WorkoutUpload
 		PointsAwarded int `json:"pointsAwarded"`
-	}{workout, 5})
+		GoalPoints    int `json:"goalPoints"`
+		StreakPoints  int `json:"streakPoints"`
+	}{workout, 5, 0, 0})
 	require.NoError(t, err)
 	assert.JSONEq(t, string(expected), string(actual))
 }
@@ -99,4 +101,20 @@ func TestACursorAheadOfTheServerRestartsTheDownload(t *testing.T) {
 	user.UploadWorkouts(newShortWorkout(1))
 
 	assert.Len(t, listChanges(user, "cursor=1000").Workouts, 1)
+}
+
+func TestTheChecksumCoversTheStoredWorkouts(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).RegisterUser()
+	workouts := newGoalWorkouts(1, 3)
+	for i, prefix := range []string{"F0000001", "00000003", "12345678"} {
+		workouts[i].ID = prefix + workouts[i].ID[len(prefix):]
+	}
+
+	user.UploadWorkouts(workouts...)
+	user.UploadWorkouts(workouts[0])
+	deleteWorkout(user, workouts[2].ID)
+	deleteWorkout(user, uuid.NewString())
+
+	assert.Equal(t, 0xf0000002, listChanges(user, "").Checksum)
 }

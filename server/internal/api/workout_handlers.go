@@ -37,6 +37,7 @@ func (s *Server) ListWorkoutChanges(ctx context.Context, request contract.ListWo
 		DeletedIds: changes.DeletedIDs,
 		Cursor:     changes.Cursor,
 		HasMore:    changes.HasMore,
+		Checksum:   int(changes.Checksum),
 	}, nil
 }
 
@@ -60,6 +61,8 @@ func encodeWorkoutResult(sentID string, result workout.Result) contract.WorkoutR
 			ID:             sentID,
 			SyncState:      contract.UploadStateSynced,
 			PointsAwarded:  result.PointsAwarded,
+			GoalPoints:     result.GoalPoints,
+			StreakPoints:   result.StreakPoints,
 			NoPointsReason: encodeNoPointsReason(result.IsOverlapping),
 		}
 	}
@@ -86,6 +89,8 @@ func encodeWorkout(w workout.Workout) contract.Workout {
 		GoalMinutes:     w.GoalMinutes,
 		IsPartial:       w.IsPartial,
 		PointsAwarded:   w.PointsAwarded,
+		GoalPoints:      w.GoalPoints,
+		StreakPoints:    w.StreakPoints,
 		NoPointsReason:  encodeNoPointsReason(w.IsOverlapping),
 	}
 }

@@ -68,7 +68,7 @@ func TestARetryAfterALostResponseIsPaidOnce(t *testing.T) {
 
 	results := user.UploadWorkouts(workouts...)
 
-	assert.Equal(t, contract.WorkoutResult{ID: workouts[0].ID, SyncState: contract.UploadStateSynced, PointsAwarded: 30}, results[0])
+	assert.Equal(t, contract.WorkoutResult{ID: workouts[0].ID, SyncState: contract.UploadStateSynced, PointsAwarded: 30, GoalPoints: 20}, results[0])
 	assert.Equal(t, 7, server.CountRows("workouts"))
 	assert.Equal(t, weekOfGoalsPoints, user.GetBalance())
 }

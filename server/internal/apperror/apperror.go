@@ -11,6 +11,7 @@ const (
 	InvalidRequest     Code = "invalid_request"
 	BodyTooLarge       Code = "body_too_large"
 	Unauthorized       Code = "unauthorized"
+	AccountDeleted     Code = "account_deleted"
 	InvalidCredentials Code = "invalid_credentials" //nolint:gosec // An error code, not a credential.
 	InvalidResetCode   Code = "invalid_reset_code"
 	EmailTaken         Code = "email_taken"

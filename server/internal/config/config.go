@@ -2,12 +2,16 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"maps"
 	"net"
 	"net/mail"
 	"net/netip"
+	"reflect"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -49,7 +53,11 @@ type S3 struct {
 
 // Load parses environment. Its error names each missing variable, or the first invalid one.
 func Load(environment map[string]string) (Config, error) {
-	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: removeListSpaces(environment)})
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}
@@ -57,6 +65,15 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("MAIL_FROM %q is not an e-mail address: %w", settings.MailFrom, err)
 	}
 	return settings, validation.CheckStruct(settings)
+}
+
+// removeListSpaces returns a copy of environment without the spaces in its comma-separated lists.
+func removeListSpaces(environment map[string]string) map[string]string {
+	cleaned := maps.Clone(environment)
+	for _, name := range []string{"ALLOWED_ORIGINS", "TRUSTED_PROXIES"} {
+		cleaned[name] = strings.ReplaceAll(cleaned[name], " ", "")
+	}
+	return cleaned
 }
 
 // ListenAddress returns the host and port on which the API listens.

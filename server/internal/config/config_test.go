@@ -51,8 +51,10 @@ func TestAnInvalidSettingIsNamed(t *testing.T) {
 		{"MAIL_FROM", "Treadle", "MAIL_FROM"},
 		{"ALLOWED_ORIGINS", "*", "ALLOWED_ORIGINS"},
 		{"RATE_LIMIT_FACTOR", "0", "RATE_LIMIT_FACTOR"},
-		{"PORT", "70000", "Port"},
-		{"TRUSTED_PROXIES", "proxy", "TrustedProxies"},
+		{"PORT", "70000", "PORT"},
+		{"TRUSTED_PROXIES", "proxy", "TRUSTED_PROXIES"},
+		{"LOG_LEVEL", "loud", "LOG_LEVEL"},
+		{"JOB_POLL_INTERVAL", "5", "JOB_POLL_INTERVAL"},
 	}
 	for _, c := range cases {
 		environment := newProductionEnvironment()
@@ -62,4 +64,16 @@ func TestAnInvalidSettingIsNamed(t *testing.T) {
 
 		assert.ErrorContains(t, err, c.expectedMessage)
 	}
+}
+
+func TestAListMayHaveSpacesAfterItsCommas(t *testing.T) {
+	environment := newProductionEnvironment()
+	environment["ALLOWED_ORIGINS"] = "http://a.test, http://b.test"
+	environment["TRUSTED_PROXIES"] = "10.0.0.0/8, 127.0.0.1/32"
+
+	settings, err := config.Load(environment)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"http://a.test", "http://b.test"}, settings.AllowedOrigins)
+	assert.Len(t, settings.TrustedProxies, 2)
 }

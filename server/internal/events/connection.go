@@ -22,7 +22,7 @@ const (
 	maxMessageBytes       = 4096
 )
 
-// Authenticator returns the ID of the user of token, or an Unauthorized error.
+// Authenticator returns the ID of the user of token, or an Unauthorized or AccountDeleted error.
 type Authenticator func(ctx context.Context, token string) (string, error)
 
 type connection struct {

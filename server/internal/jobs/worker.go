@@ -103,11 +103,14 @@ func (w *Worker) runTask(ctx context.Context, task *asynq.Task) error {
 	var job outbox.Job
 	err := db.Take(&job, "id = ?", string(task.Payload())).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		// The job has already succeeded, or its user's account is deleted.
+		// The job has already succeeded or was cancelled, or its user's account is deleted.
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("select job %s: %w", task.Payload(), err)
+	}
+	if job.ExpiresAt != nil && db.NowFunc().After(*job.ExpiresAt) {
+		return db.Delete(&job).Error
 	}
 	handle, isRegistered := w.Handlers[job.Kind]
 	if !isRegistered {

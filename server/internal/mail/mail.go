@@ -4,6 +4,7 @@ package mail
 import (
 	"errors"
 	"fmt"
+	"net/mail"
 	"net/url"
 	"strconv"
 
@@ -13,7 +14,7 @@ import (
 // Sender sends from one address through one SMTP server.
 type Sender struct {
 	dialer gomail.Dialer
-	from   string
+	from   *mail.Address
 }
 
 // NewSender takes smtp://user:password@host:port, which uses STARTTLS if the server offers it, or
@@ -28,6 +29,10 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	if err != nil {
 		return nil, errInvalidURL
 	}
+	fromAddress, err := mail.ParseAddress(from)
+	if err != nil {
+		return nil, fmt.Errorf("parse the sender address %q: %w", from, err)
+	}
 	password, _ := parsed.User.Password()
 	dialer := gomail.Dialer{
 		Host:     parsed.Hostname(),
@@ -36,13 +41,13 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 		Password: password,
 		SSL:      parsed.Scheme == "smtps",
 	}
-	return &Sender{dialer: dialer, from: from}, nil
+	return &Sender{dialer: dialer, from: fromAddress}, nil
 }
 
 // Send delivers one message. gomail has no deadline after the dial, so only jobs call Send.
 func (s *Sender) Send(to, subject, text string) error {
 	message := gomail.NewMessage()
-	message.SetHeader("From", s.from)
+	message.SetAddressHeader("From", s.from.Address, s.from.Name)
 	message.SetHeader("To", to)
 	message.SetHeader("Subject", subject)
 	message.SetBody("text/plain", text)

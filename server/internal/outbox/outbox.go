@@ -24,6 +24,8 @@ type Job struct {
 	UserID *string
 	// EnqueueAt is the time from which the relay passes the job to Redis.
 	EnqueueAt time.Time
+	// ExpiresAt, if set, is the time after which the job is deleted without running.
+	ExpiresAt *time.Time
 }
 
 // TableName implements gorm's schema.Tabler.
@@ -35,6 +37,14 @@ func Add(tx *gorm.DB, job Job) error {
 	job.EnqueueAt = cmp.Or(job.EnqueueAt, tx.NowFunc())
 	if err := tx.Create(&job).Error; err != nil {
 		return fmt.Errorf("insert %s job: %w", job.Kind, err)
+	}
+	return nil
+}
+
+// Cancel deletes the user's unfinished jobs of kind, in the caller's transaction.
+func Cancel(tx *gorm.DB, kind Kind, userID string) error {
+	if err := tx.Delete(&Job{}, "user_id = ? AND kind = ?", userID, kind).Error; err != nil {
+		return fmt.Errorf("delete %s jobs: %w", kind, err)
 	}
 	return nil
 }

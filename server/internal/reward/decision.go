@@ -69,7 +69,7 @@ func RestorePendingStock(tx *gorm.DB, userID string) error {
 
 func decideRedemption(tx *gorm.DB, redemptionID string, state State) (Redemption, error) {
 	redemption, err := lockRedemption(tx, redemptionID)
-	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, account.ErrUnauthorized) {
+	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, account.ErrAccountDeleted) {
 		return Redemption{}, fmt.Errorf("no redemption has the ID %s", redemptionID)
 	}
 	if err != nil {

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"treadle/server/internal/account"
+	"treadle/server/internal/activity"
 	"treadle/server/internal/database"
 	"treadle/server/internal/points"
 )
@@ -15,6 +16,8 @@ import (
 type Result struct {
 	ID            string
 	PointsAwarded int
+	GoalPoints    int
+	StreakPoints  int
 	IsOverlapping bool
 	IsDeleted     bool
 	// Err says why the upload is invalid.
@@ -80,7 +83,10 @@ func storeBatch(tx *gorm.DB, userID string, workouts []Workout) (map[string]Resu
 		return nil, err
 	}
 	for _, workout := range added {
-		resultsByID[workout.ID] = Result{ID: workout.ID, PointsAwarded: workout.PointsAwarded, IsOverlapping: workout.IsOverlapping}
+		resultsByID[workout.ID] = Result{
+			ID: workout.ID, IsOverlapping: workout.IsOverlapping,
+			PointsAwarded: workout.PointsAwarded, GoalPoints: workout.GoalPoints, StreakPoints: workout.StreakPoints,
+		}
 	}
 	return resultsByID, nil
 }
@@ -92,9 +98,9 @@ func findKnownResults(tx *gorm.DB, userID string, workouts []Workout) (map[strin
 		ids[i] = workout.ID
 	}
 	var known []Result
-	err := tx.Raw(`SELECT id, points_awarded, is_overlapping, FALSE AS is_deleted
+	err := tx.Raw(`SELECT id, points_awarded, goal_points, streak_points, is_overlapping, FALSE AS is_deleted
 		FROM workouts FORCE INDEX (workouts_id) WHERE user_id = ? AND id IN ?
-		UNION ALL SELECT id, 0, FALSE, TRUE FROM workout_tombstones WHERE user_id = ? AND id IN ?`,
+		UNION ALL SELECT id, 0, 0, 0, FALSE, TRUE FROM workout_tombstones WHERE user_id = ? AND id IN ?`,
 		userID, ids, userID, ids).Scan(&known).Error
 	if err != nil {
 		return nil, fmt.Errorf("select known workouts: %w", err)
@@ -106,22 +112,48 @@ func findKnownResults(tx *gorm.DB, userID string, workouts []Workout) (map[strin
 	return resultsByID, nil
 }
 
-// insertWorkouts stores workouts with their rollups and points, and sets their PointsAwarded and
+// insertWorkouts stores workouts with their rollups and points, and sets their points and
 // IsOverlapping.
 func insertWorkouts(tx *gorm.DB, userID string, workouts []Workout) error {
 	entries, err := creditMinutes(tx, userID, workouts)
 	if err != nil {
 		return err
 	}
-	if err := tx.Create(&workouts).Error; err != nil {
-		return fmt.Errorf("insert workouts: %w", err)
-	}
-	if err := setRevision(tx, userID, workouts[len(workouts)-1].Revision); err != nil {
-		return err
-	}
-	bonuses, err := recomputeDates(tx, userID, workouts)
+	bonuses, err := creditBonuses(tx, userID, workouts)
 	if err != nil {
 		return err
 	}
+	if err := tx.Create(&workouts).Error; err != nil {
+		return fmt.Errorf("insert workouts: %w", err)
+	}
+	if err := recordChange(tx, userID, workouts[len(workouts)-1].Revision, workouts); err != nil {
+		return err
+	}
 	return points.Record(tx, userID, append(entries, bonuses...)...)
+}
+
+// creditBonuses adds workouts, which are not stored yet, to the rollups, and sets GoalPoints and
+// StreakPoints on those that earn a bonus. It returns the ledger entries for the caller to record.
+func creditBonuses(tx *gorm.DB, userID string, workouts []Workout) ([]points.Entry, error) {
+	dates := listDates(workouts)
+	counted, err := findCountedWorkouts(tx, userID, dates)
+	if err != nil {
+		return nil, err
+	}
+	counted = append(counted, filterCounted(workouts)...)
+	bonuses, err := activity.UpdateRollups(tx, userID, dates, counted)
+	if err != nil {
+		return nil, err
+	}
+	goalWorkoutIDs := activity.FindGoalWorkoutIDs(counted)
+	amountsByID := map[points.Reason]map[string]int{points.ReasonGoal: {}, points.ReasonStreak: {}}
+	for _, bonus := range bonuses {
+		amountsByID[bonus.Reason][goalWorkoutIDs[bonus.RefID]] = bonus.Amount
+	}
+	for i := range workouts {
+		workout := &workouts[i]
+		workout.GoalPoints = amountsByID[points.ReasonGoal][workout.ID]
+		workout.StreakPoints = amountsByID[points.ReasonStreak][workout.ID]
+	}
+	return bonuses, nil
 }

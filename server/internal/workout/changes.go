@@ -14,6 +14,8 @@ type Changes struct {
 	DeletedIDs []string
 	Cursor     string
 	HasMore    bool
+	// Checksum lets a client that has applied the last page detect workouts that either side has lost.
+	Checksum uint32
 }
 
 // ListChanges returns the changes with the limit revisions after cursor. Revisions are assigned
@@ -32,6 +34,7 @@ func (s *Service) ListChanges(ctx context.Context, user account.User, cursor str
 		DeletedIDs: []string{},
 		Cursor:     database.FormatCursor(lastRevision),
 		HasMore:    lastRevision < user.WorkoutRevision,
+		Checksum:   user.WorkoutChecksum,
 	}
 	if afterRevision == lastRevision {
 		return changes, nil

@@ -2,12 +2,13 @@ package workout
 
 import (
 	"context"
-	"errors"
 	"fmt"
+	"time"
 
 	"gorm.io/gorm"
 
 	"treadle/server/internal/account"
+	"treadle/server/internal/activity"
 	"treadle/server/internal/database"
 	"treadle/server/internal/points"
 )
@@ -25,28 +26,29 @@ func (s *Service) Delete(ctx context.Context, userID, workoutID string) error {
 		if err != nil || !isInserted {
 			return err
 		}
-		if err := setRevision(tx, userID, revision); err != nil {
+		var stored []Workout
+		if err := tx.Find(&stored, "user_id = ? AND id = ?", userID, workoutID).Error; err != nil {
+			return fmt.Errorf("select workout %s: %w", workoutID, err)
+		}
+		if err := recordChange(tx, userID, revision, stored); err != nil || len(stored) == 0 {
 			return err
 		}
-		return deleteStoredWorkout(tx, userID, workoutID)
+		return deleteStoredWorkout(tx, stored[0])
 	})
 }
 
-func deleteStoredWorkout(tx *gorm.DB, userID, workoutID string) error {
-	var workout Workout
-	err := tx.Take(&workout, "user_id = ? AND id = ?", userID, workoutID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("select workout %s: %w", workoutID, err)
-	}
+func deleteStoredWorkout(tx *gorm.DB, workout Workout) error {
+	userID, dates := workout.UserID, []time.Time{workout.LocalDate}
 	// GORM would delete by a row constructor of the primary key, for which MariaDB scans the table.
-	if err := tx.Delete(&Workout{}, "user_id = ? AND id = ?", userID, workoutID).Error; err != nil {
-		return fmt.Errorf("delete workout %s: %w", workoutID, err)
+	if err := tx.Delete(&Workout{}, "user_id = ? AND id = ?", userID, workout.ID).Error; err != nil {
+		return fmt.Errorf("delete workout %s: %w", workout.ID, err)
+	}
+	counted, err := findCountedWorkouts(tx, userID, dates)
+	if err != nil {
+		return err
 	}
 	// A deletion can meet a goal: the date then uses the goals of its next workout.
-	bonuses, err := recomputeDates(tx, userID, []Workout{workout})
+	bonuses, err := activity.UpdateRollups(tx, userID, dates, counted)
 	if err != nil {
 		return err
 	}

@@ -4,12 +4,12 @@ package workout
 import (
 	"fmt"
 	"slices"
+	"strconv"
 	"time"
 
 	"gorm.io/gorm"
 
 	"treadle/server/internal/activity"
-	"treadle/server/internal/points"
 )
 
 const modePet = "pet"
@@ -44,7 +44,10 @@ type Workout struct {
 	IsPartial       bool
 	// IsOverlapping marks a workout that earns no points and is left out of the rollups.
 	IsOverlapping bool
+	// PointsAwarded is the per-minute points, without the two bonuses.
 	PointsAwarded int
+	GoalPoints    int
+	StreakPoints  int
 }
 
 // tombstone records a deletion, so that other phones learn of it and no upload reverses it.
@@ -56,31 +59,57 @@ type tombstone struct {
 
 func (tombstone) TableName() string { return "workout_tombstones" }
 
-func setRevision(tx *gorm.DB, userID string, revision int64) error {
-	if err := tx.Exec("UPDATE users SET workout_revision = ? WHERE id = ?", revision, userID).Error; err != nil {
+// getChecksumTerm returns the first 32 bits of the workout's ID, which is a validated UUID.
+func (w Workout) getChecksumTerm() uint64 {
+	term, _ := strconv.ParseUint(w.ID[:8], 16, 32)
+	return term
+}
+
+// recordChange sets the user's revision, and toggles the inserted or deleted workouts in the checksum.
+func recordChange(tx *gorm.DB, userID string, revision int64, changed []Workout) error {
+	var checksumChange uint64
+	for _, workout := range changed {
+		checksumChange ^= workout.getChecksumTerm()
+	}
+	err := tx.Exec("UPDATE users SET workout_revision = ?, workout_checksum = workout_checksum ^ ? WHERE id = ?", revision, checksumChange, userID).Error
+	if err != nil {
 		return fmt.Errorf("update the workout revision: %w", err)
 	}
 	return nil
 }
 
-// recomputeDates updates the rollups of the dates of changed, which is not empty, and returns the
-// bonuses that are newly due.
-func recomputeDates(tx *gorm.DB, userID string, changed []Workout) ([]points.Entry, error) {
-	dates := make([]time.Time, len(changed))
-	for i, workout := range changed {
+// listDates returns the sorted, distinct local dates of workouts.
+func listDates(workouts []Workout) []time.Time {
+	dates := make([]time.Time, len(workouts))
+	for i, workout := range workouts {
 		dates[i] = workout.LocalDate
 	}
 	slices.SortFunc(dates, time.Time.Compare)
-	dates = slices.Compact(dates)
+	return slices.Compact(dates)
+}
 
+// findCountedWorkouts returns the stored workouts that count towards the rollups of dates.
+func findCountedWorkouts(tx *gorm.DB, userID string, dates []time.Time) ([]activity.Workout, error) {
 	// With stale statistics the optimizer would scan all of the user's rows by primary key.
-	var counted []activity.Workout
-	err := tx.Raw(`SELECT local_date, started_at, duration_sec, steps, goal_steps, goal_minutes
-		FROM workouts FORCE INDEX (workouts_local_date)
-		WHERE user_id = ? AND local_date IN ? AND mode <> ? AND NOT is_overlapping`,
-		userID, dates, modePet).Scan(&counted).Error
+	var stored []Workout
+	err := tx.Raw(`SELECT id, revision, mode, is_overlapping, local_date, started_at, duration_sec, steps, goal_steps, goal_minutes
+		FROM workouts FORCE INDEX (workouts_local_date) WHERE user_id = ? AND local_date IN ?`,
+		userID, dates).Scan(&stored).Error
 	if err != nil {
 		return nil, fmt.Errorf("select the workouts of %d dates: %w", len(dates), err)
 	}
-	return activity.UpdateRollups(tx, userID, dates, counted)
+	return filterCounted(stored), nil
+}
+
+func filterCounted(workouts []Workout) []activity.Workout {
+	var counted []activity.Workout
+	for _, w := range workouts {
+		if w.Mode != modePet && !w.IsOverlapping {
+			counted = append(counted, activity.Workout{
+				ID: w.ID, Revision: w.Revision, LocalDate: w.LocalDate, StartedAt: w.StartedAt,
+				DurationSec: w.DurationSec, Steps: w.Steps, GoalSteps: w.GoalSteps, GoalMinutes: w.GoalMinutes,
+			})
+		}
+	}
+	return counted
 }

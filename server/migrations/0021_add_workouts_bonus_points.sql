@@ -1,0 +1,3 @@
+ALTER TABLE workouts
+  ADD COLUMN goal_points INT NOT NULL DEFAULT 0,
+  ADD COLUMN streak_points INT NOT NULL DEFAULT 0

@@ -1,0 +1,1 @@
+ALTER TABLE outbox_jobs ADD COLUMN expires_at DATETIME(3) NULL
