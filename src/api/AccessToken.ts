@@ -5,11 +5,11 @@ import type {TokenStore} from '../services/TokenStore';
 /** The signed-in user's token, cached in front of encrypted storage. */
 export class AccessToken {
   private readonly mutex = new Mutex();
-  private readonly unauthorized = createEmitter();
+  private readonly unauthorized = createEmitter<string | undefined>();
   /** Undefined until a read succeeds: a locked iPhone refuses keychain reads. */
   private value: string | null | undefined;
 
-  /** Calls the listener when the server refuses the current token. */
+  /** Calls the listener with the error code when the server refuses the current token. */
   readonly onUnauthorized = this.unauthorized.subscribe;
 
   constructor(private readonly tokenStore: TokenStore) {}
@@ -45,9 +45,9 @@ export class AccessToken {
   }
 
   /** Has no effect unless `sentToken`, or its absence, is current. */
-  reportUnauthorized(sentToken: string | null): void {
+  reportUnauthorized(sentToken: string | null, code: string | undefined): void {
     if (sentToken === this.value) {
-      this.unauthorized.emit();
+      this.unauthorized.emit(code);
     }
   }
 

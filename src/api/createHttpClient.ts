@@ -42,10 +42,14 @@ export function createHttpClient(
       return response;
     },
     (error: unknown) => {
+      const failure = toRequestFailure(error);
       if (isAxiosError(error) && error.response?.status === 401) {
-        accessToken.reportUnauthorized(getSentToken(error.response));
+        accessToken.reportUnauthorized(
+          getSentToken(error.response),
+          failure.code,
+        );
       }
-      throw new RequestError(toRequestFailure(error));
+      throw new RequestError(failure);
     },
   );
 

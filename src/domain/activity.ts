@@ -1,7 +1,7 @@
 import {differenceInMinutes} from 'date-fns';
 import {z} from 'zod';
 import type {LocalDate} from './localDate';
-import {compareByStart, type Workout} from './workout';
+import {compareByStart, isOverlapping, type Workout} from './workout';
 
 /** The rollup of one date's workouts. */
 export const dailyActivitySchema = z.object({
@@ -59,26 +59,15 @@ export function addToActivity(
   };
 }
 
-/** `workouts` are those of `date`, in any order. */
+/** `workouts` are those of `date`, in any order. An overlapping one is left out. */
 export function calculateActivity(
   date: LocalDate,
   workouts: Workout[],
 ): DailyActivity {
-  return [...workouts]
+  return workouts
+    .filter(workout => !isOverlapping(workout))
     .sort(compareByStart)
     .reduce(addToActivity, createEmptyActivity(date));
-}
-
-/** The workout during which the goal of `date` was met. `workouts` are oldest first. */
-export function findGoalWorkout(
-  date: LocalDate,
-  workouts: Workout[],
-): Workout | undefined {
-  let activity = createEmptyActivity(date);
-  return workouts.find(workout => {
-    activity = addToActivity(activity, workout);
-    return activity.goalMet;
-  });
 }
 
 /**
@@ -86,8 +75,9 @@ export function findGoalWorkout(
  * from its start to its end, and those after midnight count in the last hour.
  */
 export function calculateHourlySteps(workouts: Workout[]): number[] {
+  const counted = workouts.filter(workout => !isOverlapping(workout));
   return Array.from({length: 24}, (_, hour) =>
-    workouts.reduce(
+    counted.reduce(
       (total, workout) => total + getStepsInHour(workout, hour),
       0,
     ),

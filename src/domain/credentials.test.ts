@@ -10,12 +10,17 @@ test('an e-mail address is trimmed and lowercased', () => {
   expect(actual.email).toBe('sam@example.com');
 });
 
-test.each(['', 'sam', 'sam@', '@example.com', 'sam smith@example.com'])(
-  'the address "%s" is refused',
-  email => {
-    expect(credentialsSchema.safeParse({...VALID, email}).success).toBe(false);
-  },
-);
+test.each([
+  '',
+  'sam',
+  'sam@',
+  '@example.com',
+  'sam smith@example.com',
+  'rené@example.com',
+  'sam@bücher.example',
+])('the address "%s" is refused', email => {
+  expect(credentialsSchema.safeParse({...VALID, email}).success).toBe(false);
+});
 
 test('a password keeps its spaces and letter case', () => {
   const actual = credentialsSchema.parse({...VALID, password: ' Two Words '});

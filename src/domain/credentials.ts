@@ -16,6 +16,10 @@ const emailSchema = z
       pattern: z.regexes.unicodeEmail,
       error: 'Enter an address like name@example.com.',
     }),
+  )
+  .refine(
+    email => /^[ -~]*$/.test(email),
+    'Use an address without accents or other special letters.',
   );
 
 const passwordSchema = z

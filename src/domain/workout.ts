@@ -14,7 +14,7 @@ export type VibrationMode = (typeof VIBRATION_MODES)[number];
 export type WorkoutMode = PadMode | VibrationMode;
 
 export const workoutSchema = z.object({
-  id: z.uuid(),
+  id: z.guid().toLowerCase(),
   userId: z.string(),
   deviceId: z.string(),
   /** Copied at save time, because the device can be removed or on another phone. */
@@ -39,7 +39,11 @@ export const workoutSchema = z.object({
   goalMinutes: z.int(),
   /** True when a lost link or a terminated app ended the workout. */
   isPartial: z.boolean(),
+  /** The per-minute points. */
   pointsAwarded: z.int().nonnegative(),
+  /** The bonuses that the server paid for this workout. Absent until its upload. */
+  goalPoints: z.int().nonnegative().optional(),
+  streakPoints: z.int().nonnegative().optional(),
   syncState: z.enum(['local', 'synced', 'deleted']),
   /** The server's reason for awarding no points or for refusing the upload. */
   syncNotice: z
@@ -59,6 +63,17 @@ export function isVibrationMode(mode: string): mode is VibrationMode {
 /** One point per full minute. */
 export function calculateMinutePoints(durationSec: number): number {
   return Math.floor(durationSec / 60);
+}
+
+/** True when the server found that the workout overlaps one that earned points. */
+export function isOverlapping({syncNotice}: Workout): boolean {
+  return syncNotice?.kind === 'overlap';
+}
+
+/** Adds `id` to an order-independent checksum of workout ids, or removes it again. */
+export function toggleChecksumId(checksum: number, id: string): number {
+  // eslint-disable-next-line no-bitwise -- The API defines the checksum as an unsigned XOR.
+  return (checksum ^ parseInt(id.slice(0, 8), 16)) >>> 0;
 }
 
 /** Orders workouts from the earliest start to the latest. */

@@ -15,8 +15,6 @@ const recordSchema = z.object({
   base: profileSchema.optional(),
   /** Edits on top of `base` that the server has not confirmed. */
   pendingChanges: profileChangesSchema,
-  /** True from a deletion request until the server shows that the account exists. */
-  isDeletionRequested: z.boolean().optional(),
 });
 
 type ProfileRecord = z.infer<typeof recordSchema>;
@@ -68,20 +66,6 @@ export class ProfileRepository {
     await this.getRecord(userId).update(record => ({
       ...record,
       pendingChanges: subtractChanges(record.pendingChanges, changes),
-    }));
-  }
-
-  async isDeletionRequested(userId: string): Promise<boolean> {
-    return (await this.getRecord(userId).read()).isDeletionRequested === true;
-  }
-
-  async setDeletionRequested(
-    userId: string,
-    isDeletionRequested: boolean,
-  ): Promise<void> {
-    await this.getRecord(userId).update(record => ({
-      ...record,
-      isDeletionRequested,
     }));
   }
 

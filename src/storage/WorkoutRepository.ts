@@ -48,6 +48,8 @@ export interface WorkoutCounts {
   pendingDeletionCount: number;
   /** Workouts that the server refused. They are not pending. */
   rejectedCount: number;
+  /** Of the synced workouts' ids. It equals the server's when both hold the same. */
+  syncedChecksum: number;
 }
 
 export interface PendingChanges {
@@ -58,7 +60,12 @@ export interface PendingChanges {
 /** A refusal is `syncState: 'local'` with a `rejected` notice. */
 export type UploadResult = Pick<
   Workout,
-  'id' | 'syncState' | 'pointsAwarded' | 'syncNotice'
+  | 'id'
+  | 'syncState'
+  | 'syncNotice'
+  | 'pointsAwarded'
+  | 'goalPoints'
+  | 'streakPoints'
 >;
 
 export interface DownloadedChanges {
@@ -97,6 +104,7 @@ export interface WorkoutRepository {
   /** One rollup for every date of `range`, oldest first. */
   listActivity(userId: string, range: DateRange): Promise<DailyActivity[]>;
   getSummary(userId: string): Promise<LifetimeSummary>;
+  /** What the server paid for a synced workout, and an estimate for any other. */
   getPoints(
     userId: string,
     key: WorkoutKey,
@@ -104,6 +112,8 @@ export interface WorkoutRepository {
 
   /** At most `limit` uploads and deletions together. */
   listPending(userId: string, limit: number): Promise<PendingChanges>;
+  /** Makes synced or rejected workouts pending uploads again. */
+  requeue(userId: string, ids: string[]): Promise<void>;
   applyUploadResults(userId: string, results: UploadResult[]): Promise<void>;
   confirmDeletions(userId: string, ids: string[]): Promise<void>;
   applyDownload(userId: string, changes: DownloadedChanges): Promise<void>;

@@ -8,9 +8,9 @@ const accountStateSchema = z.object({
   /** The phone's guest, whose data outlives a declined merge. */
   guestId: z.string().optional(),
   /** A merge of the guest into `activeUserId` that is offered or unfinished. */
-  merge: z
-    .object({isNewAccount: z.boolean(), isAccepted: z.boolean()})
-    .optional(),
+  merge: z.object({isAccepted: z.boolean()}).optional(),
+  /** The user whose account this phone has asked the server to delete. */
+  deletionUserId: z.string().optional(),
   /** A removal of local data that is unfinished. */
   removal: z
     .object({userId: z.string(), scope: z.enum(['synced', 'all'])})

@@ -20,6 +20,7 @@ import type {
   WorkoutRepository,
 } from './WorkoutRepository';
 import {readPending} from './workouts/pendingQueue';
+import {readPoints} from './workouts/readPoints';
 import {repairWorkouts} from './workouts/repairWorkouts';
 import {readSummary} from './workouts/summaryCache';
 import {dayTable, readState} from './workouts/tables';
@@ -32,10 +33,10 @@ import {
   applyUploadResults,
   deleteWorkout,
   removeSyncedWorkouts,
+  requeueWorkouts,
 } from './workouts/workoutEdits';
 import {
   readActivity,
-  readPoints,
   readWorkout,
   readWorkouts,
 } from './workouts/workoutQueries';
@@ -126,6 +127,12 @@ class KeyValueWorkoutRepository implements WorkoutRepository {
   listPending(userId: string, limit: number): Promise<PendingChanges> {
     return this.transact(userId, transaction =>
       readPending(transaction, limit),
+    );
+  }
+
+  async requeue(userId: string, ids: string[]): Promise<void> {
+    await this.edit(userId, 'upload', transaction =>
+      requeueWorkouts(transaction, ids),
     );
   }
 

@@ -5,6 +5,7 @@ import {
 } from '../../dev/sampleWorkouts';
 import {createTestRepository} from '../../test/support/createTestRepository';
 import {calculateActivity} from '../domain/activity';
+import {toggleChecksumId} from '../domain/workout';
 import {listDates} from '../domain/localDate';
 import {appendToSummary, EMPTY_SUMMARY} from '../domain/records';
 import type {Workout} from '../domain/workout';
@@ -93,6 +94,10 @@ describe('after any sequence of operations', () => {
         pendingUploadCount: expectedUploads.length,
         pendingDeletionCount: deletedIds.length,
         rejectedCount: 0,
+        syncedChecksum: workouts
+          .filter(workout => workout.syncState === 'synced')
+          .map(workout => workout.id)
+          .reduce(toggleChecksumId, 0),
       });
     }));
 });

@@ -1,42 +1,81 @@
 import {createSampleWorkout} from '../../dev/sampleWorkouts';
 import {cases} from '../../server/internal/points/testdata/goal_cases.json';
 import {createTestRepository} from '../../test/support/createTestRepository';
-import {workoutModeSchema} from '../domain/workout';
 
 const userId = 'ann';
+const OVERLAP = {kind: 'overlap', message: 'Overlap'} as const;
 
-describe.each(cases)('$name', ({workouts: inputs, expected}) => {
-  it('gives the goals, streak and points that the server gives', async () => {
-    const {repository} = createTestRepository();
-    const workouts = inputs.map(input =>
-      createSampleWorkout({
-        ...input,
-        mode: workoutModeSchema.parse(input.mode),
-      }),
-    );
-    for (const workout of workouts) {
-      await repository.add(userId, [workout]);
+/** Records `workout`, and syncs it with a server that pays the estimate. */
+async function recordAndSync(repository, workout) {
+  await repository.add(userId, [workout]);
+  const estimate = await repository.getPoints(userId, workout);
+  const {minutePoints: pointsAwarded, goalPoints, streakPoints} = estimate;
+  const syncNotice = pointsAwarded === 0 ? OVERLAP : undefined;
+  await repository.applyUploadResults(userId, [
+    {
+      id: workout.id,
+      syncState: 'synced',
+      pointsAwarded,
+      goalPoints,
+      streakPoints,
+      syncNotice,
+    },
+  ]);
+  return estimate;
+}
+
+function sumPoints(points) {
+  const sumField = field =>
+    points.reduce((total, entry) => total + entry[field], 0);
+  return {
+    workoutPoints: sumField('minutePoints'),
+    goalPoints: sumField('goalPoints'),
+    streakPoints: sumField('streakPoints'),
+  };
+}
+
+function toWorkout({deletedIndex: _deletedIndex, ...input}) {
+  return createSampleWorkout(input);
+}
+
+it.each(cases)('shared case: $name', async ({workouts: inputs, expected}) => {
+  const {repository} = createTestRepository();
+  const workouts = inputs.map(toWorkout);
+  const estimates = [];
+  for (const [index, {deletedIndex}] of inputs.entries()) {
+    if (deletedIndex !== undefined) {
+      await repository.delete(userId, workouts[deletedIndex]);
     }
+    estimates.push(await recordAndSync(repository, workouts[index]));
+  }
 
-    const dates = workouts.map(workout => workout.localDate).sort();
-    const days = await repository.listActivity(userId, {
-      from: dates[0],
-      to: dates[dates.length - 1],
-    });
-    const points = await Promise.all(
-      workouts.map(workout => repository.getPoints(userId, workout)),
-    );
-    const sumPoints = (field: 'minutePoints' | 'goalPoints' | 'streakPoints') =>
-      points.reduce((total, entry) => total + entry![field], 0);
-    expect({
-      goalMetDates: days.filter(day => day.goalMet).map(day => day.date),
-      longestStreakDays:
-        (await repository.getSummary(userId)).longestStreak?.dayCount ?? 0,
-      workoutPoints: sumPoints('minutePoints'),
-      goalPoints: sumPoints('goalPoints'),
-      streakPoints: sumPoints('streakPoints'),
-    }).toEqual(expected);
+  const dates = workouts.map(workout => workout.localDate).sort();
+  const days = await repository.listActivity(userId, {
+    from: dates[0],
+    to: dates.at(-1),
   });
+  const {longestStreak} = await repository.getSummary(userId);
+  expect({
+    goalMetDates: days.filter(day => day.goalMet).map(day => day.date),
+    longestStreakDays: longestStreak?.dayCount ?? 0,
+    ...sumPoints(estimates),
+  }).toEqual(expected);
+});
+
+it.each(
+  cases.filter(({workouts}) =>
+    workouts.every(input => !('deletedIndex' in input)),
+  ),
+)('shared case, offline: $name', async ({workouts: inputs, expected}) => {
+  const {repository} = createTestRepository();
+  const workouts = inputs.map(toWorkout);
+  await repository.add(userId, workouts);
+
+  const estimates = await Promise.all(
+    workouts.map(workout => repository.getPoints(userId, workout)),
+  );
+
+  expect(expected).toMatchObject(sumPoints(estimates));
 });
 
 describe('the points of one workout', () => {
@@ -61,14 +100,27 @@ describe('the points of one workout', () => {
     expect(actual.map(points => points?.totalPoints)).toEqual([10, 30, 10]);
   });
 
-  it('include no second goal bonus after a deletion', async () => {
+  it('include the goal bonus after the deletion of a workout that was never uploaded', async () => {
     const {repository} = createTestRepository();
     const [first, second] = [createWalk(8, 6000), createWalk(9, 6000)];
     await repository.add(userId, [first]);
     await repository.delete(userId, first);
     await repository.add(userId, [second]);
     expect(await repository.getPoints(userId, second)).toMatchObject({
+      goalPoints: 20,
+    });
+  });
+
+  it('are those that the server paid once it is synced', async () => {
+    const {repository} = createTestRepository();
+    const walk = {...createWalk(8, 6000), goalPoints: 0, streakPoints: 10};
+    await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
+    expect(await repository.getPoints(userId, walk)).toEqual({
+      minutePoints: 10,
       goalPoints: 0,
+      streakPoints: 10,
+      totalPoints: 20,
+      streakDays: 7,
     });
   });
 
@@ -76,7 +128,8 @@ describe('the points of one workout', () => {
     const {repository} = createTestRepository();
     const walk = {
       ...createWalk(8, 6000),
-      syncNotice: {kind: 'overlap', message: 'Overlap'} as const,
+      pointsAwarded: 0,
+      syncNotice: OVERLAP,
     };
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
     expect(await repository.getPoints(userId, walk)).toMatchObject({

@@ -70,6 +70,7 @@ describe('uploads', () => {
       workoutCount: 1,
       pendingUploadCount: 0,
       pendingDeletionCount: 0,
+      syncedChecksum: 0,
       rejectedCount: 1,
     });
   });

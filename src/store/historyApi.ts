@@ -72,7 +72,7 @@ const callRepository: BaseQueryFn<
 export const historyApi = createApi({
   reducerPath: 'history',
   baseQuery: callRepository,
-  tagTypes: ['Workouts', 'Activity'],
+  tagTypes: ['History'],
   endpoints: build => ({
     /** Oldest first. */
     listWorkouts: build.query<Workout[], ForUser<DateRange>>({
@@ -80,35 +80,35 @@ export const historyApi = createApi({
         ({userId, ...range}) =>
         workouts =>
           workouts.list(userId, range),
-      providesTags: ['Workouts'],
+      providesTags: ['History'],
     }),
     getPeriodHistory: build.query<PeriodHistory, ForUser<Period>>({
       query:
         ({userId, ...period}) =>
         workouts =>
           readPeriodHistory(workouts, userId, period),
-      providesTags: ['Workouts'],
+      providesTags: ['History'],
     }),
     getWorkout: build.query<Workout | null, ForUser<WorkoutKey>>({
       query:
         ({userId, ...key}) =>
         workouts =>
           workouts.get(userId, key),
-      providesTags: ['Workouts'],
+      providesTags: ['History'],
     }),
     getWorkoutPoints: build.query<WorkoutPoints | null, ForUser<WorkoutKey>>({
       query:
         ({userId, ...key}) =>
         workouts =>
           workouts.getPoints(userId, key),
-      providesTags: ['Workouts'],
+      providesTags: ['History'],
     }),
     getWorkoutCounts: build.query<WorkoutCounts, ForUser>({
       query:
         ({userId}) =>
         workouts =>
           workouts.getCounts(userId),
-      providesTags: ['Workouts'],
+      providesTags: ['History'],
     }),
     /** One rollup for every date of the range, oldest first. */
     listActivity: build.query<DailyActivity[], ForUser<DateRange>>({
@@ -116,28 +116,28 @@ export const historyApi = createApi({
         ({userId, ...range}) =>
         workouts =>
           workouts.listActivity(userId, range),
-      providesTags: ['Activity'],
+      providesTags: ['History'],
     }),
     getRecords: build.query<LifetimeSummary, ForUser>({
       query:
         ({userId}) =>
         workouts =>
           workouts.getSummary(userId),
-      providesTags: ['Activity'],
+      providesTags: ['History'],
     }),
     getStreakDays: build.query<number, ForUser<{today: LocalDate}>>({
       query:
         ({userId, today}) =>
         async workouts =>
           getCurrentStreakDays(await workouts.getSummary(userId), today),
-      providesTags: ['Activity'],
+      providesTags: ['History'],
     }),
     listBadges: build.query<Badge[], ForUser<{units: Units}>>({
       query:
         ({userId, units}) =>
         async workouts =>
           calculateBadges(await workouts.getSummary(userId), units),
-      providesTags: ['Activity'],
+      providesTags: ['History'],
     }),
     deleteWorkout: build.mutation<null, ForUser<WorkoutKey>>({
       query:
@@ -149,25 +149,15 @@ export const historyApi = createApi({
 });
 
 export function refetchHistory(): UnknownAction {
-  return historyApi.util.invalidateTags(['Workouts', 'Activity']);
+  return historyApi.util.invalidateTags(['History']);
 }
 
-/** Refetches the affected queries after every change in `workouts`. */
+/** Refetches the queries after every change in `workouts`. */
 export function invalidateHistoryOnChange(
   workouts: WorkoutRepository,
   dispatch: Dispatch,
 ): Unsubscribe {
-  return workouts.onChange(({cause, added, deleted}) => {
-    const hasActivityChanged =
-      ['wipe', 'repair'].includes(cause) ||
-      added.length > 0 ||
-      deleted.length > 0;
-    dispatch(
-      hasActivityChanged
-        ? refetchHistory()
-        : historyApi.util.invalidateTags(['Workouts']),
-    );
-  });
+  return workouts.onChange(() => dispatch(refetchHistory()));
 }
 
 export const {

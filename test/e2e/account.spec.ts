@@ -1,11 +1,13 @@
 import type {Locator} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
+import {
+  createCredentials,
+  submitCredentials,
+} from '../../dev/browser/accountSteps';
 import {pairDevice, startSession} from '../../dev/browser/deviceSteps';
 import {expect, test} from '../../dev/browser/fixtures';
 import type {Phone} from '../../dev/browser/Phone';
 import {DEMO_LOGINS} from '../../dev/demo/demoLogins';
 import {loadDemoData} from '../../dev/demo/loadDemoData';
-import type {Credentials} from '../../src/api/generated';
 
 const PAD_NAME = /Stride S1/;
 
@@ -15,21 +17,6 @@ function getLaunchTime() {
   time.setDate(time.getDate() - 1);
   time.setHours(9, 0, 0, 0);
   return time;
-}
-
-function createCredentials(): Credentials {
-  return {email: `${randomUUID()}@example.com`, password: 'a long password'};
-}
-
-async function submitCredentials(
-  phone: Phone,
-  action: 'Sign in' | 'Create account',
-  {email, password}: Credentials,
-) {
-  await phone.tap(action);
-  await phone.fill('E-mail', email);
-  await phone.fill('Password', password);
-  await phone.tap(action);
 }
 
 /** Walks from Home, and ends on the Summary. */

@@ -118,7 +118,10 @@ export class FakeServer {
     }
     const account = this.tables.findAccountByToken(token);
     if (!account) {
-      throw new Refusal(401, {code: 'unauthorized', message: 'Sign in again.'});
+      const code = this.tables.deletedAccountTokens.has(token)
+        ? 'account_deleted'
+        : 'unauthorized';
+      throw new Refusal(401, {code, message: 'Sign in again.'});
     }
     const reply = toReply(route, route.handle(request, account));
     if (this.shouldRenewTokens) {

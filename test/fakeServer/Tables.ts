@@ -35,6 +35,8 @@ export interface Account {
   tokens: Set<string>;
   resetCode?: string;
   workouts: Map<string, WorkoutRow>;
+  /** The revision of the latest upload or deletion. */
+  workoutRevision: number;
   /** Newest first. */
   ledger: PointsEntry[];
   /** Newest first. */
@@ -47,6 +49,8 @@ export interface Account {
 export class Tables {
   /** By e-mail address. */
   readonly accounts = new Map<string, Account>();
+  /** The tokens that the accounts had when they were deleted. */
+  readonly deletedAccountTokens = new Set<string>();
   /** Newest first. */
   posts: PostRow[] = [];
   readonly rewards: Reward[] = [];
@@ -83,6 +87,7 @@ export class Tables {
       password,
       tokens: new Set(),
       workouts: new Map(),
+      workoutRevision: 0,
       ledger: [],
       redemptions: [],
       blockedUserIds: new Set(),
@@ -90,6 +95,11 @@ export class Tables {
     };
     this.accounts.set(email, account);
     return account;
+  }
+
+  deleteAccount({user, tokens}: Account): void {
+    this.accounts.delete(user.email);
+    tokens.forEach(token => this.deletedAccountTokens.add(token));
   }
 
   findAccountByToken(token: string): Account | undefined {

@@ -99,7 +99,7 @@ export const accountRoutes: Route[] = [
           field: 'password',
         });
       }
-      tables.accounts.delete(account.user.email);
+      tables.deleteAccount(account);
     },
   },
 ];

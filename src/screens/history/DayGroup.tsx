@@ -66,7 +66,7 @@ export function DayGroup({
 function SyncIcon({workout}: {workout: Workout}): ReactElement {
   const {label, icon, color} = getSyncAppearance(workout);
   return (
-    <View role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label}>
       <Icon name={icon} color={color} size={20} />
     </View>
   );

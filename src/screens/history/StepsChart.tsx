@@ -113,7 +113,7 @@ function Plot({
 
 /** The label and the touch target over one bar. */
 function Column({label, action}: Bar): ReactElement {
-  const content = label && (
+  const content = label ? (
     <AppText
       aria-hidden
       isCentered
@@ -123,7 +123,7 @@ function Column({label, action}: Bar): ReactElement {
       style={styles.label}>
       {label}
     </AppText>
-  );
+  ) : null;
   return action ? (
     <Touchable
       aria-label={action.label}

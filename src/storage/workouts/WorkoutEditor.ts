@@ -1,6 +1,10 @@
-import {calculateActivity, findGoalWorkout} from '../../domain/activity';
+import {calculateActivity} from '../../domain/activity';
 import type {LocalDate} from '../../domain/localDate';
-import {compareByStart, type Workout} from '../../domain/workout';
+import {
+  compareByStart,
+  toggleChecksumId,
+  type Workout,
+} from '../../domain/workout';
 import type {WorkoutChange, WorkoutCounts} from '../WorkoutRepository';
 import {enqueueDate, isPending, isPendingUpload} from './pendingQueue';
 import {updateSummaryCache} from './summaryCache';
@@ -8,6 +12,8 @@ import {
   activityTable,
   dateIndexTable,
   dayTable,
+  paidGoalTable,
+  paidStreakTable,
   readState,
   writeState,
   type Day,
@@ -73,8 +79,14 @@ export class WorkoutEditor {
   put(workout: Workout): void {
     this.recordEdit(this.find(workout.id), workout);
     this.editDay(workout.localDate).set(workout.id, workout);
-    if (!this.isKnown(workout.id)) {
+    if (!this.dateById.get(workout.id)) {
       this.indexDate(workout.id, workout.localDate);
+    }
+    if (workout.goalPoints) {
+      this.transaction.set(paidGoalTable, workout.localDate, true);
+    }
+    if (workout.streakPoints) {
+      this.transaction.set(paidStreakTable, workout.localDate, true);
     }
   }
 
@@ -103,8 +115,7 @@ export class WorkoutEditor {
     const {transaction, state} = this;
     const stored = this.storedDays.get(date) ?? {workouts: []};
     const workouts = [...this.editDay(date).values()].sort(compareByStart);
-    const visible = workouts.filter(isInHistory);
-    const activity = calculateActivity(date, visible);
+    const activity = calculateActivity(date, workouts.filter(isInHistory));
     const previous = calculateActivity(
       date,
       stored.workouts.filter(isInHistory),
@@ -116,9 +127,7 @@ export class WorkoutEditor {
     if (workouts.some(isPending) && !stored.workouts.some(isPending)) {
       enqueueDate(transaction, state.queue, date);
     }
-    const goalWorkoutId =
-      stored.goalWorkoutId ?? findGoalWorkout(date, visible)?.id;
-    transaction.set(dayTable, date, {workouts, goalWorkoutId});
+    transaction.set(dayTable, date, {workouts});
   }
 
   private editDay(date: LocalDate): Map<string, Workout> {
@@ -166,5 +175,8 @@ function adjustCounts(
   if (workout.syncState === 'local') {
     counts[isPendingUpload(workout) ? 'pendingUploadCount' : 'rejectedCount'] +=
       delta;
+  }
+  if (workout.syncState === 'synced') {
+    counts.syncedChecksum = toggleChecksumId(counts.syncedChecksum, workout.id);
   }
 }

@@ -20,9 +20,6 @@ export async function repairWorkouts(
   const {days, invalidDayCount} = await readDays(transaction);
   const purgedIds = await listPurgedIds(transaction);
   await transaction.removeAllExcept(quarantineTable);
-  days.forEach(({goalWorkoutId}, date) =>
-    transaction.set<Day>(dayTable, date, {workouts: [], goalWorkoutId}),
-  );
   const workouts = [...days.values()].flatMap(day => day.workouts);
   const editor = await WorkoutEditor.load(transaction, workouts);
   purgedIds.forEach(id => editor.purge(id));

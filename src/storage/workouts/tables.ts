@@ -7,15 +7,15 @@ import type {Transaction} from './Transaction';
 /** By date: the workouts and tombstones of that date, oldest first. */
 export const dayTable = {
   name: 'day',
-  schema: z.object({
-    workouts: z.array(workoutSchema),
-    /** The workout that first met the goal. It outlives a deletion, as points do. */
-    goalWorkoutId: z.string().optional(),
-  }),
+  schema: z.object({workouts: z.array(workoutSchema)}),
 };
 
 /** By date: the rollup. */
 export const activityTable = {name: 'activity', schema: dailyActivitySchema};
+
+/** By date: the server paid its bonus. The value outlives a deletion, as points do. */
+export const paidGoalTable = {name: 'paidGoal', schema: z.literal(true)};
+export const paidStreakTable = {name: 'paidStreak', schema: z.literal(true)};
 
 /** By workout id: its date, or null once the server has confirmed its deletion. */
 export const dateIndexTable = {name: 'date', schema: z.iso.date().nullable()};
@@ -34,6 +34,7 @@ const stateTable = {
       pendingUploadCount: z.int(),
       pendingDeletionCount: z.int(),
       rejectedCount: z.int(),
+      syncedChecksum: z.int(),
     }),
     /** The entries of `queueTable` run from `head` up to, but without, `tail`. */
     queue: z.object({head: z.int(), tail: z.int()}),
@@ -60,6 +61,7 @@ export async function readState(transaction: Transaction): Promise<State> {
         pendingUploadCount: 0,
         pendingDeletionCount: 0,
         rejectedCount: 0,
+        syncedChecksum: 0,
       },
       queue: {head: 0, tail: 0},
       summaryCache: {earlier: EMPTY_SUMMARY},

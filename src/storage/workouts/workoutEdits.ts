@@ -18,16 +18,9 @@ export async function addWorkouts(
   for (const workout of workouts) {
     const stored = editor.find(workout.id);
     if (!editor.isKnown(workout.id)) {
-      editor.put(
-        workoutSchema.parse({
-          ...workout,
-          userId,
-          syncState: 'local',
-          syncNotice: undefined,
-        }),
-      );
+      editor.put(workoutSchema.parse(toPendingUpload({...workout, userId})));
     } else if (cause === 'restore' && stored?.syncState === 'deleted') {
-      editor.put({...stored, syncState: 'local', syncNotice: undefined});
+      editor.put(toPendingUpload(stored));
     }
   }
   return editor.flush();
@@ -42,6 +35,21 @@ export async function deleteWorkout(
   if (isInHistory(stored)) {
     editor.put({...stored, syncState: 'deleted'});
   }
+  return editor.flush();
+}
+
+export async function requeueWorkouts(
+  transaction: Transaction,
+  ids: string[],
+): Promise<Edits> {
+  const editor = await WorkoutEditor.load(
+    transaction,
+    ids.map(id => ({id})),
+  );
+  ids
+    .map(id => editor.find(id))
+    .filter(isInHistory)
+    .forEach(workout => editor.put(toPendingUpload(workout)));
   return editor.flush();
 }
 
@@ -70,14 +78,19 @@ export async function applyDownload(
     ...deletedIds.map(id => ({id})),
   ]);
   deletedIds.forEach(id => editor.purge(id));
-  for (const downloaded of workouts) {
+  for (const downloaded of workouts.filter(
+    ({id}) => !deletedIds.includes(id),
+  )) {
     const workout = workoutSchema.parse({
       ...downloaded,
       userId,
       syncState: 'synced',
     });
-    if (editor.isKnown(workout.id)) {
+    if (editor.find(workout.id)) {
       updateSyncFields(editor, workout);
+    } else if (editor.isKnown(workout.id)) {
+      // The server has lost a deletion that it had confirmed.
+      editor.put({...workout, syncState: 'deleted'});
     } else {
       editor.put(workout);
     }
@@ -101,15 +114,33 @@ export async function removeSyncedWorkouts(
   editor.flush();
 }
 
-/** Only a `local` workout changes: a tombstone wins, and a synced workout is final. */
-function updateSyncFields(
-  editor: WorkoutEditor,
-  {id, syncState, pointsAwarded, syncNotice}: UploadResult,
-): void {
+function toPendingUpload(workout: Workout): Workout {
+  return {
+    ...workout,
+    syncState: 'local',
+    syncNotice: undefined,
+    goalPoints: undefined,
+    streakPoints: undefined,
+  };
+}
+
+/** A tombstone wins over the server's result. */
+function updateSyncFields(editor: WorkoutEditor, result: UploadResult): void {
+  const {id, syncState, syncNotice} = result;
+  const {pointsAwarded, goalPoints, streakPoints} = result;
   const stored = editor.find(id);
-  if (stored?.syncState === 'local') {
-    editor.put(
-      workoutSchema.parse({...stored, syncState, pointsAwarded, syncNotice}),
-    );
+  if (!isInHistory(stored)) {
+    return;
+  }
+  const updated = workoutSchema.parse({
+    ...stored,
+    syncState,
+    syncNotice,
+    pointsAwarded,
+    goalPoints,
+    streakPoints,
+  });
+  if (JSON.stringify(updated) !== JSON.stringify(stored)) {
+    editor.put(updated);
   }
 }

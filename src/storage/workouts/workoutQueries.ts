@@ -5,11 +5,6 @@ import {
   type LocalDate,
 } from '../../domain/localDate';
 import type {Workout, WorkoutKey} from '../../domain/workout';
-import {
-  calculateWorkoutPoints,
-  type WorkoutPoints,
-} from '../../domain/workoutPoints';
-import {readStreakDays} from './summaryCache';
 import {activityTable, dayTable} from './tables';
 import type {Transaction} from './Transaction';
 import {isInHistory} from './WorkoutEditor';
@@ -37,20 +32,4 @@ export async function readActivity(
   const dates = listDates(range);
   const rollups = await transaction.getMany(activityTable, dates);
   return dates.map(date => rollups.get(date) ?? createEmptyActivity(date));
-}
-
-export async function readPoints(
-  transaction: Transaction,
-  {id, localDate}: WorkoutKey,
-): Promise<WorkoutPoints | undefined> {
-  const day = await transaction.get(dayTable, localDate);
-  const workout = day?.workouts.find(candidate => candidate.id === id);
-  if (!isInHistory(workout)) {
-    return undefined;
-  }
-  const streakDays =
-    day?.goalWorkoutId === id
-      ? await readStreakDays(transaction, localDate)
-      : 0;
-  return calculateWorkoutPoints(workout, streakDays);
 }

@@ -11,7 +11,7 @@ import type {
   Credentials,
   PasswordResetConfirmation,
 } from '../../api/generated';
-import {toRequestFailure} from '../../api/RequestError';
+import {toUserProfile} from '../../api/toUserProfile';
 import {uploadMedia} from '../../api/uploadMedia';
 import {
   profileChangesSchema,
@@ -19,8 +19,12 @@ import {
   type UserProfile,
 } from '../../domain/profile';
 import type {PickedImage} from '../../services/ImagePicker';
-import {createAccountState} from '../../storage/accountState';
+import {
+  createAccountState,
+  type AccountState,
+} from '../../storage/accountState';
 import {ProfileRepository} from '../../storage/ProfileRepository';
+import type {StoredValue} from '../../storage/StoredValue';
 import {refreshProfile, selectProfile} from '../../store/accountSlice';
 import {selectIsOnline} from '../../store/syncSlice';
 import {showToast} from '../../store/toastSlice';
@@ -38,6 +42,7 @@ import {GuestMerge} from './GuestMerge';
 export class AccountTask {
   readonly sync: SyncTask;
   private readonly profiles: ProfileRepository;
+  private readonly state: StoredValue<AccountState>;
   private readonly activeUser: ActiveUser;
   private readonly guestMerge: GuestMerge;
 
@@ -49,19 +54,20 @@ export class AccountTask {
   ) {
     const {storage, crashReporter} = context.services;
     this.profiles = new ProfileRepository(storage);
+    this.state = createAccountState(storage);
     this.sync = new SyncTask(context, this.profiles);
     const accountContext = {
       ...context,
       accessToken,
       workoutTask,
-      state: createAccountState(storage),
+      state: this.state,
       profiles: this.profiles,
       sync: this.sync,
     };
     this.activeUser = new ActiveUser(accountContext);
     this.guestMerge = new GuestMerge(accountContext);
-    accessToken.onUnauthorized(() => {
-      this.handleUnauthorized().catch(error =>
+    accessToken.onUnauthorized(code => {
+      this.handleUnauthorized(code).catch(error =>
         crashReporter.recordError('storage', error),
       );
     });
@@ -84,9 +90,7 @@ export class AccountTask {
 
   register(credentials: Credentials): Promise<void> {
     const {http} = this.context;
-    return this.authenticate(() => postRegistration(http, credentials), {
-      isNewAccount: true,
-    });
+    return this.authenticate(() => postRegistration(http, credentials));
   }
 
   requestPasswordReset(email: string): Promise<void> {
@@ -137,16 +141,8 @@ export class AccountTask {
   deleteAccount(password: string): Promise<void> {
     return this.activeUser.runChange(async () => {
       const {id} = this.requireProfile({isGuest: false});
-      const wasRequested = await this.profiles.isDeletionRequested(id);
-      await this.profiles.setDeletionRequested(id, true);
-      try {
-        await deleteUser(this.context.http, {password});
-      } catch (error) {
-        if (toRequestFailure(error).kind === 'refused') {
-          await this.profiles.setDeletionRequested(id, wasRequested);
-        }
-        throw error;
-      }
+      await this.state.update(state => ({...state, deletionUserId: id}));
+      await deleteUser(this.context.http, {password});
       await this.activeUser.deactivate({userId: id, scope: 'all'});
     });
   }
@@ -174,21 +170,17 @@ export class AccountTask {
 
   private authenticate(
     requestSession: () => Promise<AuthSession>,
-    {isNewAccount} = {isNewAccount: false},
   ): Promise<void> {
     return this.activeUser.runChange(async () => {
       const session = await requestSession();
-      const merge = await this.guestMerge.plan(isNewAccount);
+      const merge = await this.guestMerge.plan(toUserProfile(session.user));
       await this.activeUser.activateAccount(session, merge);
       await this.guestMerge.resume();
     });
   }
 
-  /**
-   * Clears the token and keeps the data. After a deletion whose response was
-   * lost, the 401 is the confirmation, and the data is erased.
-   */
-  private async handleUnauthorized(): Promise<void> {
+  /** Returns to Welcome. The data stays unless the account no longer exists. */
+  private async handleUnauthorized(code: string | undefined): Promise<void> {
     const {store} = this.context;
     const profile = selectProfile(store.getState());
     if (!profile || profile.isGuest) {
@@ -199,8 +191,8 @@ export class AccountTask {
       if (selectProfile(store.getState())?.id !== profile.id) {
         return;
       }
-      if (await this.profiles.isDeletionRequested(profile.id)) {
-        await this.activeUser.deactivate({userId: profile.id, scope: 'all'});
+      if (code === 'account_deleted') {
+        await this.removeDeletedAccount(profile.id);
       } else {
         await this.activeUser.deactivate();
         store.dispatch(
@@ -208,6 +200,17 @@ export class AccountTask {
         );
       }
     });
+  }
+
+  /**
+   * A server with an older database also reports an account as deleted, so
+   * unsynced data is erased only where the user asked for the deletion.
+   */
+  private async removeDeletedAccount(userId: string): Promise<void> {
+    const {deletionUserId} = await this.state.read();
+    const scope = deletionUserId === userId ? 'all' : 'synced';
+    await this.activeUser.deactivate({userId, scope});
+    this.context.store.dispatch(showToast('This account has been deleted.'));
   }
 
   private requireProfile(expected?: {isGuest: boolean}): UserProfile {

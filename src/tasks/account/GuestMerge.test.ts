@@ -90,11 +90,32 @@ test("a new account takes over the guest's figures, goals and units", async () =
   );
 });
 
-test('an existing account keeps its own settings', async () => {
-  const {phone} = await createGuestFixture();
+test("an account whose registration response was lost takes over the guest's settings", async () => {
+  const {phone, server} = await createGuestFixture();
+  server.shouldLoseResponses = true;
+  await expect(phone.account.register(NEW_USER)).rejects.toThrow();
+  server.shouldLoseResponses = false;
+
+  await phone.signIn(NEW_USER);
+  await phone.account.acceptGuestMerge();
+
+  expect(phone.profile).toMatchObject(GUEST_SETTINGS);
+});
+
+test('an account that is set up keeps its own settings', async () => {
+  const {phone, sam} = await createGuestFixture();
+  sam.user.weightKg = 82;
   await phone.signIn();
   await phone.account.acceptGuestMerge();
-  expect(phone.profile).toMatchObject({weightKg: 70, units: 'km'});
+  expect(phone.profile).toMatchObject({weightKg: 82, units: 'km'});
+});
+
+test('an account keeps its name when it takes over the settings', async () => {
+  const {phone, sam} = await createGuestFixture();
+  sam.user.displayName = 'Sam';
+  await phone.signIn();
+  await phone.account.acceptGuestMerge();
+  expect(phone.profile).toMatchObject({...GUEST_SETTINGS, displayName: 'Sam'});
 });
 
 test('a guest without workouts who registers keeps the settings with no prompt', async () => {

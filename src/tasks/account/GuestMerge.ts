@@ -1,3 +1,4 @@
+import {hasSetupDefaults, type UserProfile} from '../../domain/profile';
 import type {AccountState} from '../../storage/accountState';
 import {refreshProfile, setMergeOffer} from '../../store/accountSlice';
 import type {AccountContext} from './AccountContext';
@@ -8,19 +9,19 @@ export class GuestMerge {
   constructor(private readonly context: AccountContext) {}
 
   /**
-   * The merge to record for a sign-in. A guest in use who registers with no
-   * workouts has nothing to decide, and keeps their settings without a prompt.
+   * The merge to record for a sign-in. A guest in use with no workouts has nothing
+   * to decide: an account that is not set up takes their settings without a prompt.
    */
-  async plan(isNewAccount: boolean): Promise<AccountState['merge']> {
+  async plan(account: UserProfile): Promise<AccountState['merge']> {
     const {guestId, activeUserId} = await this.context.state.read();
     if (!guestId) {
       return undefined;
     }
     if ((await this.countWorkouts(guestId)) > 0) {
-      return {isNewAccount, isAccepted: false};
+      return {isAccepted: false};
     }
-    return isNewAccount && activeUserId === guestId
-      ? {isNewAccount, isAccepted: true}
+    return hasSetupDefaults(account) && activeUserId === guestId
+      ? {isAccepted: true}
       : undefined;
   }
 
@@ -47,7 +48,7 @@ export class GuestMerge {
   async accept(): Promise<void> {
     await this.context.state.update(state => ({
       ...state,
-      merge: state.merge && {...state.merge, isAccepted: true},
+      merge: state.merge && {isAccepted: true},
     }));
     await this.moveData();
     this.context.store.dispatch(setMergeOffer(null));
@@ -63,9 +64,7 @@ export class GuestMerge {
     const {workouts, workoutTask, state} = this.context;
     const {merge, guestId, activeUserId: userId} = await state.read();
     if (merge && guestId && userId) {
-      if (merge.isNewAccount) {
-        await this.copySettings(guestId, userId);
-      }
+      await this.copySettings(guestId, userId);
       await workoutTask.releaseUser(guestId, userId);
       await workouts.forEachChunk(guestId, chunk =>
         workouts.add(userId, chunk, 'merge'),
@@ -78,12 +77,17 @@ export class GuestMerge {
     await finishRemoval(this.context);
   }
 
+  /** An account that is set up keeps its own settings. */
   private async copySettings(guestId: string, userId: string): Promise<void> {
     const {profiles, store, sync} = this.context;
+    const account = await profiles.get(userId);
+    if (!hasSetupDefaults(account)) {
+      return;
+    }
     const {displayName, weightKg, strideCm, units, goalSteps, goalMinutes} =
       await profiles.get(guestId);
     const profile = await profiles.addChanges(userId, {
-      displayName,
+      displayName: account.displayName || displayName,
       weightKg,
       strideCm,
       units,

@@ -158,16 +158,44 @@ describe('account deletion', () => {
     expect(relaunched.listUserKeys(sam.user.id)).toEqual([]);
   });
 
-  test('that never reached the server is forgotten after a sync', async () => {
-    const {phone, sam, newWalk} = await createSignedInFixture();
+  test('that never reached the server erases nothing after a later 401', async () => {
+    const {phone, sam, syncedWalk, newWalk} = await createSignedInFixture();
     await phone.setOnline(false);
     await expect(phone.account.deleteAccount(SAM.password)).rejects.toThrow();
+    await phone.record([newWalk]);
+    sam.tokens.clear();
+
     await phone.setOnline(true);
 
-    sam.tokens.clear();
+    expect(await phone.listWorkoutIds(sam.user.id)).toEqual([
+      syncedWalk.id,
+      newWalk.id,
+    ]);
+  });
+
+  test('whose response was lost during a sync erases the phone', async () => {
+    const {phone, server, sam, clock} = await createSignedInFixture();
+    server.delayMs = 1000;
+    void phone.account.sync.syncNow();
+    await phone.settle();
+    server.delayMs = 0;
+    server.shouldLoseResponses = true;
+    await expect(phone.account.deleteAccount(SAM.password)).rejects.toThrow();
+    server.shouldLoseResponses = false;
+
+    await clock.advance(1000);
+
+    expect(phone.listUserKeys(sam.user.id)).toEqual([]);
+  });
+
+  test('on another phone leaves only the unsynced workouts', async () => {
+    const {phone, server, sam, newWalk} = await createSignedInFixture();
+    server.tables.deleteAccount(sam);
+
     await phone.record([newWalk]);
 
-    expect(await phone.listWorkoutIds(sam.user.id)).toContain(newWalk.id);
+    expect(phone.profile).toBeNull();
+    expect(await phone.listWorkoutIds(sam.user.id)).toEqual([newWalk.id]);
   });
 
   test('that is interrupted finishes at the next launch', async () => {

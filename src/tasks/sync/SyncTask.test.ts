@@ -1,3 +1,4 @@
+import {createSampleWorkout} from '../../../dev/sampleWorkouts';
 import {listWorkouts} from '../../../test/fakeServer/Tables';
 import {storeWorkout} from '../../../test/fakeServer/workoutRoutes';
 import {
@@ -174,6 +175,54 @@ describe('batches', () => {
     expect(phone.syncStatus).toMatchObject({pendingCount: 0, rejectedCount: 1});
   });
 
+  test('a workout rejected for a future date is accepted at a later launch', async () => {
+    const {phone, sam, clock} = await createSignedInFixture();
+    await phone.record([createSampleWorkout({localDate: '2027-06-19'})]);
+    expect(phone.syncStatus.rejectedCount).toBe(1);
+    const nextProcess = phone.terminate();
+    await clock.advance(2 * 24 * 3_600_000);
+
+    await nextProcess.launch();
+
+    expect(listWorkouts(sam)).toHaveLength(1);
+  });
+
+  test('a workout that stays invalid is sent once a launch', async () => {
+    const {phone, server} = await createSignedInFixture();
+    await phone.record([createSampleWorkout({steps: 900_000})]);
+    const relaunched = await phone.relaunch();
+    await relaunched.account.sync.syncNow();
+    expect(server.listRequests(BATCH)).toHaveLength(2);
+  });
+
+  test('a synced workout shows the bonuses of its upload result', async () => {
+    const {phone, server, sam} = await createSignedInFixture();
+    const walk = createSampleWorkout();
+    storeWorkout(server.tables, sam, walk);
+    Object.assign(listWorkouts(sam)[0], {goalPoints: 20, streakPoints: 10});
+    server.refusal = {line: 'GET /workouts', status: 503};
+
+    await phone.record([walk]);
+
+    expect(await phone.workouts.getPoints(sam.user.id, walk)).toMatchObject({
+      totalPoints: 75,
+    });
+  });
+
+  test('a pending deletion is sent before a pending workout', async () => {
+    const {phone, server, sam} = await createSignedInFixture();
+    const [first, second] = createWalks(2);
+    await phone.record([first]);
+    await phone.setOnline(false);
+    await phone.workouts.delete(sam.user.id, first);
+    await phone.record([second]);
+    server.requests.length = 0;
+
+    await phone.setOnline(true);
+
+    expect(server.requests[0].line).toBe(`DELETE /workouts/${first.id}`);
+  });
+
   test('an overlapping workout earns nothing and says why', async () => {
     const {phone, server, sam} = await createSignedInFixture();
     const [walk, {id: otherId}] = createWalks(2);
@@ -195,6 +244,22 @@ describe('a second phone', () => {
     expect(await secondPhone.listWorkouts()).toEqual(
       await phone.listWorkouts(),
     );
+  });
+
+  test('continues after an empty page', async () => {
+    const {phone, launchPhone, sam} = await createSignedInFixture();
+    sam.workoutRevision = 200;
+    await phone.record(createWalks(1));
+    const secondPhone = await (await launchPhone()).signIn();
+    expect(await secondPhone.listWorkouts()).toHaveLength(1);
+  });
+
+  test('downloads a workout whose id has no UUID version', async () => {
+    const {server, sam, launchPhone} = await createSignedInFixture();
+    const id = '11111111-1111-1111-1111-111111111111';
+    storeWorkout(server.tables, sam, createSampleWorkout({id}));
+    const secondPhone = await (await launchPhone()).signIn();
+    expect(await secondPhone.listWorkoutIds()).toEqual([id]);
   });
 
   test('downloads only the changes after its cursor', async () => {

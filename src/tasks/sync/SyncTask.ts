@@ -13,12 +13,22 @@ import {
 import type {TaskContext} from '../TaskContext';
 import {syncProfile} from './syncProfile';
 import type {SyncTarget} from './SyncTarget';
-import {downloadWorkouts, uploadWorkouts} from './syncWorkouts';
+import {
+  downloadAndReconcile,
+  requeueRejectedWorkouts,
+  uploadWorkouts,
+} from './syncWorkouts';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-const LOCAL_CAUSES: ChangeCause[] = ['record', 'restore', 'merge', 'delete'];
+const LOCAL_CAUSES: ChangeCause[] = [
+  'record',
+  'restore',
+  'merge',
+  'delete',
+  'repair',
+];
 
 /** Keeps the signed-in user's workouts and profile equal to the server's. */
 export class SyncTask {
@@ -28,6 +38,7 @@ export class SyncTask {
   private queuedRun?: Promise<boolean>;
   private cancelRetry?: CancelTimer;
   private failureCount = 0;
+  private shouldRetryRejected = false;
 
   constructor(
     private readonly context: TaskContext,
@@ -53,11 +64,12 @@ export class SyncTask {
     });
   }
 
-  /** Starts syncing `userId`, whose token must be the current one. */
+  /** Starts syncing `userId`, whose token must be the current one. Rejected workouts get one retry. */
   start(userId: string): void {
     this.abortController?.abort();
     this.abortController = new AbortController();
     this.target = {userId, signal: this.abortController.signal};
+    this.shouldRetryRejected = true;
     void this.refreshCounts(this.target);
     this.requestSync();
   }
@@ -96,9 +108,13 @@ export class SyncTask {
     this.cancelRetry?.();
     this.updateStatus({isSyncing: true});
     try {
+      if (this.shouldRetryRejected) {
+        await requeueRejectedWorkouts(context, target);
+        this.shouldRetryRejected = false;
+      }
       await uploadWorkouts(context, target);
       await syncProfile(context, profiles, target);
-      await downloadWorkouts(context, target);
+      await downloadAndReconcile(context, target);
     } catch (error) {
       if (!target.signal.aborted) {
         this.handleFailure(error);
