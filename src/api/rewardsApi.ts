@@ -49,5 +49,4 @@ export const {
   useListPointsInfiniteQuery,
   useListRewardsQuery,
   useListRedemptionsInfiniteQuery,
-  useCreateRedemptionMutation,
 } = rewardsApi;

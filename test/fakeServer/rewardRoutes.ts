@@ -21,14 +21,14 @@ function insertRedemption(
       message: 'This reward is no longer available.',
     });
   }
-  if (reward.stock === 0) {
-    throw new Refusal(409, {code: 'out_of_stock', message: 'Out of stock'});
-  }
   if (getBalance(account) < reward.cost) {
     throw new Refusal(409, {
       code: 'not_enough_points',
       message: 'Not enough points',
     });
+  }
+  if (reward.stock === 0) {
+    throw new Refusal(409, {code: 'out_of_stock', message: 'Out of stock'});
   }
   const {title: rewardTitle, cost} = reward;
   const redemption: Redemption = {

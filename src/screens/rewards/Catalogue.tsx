@@ -10,13 +10,16 @@ import {selectIsOnline} from '../../store/syncSlice';
 import {ServerList} from '../serverData/ServerList';
 import {RedeemDialog} from './RedeemDialog';
 import {RewardCard} from './RewardCard';
-import {useRedeem} from './useRedeem';
 
-export function Catalogue({header}: {header: ReactNode}): ReactElement {
+interface Props {
+  userId: string;
+  header: ReactNode;
+}
+
+export function Catalogue({userId, header}: Props): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const rewards = useListRewardsQuery();
   const points = useListPointsInfiniteQuery();
-  const redeem = useRedeem();
   const [offer, setOffer] = useState<{reward: Reward; balance: number}>();
   const balance = points.data?.pages[0]?.balance;
   const pointsError = points.isFetchNextPageError ? undefined : points.error;
@@ -48,7 +51,7 @@ export function Catalogue({header}: {header: ReactNode}): ReactElement {
       {offer && (
         <RedeemDialog
           {...offer}
-          redeem={redeem}
+          userId={userId}
           onClose={() => setOffer(undefined)}
         />
       )}

@@ -10,7 +10,7 @@ const HEIGHT = 86;
 
 const KIND_ICONS = {
   steps: 'shoe-print',
-  distance: 'map-marker-distance',
+  distance: 'route',
   streak: 'fire',
 } as const;
 

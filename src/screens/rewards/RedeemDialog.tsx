@@ -4,31 +4,37 @@ import type {Reward} from '../../api/generated';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmDialog, Dialog} from '../../components/Dialog';
-import {useServices} from '../../contexts/RuntimeContext';
+import {useRuntime} from '../../contexts/RuntimeContext';
 import {formatCount} from '../../domain/format';
+import {
+  RewardRedeemer,
+  type RedemptionOutcome,
+} from '../../tasks/community/RewardRedeemer';
 import {useAction} from '../auth/useAction';
 
 interface Props {
   reward: Reward;
   /** The balance when the dialog opened. */
   balance: number;
-  redeem: (rewardId: string) => Promise<void>;
+  userId: string;
   onClose: () => void;
 }
 
 export function RedeemDialog({
   reward,
   balance,
-  redeem,
+  userId,
   onClose,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const {haptics} = useServices();
-  const [isRedeemed, setIsRedeemed] = useState(false);
+  const runtime = useRuntime();
+  const [redeemer] = useState(
+    () => new RewardRedeemer(runtime, userId, reward),
+  );
+  const [outcome, setOutcome] = useState<RedemptionOutcome>();
   const {run, isRunning, errorMessage} = useAction(async () => {
-    await redeem(reward.id);
-    haptics.success();
-    setIsRedeemed(true);
+    setOutcome(await redeemer.redeem());
+    runtime.services.haptics.success();
   });
 
   function openRedemptions(): void {
@@ -36,10 +42,14 @@ export function RedeemDialog({
     navigation.navigate('Redemptions');
   }
 
-  return isRedeemed ? (
+  return outcome ? (
     <Dialog
       title="Reward redeemed"
-      message={`We’ve got your request for “${reward.title}” and will e-mail you about it.`}
+      message={
+        outcome === 'new'
+          ? `We’ve got your request for “${reward.title}” and will e-mail you about it.`
+          : `That completes your earlier request for “${reward.title}”, so you’ve paid only once. We’ll e-mail you about it.`
+      }
       onDismiss={onClose}>
       <Button label="Done" onPress={onClose} />
       <Button
@@ -56,7 +66,7 @@ export function RedeemDialog({
       isLoading={isRunning}
       onConfirm={run}
       onCancel={onClose}>
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </ConfirmDialog>
   );
 }

@@ -6,7 +6,7 @@ import {
   sendEvent,
   setOnline,
 } from '../../../test/support/communitySteps';
-import {renderGuestApp} from '../../../test/support/renderApp';
+import {renderApp, renderGuestApp} from '../../../test/support/renderApp';
 import {storeWorkouts} from '../../../test/support/storeWorkouts';
 
 const getRedeemButton = () =>
@@ -26,6 +26,13 @@ async function openCatalogue(stock = 3) {
 async function redeemSocks(app) {
   await app.tap('Redeem Socks');
   await app.tap('Redeem');
+}
+
+async function redeemWithLostResponse(app) {
+  app.server.shouldLoseResponses = true;
+  await redeemSocks(app);
+  app.server.shouldLoseResponses = false;
+  await app.tap('Cancel');
 }
 
 test('a guest is asked to sign in, and nothing is requested', async () => {
@@ -73,15 +80,33 @@ test('a reward can be redeemed again, down to a balance of zero', async () => {
   expect(getBalance(app.sam)).toBe(0);
 });
 
-test('a retry after a lost response spends once, also from a reopened dialog', async () => {
+test('a retry after a lost response spends once and says so, also after leaving the catalogue', async () => {
   const app = await openCatalogue();
-  app.server.shouldLoseResponses = true;
+  await redeemWithLostResponse(app);
+  await app.tap('Points');
+  await app.tap('Catalogue');
   await redeemSocks(app);
-  app.server.shouldLoseResponses = false;
-  await app.tap('Cancel');
-  await redeemSocks(app);
-  expect(screen.getByText('Reward redeemed')).toBeOnTheScreen();
   expect(getBalance(app.sam)).toBe(50);
+  expect(screen.getByText(/you’ve paid only once/)).toBeOnTheScreen();
+});
+
+test('a retry after a lost response and a relaunch spends once', async () => {
+  const first = await openCatalogue();
+  await redeemWithLostResponse(first);
+  screen.unmount();
+  const app = await renderApp(first.phone);
+  await app.tap('Rewards');
+  await redeemSocks(app);
+  expect(getBalance(first.sam)).toBe(50);
+});
+
+test('a redemption that follows a refusal is not described as a retry', async () => {
+  const app = await openCatalogue();
+  app.grantPoints(-80);
+  await redeemSocks(app);
+  app.grantPoints(80);
+  await app.tap('Redeem');
+  expect(screen.getByText(/^We’ve got your request/)).toBeOnTheScreen();
 });
 
 test('the server’s refusal shows in the dialog and corrects the balance', async () => {

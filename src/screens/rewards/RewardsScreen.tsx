@@ -83,7 +83,9 @@ export function RewardsScreen({
     <Screen
       isScrollable={section === 'badges'}
       header={<TabHeader title="Rewards" action={redemptionsButton} />}>
-      {section === 'catalogue' && <Catalogue header={header} />}
+      {section === 'catalogue' && (
+        <Catalogue userId={profile.id} header={header} />
+      )}
       {section === 'points' && <PointsHistory header={header} />}
       {section === 'badges' && (
         <>
