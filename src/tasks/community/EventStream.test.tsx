@@ -66,8 +66,16 @@ test('the reconnection delay grows, and resets once the server is ready', async 
 
 test('a refused token returns to Welcome', async () => {
   const app = await renderMemberApp();
+  app.sam.tokens.clear();
   await dropSocket(app, 4401);
   expect(screen.getByText('Continue as guest')).toBeOnTheScreen();
+});
+
+test('the refusal of an account that was deleted on another phone names that cause', async () => {
+  const app = await renderMemberApp();
+  app.tables.deleteAccount(app.sam);
+  await dropSocket(app, 4401);
+  expect(screen.getByText('This account has been deleted.')).toBeOnTheScreen();
 });
 
 test('the refusal that precedes an account deletion’s response does not ask to sign in again', async () => {

@@ -1,9 +1,10 @@
 import type {AccessToken} from '../../api/AccessToken';
+import {getUser} from '../../api/accountRequests';
 import type {LiveEvent} from '../../api/generated';
 import {zLiveEvent} from '../../api/generated/zod.gen';
 import type {CancelTimer} from '../../services/Clock';
-import type {Services} from '../../services/Services';
 import type {Socket} from '../../services/SocketConnector';
+import type {TaskContext} from '../TaskContext';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -17,7 +18,7 @@ export class EventStream {
   private isClosed = false;
 
   constructor(
-    private readonly services: Services,
+    private readonly context: TaskContext,
     private readonly accessToken: AccessToken,
     private readonly onEvent: (event: LiveEvent) => void,
   ) {
@@ -36,14 +37,15 @@ export class EventStream {
     if (this.isClosed || !token) {
       return this.scheduleRetry();
     }
-    const {sockets, serverUrl} = this.services;
+    const {sockets, serverUrl} = this.context.services;
     this.socket = sockets.open(`${serverUrl.replace(/^http/, 'ws')}/events`, {
       onOpen: () => this.socket?.send(JSON.stringify({token})),
       onMessage: text => this.handleMessage(text),
       onClose: code => {
         this.socket = undefined;
         if (code === INVALID_TOKEN_CLOSE_CODE) {
-          this.accessToken.reportUnauthorized(token);
+          // The 401 signs the user out. Unlike the close code, it names the cause.
+          getUser(this.context.http).catch(() => {});
         }
         this.scheduleRetry();
       },
@@ -68,7 +70,7 @@ export class EventStream {
       MAX_RETRY_DELAY_MS,
     );
     this.failureCount += 1;
-    this.cancelRetry = this.services.clock.setTimeout(
+    this.cancelRetry = this.context.services.clock.setTimeout(
       () => this.connect(),
       Math.round(maxDelayMs * (1 - Math.random() / 4)),
     );

@@ -65,7 +65,7 @@ function startLiveUpdates(
       selectIsSignedIn(state) &&
       selectIsOnline(state) &&
       services.lifecycle.isForeground()
-        ? new EventStream(services, accessToken, handleEvent)
+        ? new EventStream(context, accessToken, handleEvent)
         : undefined;
   }
 
