@@ -1,6 +1,6 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {LikeState, NewPost, Post, PostPage} from './generated';
-import {zLikeState, zPost, zPostPage} from './generated/zod.gen';
+import {zApiError, zLikeState, zPost, zPostPage} from './generated/zod.gen';
 import {CURSOR_PAGING, runOnSuccess, serverApi} from './serverApi';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- RTK Query's lifecycle callbacks declare their dispatch with `any`.
@@ -23,12 +23,9 @@ export const feedApi = serverApi.injectEndpoints({
       responseSchema: zPostPage,
       providesTags: ['LatestPosts'],
       onQueryStarted: (_arg, {dispatch, queryFulfilled}) =>
-        runOnSuccess(queryFulfilled, latest => {
-          const postsById = new Map(latest.posts.map(post => [post.id, post]));
-          editPages(dispatch, posts =>
-            posts.map(post => postsById.get(post.id) ?? post),
-          );
-        }),
+        runOnSuccess(queryFulfilled, latest =>
+          editPages(dispatch, posts => reconcilePosts(posts, latest)),
+        ),
     }),
     createPost: build.mutation<Post, NewPost>({
       query: data => ({method: 'POST', url: '/posts', data}),
@@ -51,8 +48,9 @@ export const feedApi = serverApi.injectEndpoints({
     reportPost: build.mutation<unknown, string>({
       query: id => ({method: 'POST', url: `/posts/${id}/report`}),
       onQueryStarted: (id, {dispatch, queryFulfilled}) =>
-        runOnSuccess(queryFulfilled, () =>
-          removePosts(dispatch, post => post.id === id),
+        queryFulfilled.then(
+          () => removePosts(dispatch, post => post.id === id),
+          ({error}) => removePostIfNotFound(dispatch, id, error),
         ),
     }),
     setLike: build.mutation<LikeState, {id: string; isLiked: boolean}>({
@@ -62,14 +60,29 @@ export const feedApi = serverApi.injectEndpoints({
       }),
       responseSchema: zLikeState,
       onQueryStarted: ({id}, {dispatch, queryFulfilled}) =>
-        runOnSuccess(queryFulfilled, likes =>
-          editFeed(dispatch, posts =>
-            posts.map(post => (post.id === id ? {...post, ...likes} : post)),
-          ),
+        queryFulfilled.then(
+          ({data: likes}) =>
+            editFeed(dispatch, posts =>
+              posts.map(post => (post.id === id ? {...post, ...likes} : post)),
+            ),
+          ({error}) => removePostIfNotFound(dispatch, id, error),
         ),
     }),
   }),
 });
+
+/** Updates `posts` from the newest page, and drops those that it omits within its time range. */
+function reconcilePosts(posts: Post[], latest: PostPage): Post[] {
+  const postsById = new Map(latest.posts.map(post => [post.id, post]));
+  const oldest = latest.nextCursor ? latest.posts.at(-1) : undefined;
+  const rangeStartMs = oldest ? Date.parse(oldest.createdAt) : 0;
+  return posts
+    .filter(
+      ({id, createdAt}) =>
+        postsById.has(id) || Date.parse(createdAt) <= rangeStartMs,
+    )
+    .map(post => postsById.get(post.id) ?? post);
+}
 
 function editPages(dispatch: Dispatch, edit: PageEdit): void {
   dispatch(
@@ -104,6 +117,16 @@ export function removePosts(
   shouldRemove: (post: Post) => boolean,
 ): void {
   editFeed(dispatch, posts => posts.filter(post => !shouldRemove(post)));
+}
+
+function removePostIfNotFound(
+  dispatch: Dispatch,
+  id: string,
+  error: unknown,
+): void {
+  if (zApiError.safeParse(error).data?.code === 'not_found') {
+    removePosts(dispatch, post => post.id === id);
+  }
 }
 
 export const {

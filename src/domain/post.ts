@@ -23,6 +23,11 @@ export const postFormSchema = z.object({
     }),
 });
 
+/** Keeps a post of hundreds of line breaks from filling the feed. */
+export function collapseBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n\n');
+}
+
 /** "Just now", "12 minutes ago", and the date after a week. */
 export function formatPostAge(createdAt: string, nowMs: number): string {
   const createdMs = Date.parse(createdAt);

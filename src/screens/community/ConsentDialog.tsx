@@ -60,7 +60,7 @@ export function ConsentDialog({
           autoComplete="given-name"
         />
       )}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </ConfirmDialog>
   );
 }

@@ -165,6 +165,56 @@ test('a live removal takes the post out of the feed', async () => {
   expect(listTexts()).toEqual(['Post 1']);
 });
 
+test('a post that was removed while the socket was closed leaves the feed', async () => {
+  const app = await openFeed(2);
+  app.tables.posts.shift();
+  await sendEvent(app, {type: 'ready'});
+  expect(listTexts()).toEqual(['Post 1']);
+});
+
+test('posts that newer ones push out of the newest page stay in the feed', async () => {
+  const app = await openFeed(20);
+  const {id} = app.tables.addPost(app.priya, {text: 'Newer'});
+  await sendEvent(app, {type: 'postCreated', postId: id});
+  expect(listTexts()).toHaveLength(20);
+});
+
+test('liking a post that no longer exists removes it', async () => {
+  const app = await openFeed();
+  app.tables.posts = [];
+  await app.tap('Like, 0 likes');
+  expect(listTexts()).toEqual([]);
+});
+
+test('reporting a post that no longer exists removes it', async () => {
+  const app = await openFeed();
+  app.tables.posts = [];
+  await app.tap('Options for Priya’s post');
+  await app.tap(/Report post/);
+  await app.tap('Report');
+  await app.tap('Cancel');
+  expect(listTexts()).toEqual([]);
+});
+
+test('a live post causes no request until the user returns to the feed', async () => {
+  const app = await openFeed();
+  await app.tap('Home');
+  const expected = app.server.listRequests('GET /posts').length;
+  const {id} = app.tables.addPost(app.priya, {text: 'Newer'});
+  await sendEvent(app, {type: 'postCreated', postId: id});
+  expect(app.server.listRequests('GET /posts')).toHaveLength(expected);
+
+  await app.tap('Community');
+  expect(getButton('New posts')).toBeOnTheScreen();
+});
+
+test('a run of blank lines shows as one', async () => {
+  const app = await openFeed(0);
+  app.tables.addPost(app.priya, {text: `Top${'\n '.repeat(200)}\nBottom`});
+  await pullToRefresh(app);
+  expect(screen.getByText(/^Top/).props.children).toBe('Top\n\nBottom');
+});
+
 test('offline, the cached feed is read-only under a banner', async () => {
   const app = await openFeed();
   await setOnline(app, false);

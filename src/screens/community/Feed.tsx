@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type FlatList} from 'react-native';
 import {
@@ -20,7 +21,8 @@ export function Feed({userId}: {userId: string}): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const nowMs = useMinuteClock();
   const feed = useListPostsInfiniteQuery();
-  const latest = useListLatestPostsQuery();
+  // Every like by any user invalidates this query, and a tab stays mounted.
+  const latest = useListLatestPostsQuery(undefined, {skip: !useIsFocused()});
   const [selectedPost, setSelectedPost] = useState<Post>();
   const listRef = useRef<FlatList<Post>>(null);
   const posts = feed.data?.pages.flatMap(page => page.posts);

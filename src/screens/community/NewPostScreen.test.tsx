@@ -152,6 +152,36 @@ test('discarding during the upload publishes nothing', async () => {
   expect(listStoredTexts(app)).toEqual([]);
 });
 
+test('discarding after a lost response deletes the stored post', async () => {
+  const app = await writePost('Hello');
+  await postWithLostResponse(app);
+  await app.tap('Back');
+  await app.tap('Discard');
+  expect(listStoredTexts(app)).toEqual([]);
+});
+
+test('discarding before the response arrives deletes the stored post', async () => {
+  const app = await writePost('Hello');
+  app.server.delayMs = 5000;
+  await app.tap('Post');
+  await app.tap('Back');
+  await app.tap('Discard');
+  await app.advance(10_000);
+  expect(listStoredTexts(app)).toEqual([]);
+});
+
+test('discarding while an edit replaces the stored post publishes nothing', async () => {
+  const app = await writePost('Helo');
+  await postWithLostResponse(app);
+  await app.fill('Your post', 'Hello');
+  app.server.delayMs = 5000;
+  await app.tap('Post');
+  await app.tap('Back');
+  await app.tap('Discard');
+  await app.advance(20_000);
+  expect(listStoredTexts(app)).toEqual([]);
+});
+
 test('Share on the Summary prefills a post', async () => {
   const app = await renderMemberApp();
   await app.addDevice();

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -21,7 +20,6 @@ import {RulesDialog} from './RulesDialog';
 import {usePostForm} from './usePostForm';
 
 export function NewPostScreen({
-  navigation,
   route,
 }: RootScreenProps<'NewPost'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -32,14 +30,11 @@ export function NewPostScreen({
   const text = useWatch({control: post.form.control, name: 'text'});
   const [areRulesShown, setAreRulesShown] = useState(false);
 
-  // Without focus, going back would close the screen on top, which can be Control.
-  const shouldClose = useIsFocused() && post.isPublished;
   useEffect(() => {
-    if (shouldClose) {
+    if (post.isPublished) {
       dispatch(showToast('Your post is in the feed.'));
-      navigation.goBack();
     }
-  }, [dispatch, navigation, shouldClose]);
+  }, [dispatch, post.isPublished]);
 
   function publish(): void {
     setAreRulesShown(false);
@@ -76,13 +71,13 @@ export function NewPostScreen({
           message="Keep writing. You can post once you’re back online."
         />
       )}
-      {isOnline && post.errorMessage && (
+      {isOnline && post.errorMessage ? (
         <Banner
           tone="error"
           title="Not posted yet"
           message={post.errorMessage}
         />
-      )}
+      ) : null}
       <View>
         <TextField
           control={post.form.control}
@@ -112,7 +107,8 @@ export function NewPostScreen({
         title="Discard this post?"
         message="What you’ve added will be lost."
         cancelLabel="Keep writing"
-        isActive={hasChanges && !post.isPublished}
+        isActive={hasChanges}
+        isFinished={post.isPublished}
       />
     </Screen>
   );

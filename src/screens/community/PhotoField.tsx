@@ -53,7 +53,7 @@ export function PhotoField({
           isDisabled={isDisabled}
           onPress={pickImage}
         />
-        {errorMessage && <Banner tone="error" message={errorMessage} />}
+        {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       </>
     );
   }

@@ -107,7 +107,11 @@ function Column({
           {formatInteger(entry.steps)}
         </AppText>
       )}
-      <View style={[styles.step, {height, backgroundColor: colors[color]}]}>
+      <View
+        style={[
+          styles.step,
+          {minHeight: height, backgroundColor: colors[color]},
+        ]}>
         <AppText variant="figureMedium" color="onMedal">
           {rank}
         </AppText>

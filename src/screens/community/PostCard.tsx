@@ -8,7 +8,7 @@ import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Touchable} from '../../components/Touchable';
-import {formatPostAge} from '../../domain/post';
+import {collapseBlankLines, formatPostAge} from '../../domain/post';
 import {spacing} from '../../theme/tokens';
 import {LikeButton} from './LikeButton';
 import {Photo} from './Photo';
@@ -64,7 +64,7 @@ export const PostCard = memo(function PostCardContent({
           message="Only you can see this post while we review it."
         />
       )}
-      <AppText selectable>{post.text}</AppText>
+      <AppText selectable>{collapseBlankLines(post.text)}</AppText>
       {imageUrl ? (
         <Touchable
           aria-label={`Open ${authorName}’s photo`}

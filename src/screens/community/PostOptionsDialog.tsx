@@ -123,7 +123,7 @@ function OptionConfirmation({
       isLoading={isRunning}
       onConfirm={run}
       onCancel={onClose}>
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
     </ConfirmDialog>
   );
 }

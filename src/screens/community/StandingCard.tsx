@@ -71,11 +71,11 @@ export function StandingCard({leaderboard, profile}: Props): ReactElement {
         subtitle={describeStanding({leaderboard, profile})}
         trailing={button}
       />
-      {leave.errorMessage && (
+      {leave.errorMessage ? (
         <AppText role="alert" variant="caption" color="error">
           {leave.errorMessage}
         </AppText>
-      )}
+      ) : null}
       {isJoining && (
         <ConsentDialog
           title="Join the leaderboard?"

@@ -30,7 +30,12 @@ export function usePostForm(initialText: string): PostForm {
   const [image, setImage] = useState<PickedImage>();
   const [progress, setProgress] = useState(0);
   const [isPublished, setIsPublished] = useState(false);
-  useEffect(() => () => publisher.abortUpload(), [publisher]);
+  useEffect(
+    () => () => {
+      void publisher.discard();
+    },
+    [publisher],
+  );
 
   const {run, isRunning, errorMessage} = useAction(
     form.handleSubmit(async ({text}) => {
