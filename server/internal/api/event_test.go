@@ -54,6 +54,31 @@ func TestHidingAPostSendsItsRemoval(t *testing.T) {
 	assert.Equal(t, events.Event{Type: events.PostRemoved, PostID: post.ID}, socket.ReadEvent())
 }
 
+func TestHidingAPostSendsItsAuthorAChangeAndNoRemoval(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := registerAuthor(server)
+	post := createPost(author, "Spam")
+	socket := server.ConnectEvents(author)
+
+	addReports(server, post, 3)
+
+	assert.Equal(t, events.Event{Type: events.PostChanged, PostID: post.ID}, socket.ReadEvent())
+}
+
+func TestAccountDeletionSendsTheRemovalOfTheUsersNewestPosts(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := registerAuthor(server)
+	post := createPost(author, "Hello")
+	socket := server.ConnectEvents(server.RegisterUser())
+
+	deleteAccount(author)
+	server.StartWorker()
+
+	assert.Equal(t, events.Event{Type: events.PostRemoved, PostID: post.ID}, socket.ReadEvent())
+}
+
 func TestOnlyItsOwnerReceivesTheEventOfARedemption(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -21,6 +21,9 @@ import (
 	"treadle/server/internal/validation"
 )
 
+// maxAnnouncedRemovals keeps the events of an account deletion from filling a connection's queue.
+const maxAnnouncedRemovals = 50
+
 var (
 	errPostNotFound     = apperror.New(apperror.NotFound, "This post is no longer available.")
 	errRulesNotAccepted = apperror.New(apperror.RulesNotAccepted, "Accept the community rules before you post.")
@@ -100,6 +103,22 @@ func (s *Service) DeletePost(ctx context.Context, userID, postID string) error {
 		s.Events.Publish(ctx, events.Event{Type: events.PostRemoved, PostID: postID})
 	}
 	return err
+}
+
+// AnnounceUserPostRemovals schedules a PostRemoved event for each of a locked user's newest posts,
+// before the deletion of that user removes the posts.
+func AnnounceUserPostRemovals(tx *gorm.DB, userID string) error {
+	var postIDs []string
+	err := tx.Model(&Post{}).Where("author_id = ?", userID).Order("sequence_number DESC").Limit(maxAnnouncedRemovals).Pluck("id", &postIDs).Error
+	if err != nil {
+		return fmt.Errorf("select the posts of user %s: %w", userID, err)
+	}
+	for _, postID := range postIDs {
+		if err := events.AddToOutbox(tx, events.Event{Type: events.PostRemoved, PostID: postID}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // changePost runs change in a transaction that holds the locks of the user and the post.

@@ -39,15 +39,18 @@ type report struct {
 // that hides it. It returns NotFound, or Forbidden for the user's own post.
 func (s *Service) ReportPost(ctx context.Context, userID, postID string) error {
 	var isNewlyHidden bool
+	var authorID string
 	err := s.changePost(ctx, userID, postID, func(tx *gorm.DB, post Post) (err error) {
-		if post.AuthorID == userID {
+		if authorID = post.AuthorID; authorID == userID {
 			return errOwnPostReport
 		}
 		isNewlyHidden, err = insertReport(tx, userID, post)
 		return err
 	})
 	if err == nil && isNewlyHidden {
-		s.Events.Publish(ctx, events.Event{Type: events.PostRemoved, PostID: postID})
+		// The author still sees a hidden post.
+		s.Events.Publish(ctx, events.Event{Type: events.PostRemoved, PostID: postID, ExcludedUserID: authorID})
+		s.Events.Publish(ctx, events.Event{Type: events.PostChanged, PostID: postID, UserID: authorID})
 	}
 	return err
 }

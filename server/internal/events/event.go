@@ -37,13 +37,15 @@ const (
 // TokensRevoked is never sent to a client. It makes the user's connections check their tokens.
 const TokensRevoked Type = "tokensRevoked"
 
-// Event is openapi.yaml's LiveEvent, plus its recipient.
+// Event is openapi.yaml's LiveEvent, plus its recipients.
 type Event struct {
 	Type     Type   `json:"type"`
 	PostID   string `json:"postId,omitempty"`
 	AuthorID string `json:"authorId,omitempty"`
 	// UserID restricts the event to the connections of one user. Clients do not receive it.
 	UserID string `json:"userId,omitempty"`
+	// ExcludedUserID withholds the event from one user's connections. Clients do not receive it.
+	ExcludedUserID string `json:"excludedUserId,omitempty"`
 }
 
 // Publisher sends events to the Hub of every instance.

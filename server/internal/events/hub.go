@@ -79,8 +79,10 @@ func (h *Hub) dispatchEvent(event Event) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.hasSubscribed = true
+	excludedUserID := event.ExcludedUserID
+	event.ExcludedUserID = ""
 	for queue, userID := range h.userIDs {
-		if event.UserID != "" && event.UserID != userID {
+		if userID == excludedUserID || (event.UserID != "" && event.UserID != userID) {
 			continue
 		}
 		select {
