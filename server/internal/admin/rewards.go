@@ -2,6 +2,7 @@ package admin
 
 import (
 	"context"
+	"errors"
 	"flag"
 	"fmt"
 	"io"
@@ -62,8 +63,7 @@ func editReward(ctx context.Context, db *gorm.DB, args []string, output io.Write
 	return writeRewards(output, item)
 }
 
-// defineFlags returns flags that add to e as they are parsed. Numbers are decimal: flag.Int would
-// read 050 as octal.
+// defineFlags returns flags that add to e as they are parsed.
 func (e rewardEdits) defineFlags() *flag.FlagSet {
 	flags := newFlagSet()
 	flags.Func("title", "", func(value string) error {
@@ -75,12 +75,12 @@ func (e rewardEdits) defineFlags() *flag.FlagSet {
 		return nil
 	})
 	flags.Func("cost", "", func(value string) error {
-		cost, err := strconv.Atoi(strings.TrimSpace(value))
+		cost, err := parseWholeNumber(value)
 		e["cost"] = func(item *reward.Reward) { item.Cost = cost }
 		return err
 	})
 	flags.Func("stock", "", func(value string) error {
-		stock, err := strconv.Atoi(strings.TrimSpace(value))
+		stock, err := parseWholeNumber(value)
 		e["stock"] = func(item *reward.Reward) { item.Stock = stock }
 		return err
 	})
@@ -90,6 +90,15 @@ func (e rewardEdits) defineFlags() *flag.FlagSet {
 		return err
 	})
 	return flags
+}
+
+// parseWholeNumber reads decimal digits. flag.Int would read 050 as octal.
+func parseWholeNumber(text string) (int, error) {
+	number, err := strconv.Atoi(strings.TrimSpace(text))
+	if err != nil {
+		return 0, errors.New("expected a whole number without separators, such as 1500")
+	}
+	return number, nil
 }
 
 func (e rewardEdits) applyTo(item *reward.Reward) {

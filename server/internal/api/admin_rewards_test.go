@@ -57,7 +57,7 @@ func TestAnInvalidAdminCommandNamesItsCause(t *testing.T) {
 		"rewards add -title Socks -cost 5":        "-stock is required",
 		"rewards add -title= -cost 5 -stock 1":    "title must not be empty",
 		"rewards add -title A -cost 0 -stock 1":   "cost must be at least 1",
-		"rewards add -title A -cost x -stock 1":   `invalid value "x" for flag -cost`,
+		"rewards add -title A -cost x -stock 1":   `invalid value "x" for flag -cost: expected a whole number`,
 		"rewards add -title Wool socks -cost 5":   `unexpected argument "socks"`,
 		"rewards edit " + rewardID:                "at least one flag is required",
 		"rewards edit " + rewardID + " -stock -1": "stock must be at least 0",

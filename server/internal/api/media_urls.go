@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"path"
 	"strings"
 
 	"github.com/google/uuid"
@@ -41,9 +42,9 @@ func parseMediaURL(field string, mediaURL *string) (*string, error) {
 	if mediaURL == nil || *mediaURL == "" {
 		return mediaURL, nil
 	}
-	uploadID := (*mediaURL)[strings.LastIndex(*mediaURL, "/")+1:]
-	if !strings.HasSuffix(*mediaURL, mediaPath+uploadID) || uuid.Validate(uploadID) != nil {
+	uploadID, err := uuid.Parse(path.Base(*mediaURL))
+	if err != nil || !strings.HasSuffix(*mediaURL, mediaPath+uploadID.String()) {
 		return nil, apperror.NewInvalidField(field, field+" must be a url that POST /media returned")
 	}
-	return &uploadID, nil
+	return new(uploadID.String()), nil
 }

@@ -170,6 +170,7 @@ func TestAMalformedCommunityOrRewardRequestIsRefusedWithItsCause(t *testing.T) {
 		{http.MethodPost, "/posts", `{"text": "Hello"}`, "id"},
 		{http.MethodPost, "/posts", `{"id": "1", "text": "Hello"}`, "UUID"},
 		{http.MethodPost, "/posts", `{"id": "` + id + `", "text": "Hello", "imageUrl": "photo.jpg"}`, "imageUrl"},
+		{http.MethodPost, "/posts", `{"id": "` + id + `", "text": "Hello", "imageUrl": "/media/urn:uuid:` + id + `"}`, "imageUrl"},
 		{http.MethodPatch, "/me", `{"avatarUrl": "/media/1"}`, "avatarUrl"},
 		{http.MethodPost, "/posts/1/like", ``, "id"},
 		{http.MethodGet, "/leaderboard?date=2025-02-30", ``, "date"},
