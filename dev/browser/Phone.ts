@@ -89,11 +89,12 @@ export class Phone {
 
   /** Saves out/screenshots/<scheme>-<width>/<name>.png for each scheme and size. */
   async capture(name: string): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     for (const viewport of SCREENSHOT_VIEWPORTS) {
       await this.page.setViewportSize(viewport);
       for (const colorScheme of ['light', 'dark'] as const) {
         await this.page.emulateMedia({colorScheme});
-        await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+        await this.waitForRender();
         await this.page.screenshot({
           path: `out/screenshots/${colorScheme}-${viewport.width}/${name}.png`,
         });
@@ -101,5 +102,15 @@ export class Phone {
     }
     await this.page.setViewportSize(PHONE_VIEWPORT);
     await this.page.emulateMedia({colorScheme: 'light'});
+  }
+
+  /** A resize renders twice: for the window's size, then for the measured layouts. */
+  private async waitForRender(): Promise<void> {
+    await this.page.evaluate(async timeout => {
+      for (let pass = 0; pass < 2; pass++) {
+        await new Promise(resolve => requestAnimationFrame(resolve));
+        await new Promise(resolve => requestIdleCallback(resolve, {timeout}));
+      }
+    }, ANIMATION_SETTLE_MS);
   }
 }

@@ -1,5 +1,5 @@
+import {pairDevice} from '../browser/deviceSteps';
 import {test} from '../browser/fixtures';
-import type {Phone} from '../browser/Phone';
 import {createSampleHistory, createSampleWorkout} from '../sampleWorkouts';
 import {
   addWorkouts,
@@ -9,20 +9,11 @@ import {
   SCENE_WORKOUTS,
 } from './historyData';
 
-const TOAST_DURATION_MS = 10_000;
-
-async function pairDevice(phone: Phone, name: RegExp): Promise<void> {
-  await phone.tap('Add a device');
-  await phone.tap(name);
-  const toast = phone.getText(/is ready to use/);
-  await toast.waitFor();
-  await toast.waitFor({state: 'hidden', timeout: TOAST_DURATION_MS});
-}
-
 test.beforeEach(({phone}) => phone.launchAsGuest({now: SCENE_TIME}));
 
 test('Home of a new guest', async ({phone}) => {
   await phone.capture('home-empty');
+  await phone.tap('No thanks');
   await disableReads(phone, 'fail');
   await phone.capture('home-error');
   await disableReads(phone, 'stall');
@@ -31,6 +22,7 @@ test('Home of a new guest', async ({phone}) => {
 
 test('Home with a pad and a streak', async ({phone}) => {
   await pairDevice(phone, /Stride S1/);
+  await phone.tap('No thanks');
   await addWorkouts(phone, SCENE_WORKOUTS);
   await overrideProfile(phone, {displayName: 'Sam'});
   await phone.capture('home');

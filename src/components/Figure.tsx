@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../theme/colors';
-import {spacing} from '../theme/tokens';
+import {radius, spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
+import {Skeleton} from './Skeleton';
 
 interface FigureProps {
   value: string;
@@ -46,6 +47,17 @@ export function FigureTile({
   );
 }
 
+/** A `FigureTile` that is loading. */
+export function FigureTileSkeleton(): ReactElement {
+  return (
+    <Card style={[styles.tile, styles.skeleton]}>
+      <Skeleton width={20} height={20} borderRadius={radius.full} />
+      <Skeleton width="45%" height={20} />
+      <Skeleton width="30%" height={12} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   figure: {flex: 1, alignItems: 'center'},
   row: {flexDirection: 'row', alignSelf: 'stretch'},
@@ -55,4 +67,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
+  skeleton: {gap: 6},
 });

@@ -5,8 +5,9 @@ import {
 import type {ReactElement} from 'react';
 import type {ColorName} from '../theme/colors';
 import {useColors} from '../theme/useColors';
+import {RouteIcon} from './RouteIcon';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = MaterialDesignIconsIconName | 'route';
 
 interface Props {
   name: IconName;
@@ -21,6 +22,9 @@ export function Icon({
   color = 'primary',
 }: Props): ReactElement {
   const colors = useColors();
+  if (name === 'route') {
+    return <RouteIcon size={size} color={colors[color]} />;
+  }
   return (
     <MaterialDesignIcons
       aria-hidden

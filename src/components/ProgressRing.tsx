@@ -14,6 +14,7 @@ interface Props {
   size: number;
   thickness?: number;
   color?: ColorName;
+  trackColor?: ColorName;
   /** Centred in the ring. */
   children?: ReactNode;
 }
@@ -23,6 +24,7 @@ export function ProgressRing({
   size,
   thickness = 14,
   color = 'primary',
+  trackColor = 'ringTrack',
   children,
 }: Props): ReactElement {
   const colors = useColors();
@@ -37,7 +39,7 @@ export function ProgressRing({
           {
             borderRadius: size / 2,
             borderWidth: thickness,
-            borderColor: colors.ringTrack,
+            borderColor: colors[trackColor],
           },
         ]}
       />

@@ -7,16 +7,30 @@ import {spacing} from '../theme/tokens';
 import {useColors} from '../theme/useColors';
 import {FormScrollView} from './FormScrollView';
 
-/** The distance that keeps content clear of the tab bar or the home bar. */
-function useBottomClearance(): number {
+/** The viewport ends this far behind the floating tab bar, so nothing shows below the bar. */
+const TAB_BAR_OVERLAP = 32;
+
+interface BottomInsets {
+  /** From the viewport to the bottom of the screen. */
+  viewport: number;
+  /** Keeps the end of the content clear of the tab bar or the home bar. */
+  content: number;
+}
+
+function useBottomInsets(): BottomInsets {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const {bottom} = useSafeAreaInsets();
-  return (tabBarHeight ?? bottom) + spacing.md;
+  return tabBarHeight
+    ? {
+        viewport: tabBarHeight - TAB_BAR_OVERLAP,
+        content: TAB_BAR_OVERLAP + spacing.md,
+      }
+    : {viewport: 0, content: bottom + spacing.md};
 }
 
 /** The `contentContainerStyle` of a list that fills a `Screen`. */
 export function useScreenContentStyle(): ViewStyle {
-  return {...styles.content, paddingBottom: useBottomClearance()};
+  return {...styles.content, paddingBottom: useBottomInsets().content};
 }
 
 interface Props {
@@ -39,9 +53,10 @@ export function Screen({
   const {Gradient} = useServices();
   const colors = useColors();
   const {top} = useSafeAreaInsets();
-  const bottomClearance = useBottomClearance();
+  const bottom = useBottomInsets();
   return (
-    <View style={[styles.fill, {paddingTop: top}]}>
+    <View
+      style={[styles.fill, {paddingTop: top, paddingBottom: bottom.viewport}]}>
       <Gradient
         colors={[colors.gradientStart, colors.gradientEnd]}
         style={StyleSheet.absoluteFill}
@@ -51,7 +66,7 @@ export function Screen({
         <FormScrollView
           contentContainerStyle={[
             styles.content,
-            {paddingBottom: footer ? spacing.md : bottomClearance},
+            {paddingBottom: footer ? spacing.md : bottom.content},
           ]}>
           {children}
         </FormScrollView>
@@ -59,7 +74,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, {paddingBottom: bottomClearance}]}>
+        <View style={[styles.footer, {paddingBottom: bottom.content}]}>
           {footer}
         </View>
       ) : null}

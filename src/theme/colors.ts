@@ -2,6 +2,7 @@ const constantColors = {
   stop: '#C62E2E',
   onStop: '#FFFFFF',
   minutes: '#0095B7',
+  minutesTrack: '#0095B72E',
   calories: '#FF8C00',
   pointsCard: '#114D5B',
   onPointsCard: '#FFFFFF',

@@ -10,7 +10,6 @@ export const spacing = {
   /** At the screen's edges. */
   screen: 20,
   xl: 24,
-  xxl: 32,
 } as const;
 
 export const radius = {sm: 8, button: 14, card: 16, lg: 24, full: 999} as const;

@@ -1,18 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {FormIntro} from '../../components/FormIntro';
 import type {IconName} from '../../components/Icon';
-import {IconBadge} from '../../components/IconBadge';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {sizes, spacing} from '../../theme/tokens';
+import {spacing} from '../../theme/tokens';
 import type {Submission} from './useAuthForm';
-
-/** A shorter window needs the icon's space for the fields and the keyboard. */
-const MIN_HEIGHT_FOR_ICON = 720;
 
 interface Props {
   icon: IconName;
@@ -36,27 +32,9 @@ export function AuthForm({
   children,
   links,
 }: Props): ReactElement {
-  const {height} = useWindowDimensions();
   return (
     <Screen header={<ScreenHeader />}>
-      <View style={styles.intro}>
-        {height >= MIN_HEIGHT_FOR_ICON && (
-          <View style={styles.icon}>
-            <IconBadge
-              icon={icon}
-              size={sizes.beltControl}
-              color="onPrimary"
-              backgroundColor="primary"
-            />
-          </View>
-        )}
-        <AppText isCentered role="heading" variant="title">
-          {title}
-        </AppText>
-        <AppText isCentered color="textSecondary">
-          {message}
-        </AppText>
-      </View>
+      <FormIntro icon={icon} title={title} message={message} />
       <Card style={styles.card}>
         {children}
         {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
@@ -76,7 +54,5 @@ export function AuthForm({
 }
 
 const styles = StyleSheet.create({
-  intro: {gap: spacing.xs, paddingBottom: spacing.sm},
-  icon: {alignItems: 'center', paddingBottom: spacing.md},
   card: {gap: spacing.lg, padding: spacing.screen},
 });

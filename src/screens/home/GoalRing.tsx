@@ -37,6 +37,7 @@ export function GoalRing({activity, goals, size}: Props): ReactElement {
           size={size - MINUTES_RING_INSET}
           thickness={MINUTES_RING_THICKNESS}
           color="minutes"
+          trackColor="minutesTrack"
           progress={activity.activeMin / goals.goalMinutes}>
           <Icon
             name={goalMet ? 'check-circle' : 'shoe-print'}

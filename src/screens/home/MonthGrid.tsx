@@ -23,6 +23,10 @@ import {useColors} from '../../theme/useColors';
 
 /** Slightly under a seventh, so that rounding never wraps Sunday to the next row. */
 const COLUMN_WIDTH_PERCENT = 14.28;
+/** Five rows fit above the tab bar in a 390 x 844 window. */
+const ROW_HEIGHT = 33;
+/** Downwards only: the next row has priority, so no cell takes another's tap. */
+const CELL_HIT_SLOP = {bottom: sizes.touchTarget - ROW_HEIGHT};
 
 const LEVEL_COLORS: Record<ActivityLevel, {fill: ColorName; text: ColorName}> =
   {
@@ -100,6 +104,7 @@ function DayCell({
     <Touchable
       aria-label={describeDay(day, today)}
       disabled={isFuture}
+      hitSlop={CELL_HIT_SLOP}
       onPress={() =>
         navigation.navigate('Tabs', {screen: 'History', params: {date}})
       }
@@ -131,19 +136,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    marginBottom: spacing.sm,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   column: {width: `${COLUMN_WIDTH_PERCENT}%`},
   cell: {
-    height: sizes.touchTarget,
-    padding: 1.5,
+    minHeight: ROW_HEIGHT,
+    padding: 1,
     borderWidth: 1.5,
-    borderRadius: radius.sm + 3,
+    borderRadius: radius.sm + 2.5,
   },
   fill: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sm,

@@ -4,23 +4,13 @@ import {ListRow} from '../../components/ListRow';
 import {DEVICE_TYPE_APPEARANCE} from '../../components/modeAppearance';
 import {useTasks} from '../../contexts/RuntimeContext';
 import type {Device} from '../../domain/device';
-import {useAppDispatch} from '../../store/hooks';
-import {showToast} from '../../store/toastSlice';
+import {useFailureToast} from '../profile/useFailureToast';
 
 /** A saved device that the app is not connecting to. */
 export function OtherDeviceRow({device}: {device: Device}): ReactElement {
   const {devices} = useTasks();
-  const dispatch = useAppDispatch();
+  const showFailure = useFailureToast();
   const {icon, label} = DEVICE_TYPE_APPEARANCE[device.type];
-
-  function switchDevice(): void {
-    devices
-      .switchDevice(device.id)
-      .catch(() =>
-        dispatch(showToast(`Couldn't switch to ${device.name}. Try again.`)),
-      );
-  }
-
   return (
     <ListRow
       icon={icon}
@@ -32,7 +22,7 @@ export function OtherDeviceRow({device}: {device: Device}): ReactElement {
           accessibilityLabel={`Connect to ${device.name}`}
           variant="tonal"
           size="pill"
-          onPress={switchDevice}
+          onPress={() => devices.switchDevice(device.id).catch(showFailure)}
         />
       }
     />

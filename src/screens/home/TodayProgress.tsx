@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/EmptyState';
-import {FigureTile} from '../../components/Figure';
+import {FigureTile, FigureTileSkeleton} from '../../components/Figure';
 import {ProgressRing} from '../../components/ProgressRing';
-import {Skeleton} from '../../components/Skeleton';
 import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {formatDistance, formatInteger} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
@@ -17,7 +15,6 @@ import {GoalRing} from './GoalRing';
 
 const RING_SIZE = 208;
 const SHORT_SCREEN_RING_SIZE = 188;
-const TILE_CONTENT_HEIGHT = 48;
 
 interface Props {
   profile: UserProfile;
@@ -31,7 +28,7 @@ export function TodayProgress({profile, today}: Props): ReactElement {
   if (isError) {
     return (
       <ErrorState
-        title="Couldn't load today's activity"
+        title="Couldn’t load today’s activity"
         message="Your workouts are still saved on this phone."
         onRetry={() => dispatch(refetchHistory())}
       />
@@ -41,9 +38,11 @@ export function TodayProgress({profile, today}: Props): ReactElement {
     return (
       <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
         <ProgressRing size={ringSize} progress={0} />
-        <Card style={styles.skeletonCard}>
-          <Skeleton height={TILE_CONTENT_HEIGHT} />
-        </Card>
+        <View style={styles.tiles}>
+          <FigureTileSkeleton />
+          <FigureTileSkeleton />
+          <FigureTileSkeleton />
+        </View>
       </View>
     );
   }
@@ -52,7 +51,7 @@ export function TodayProgress({profile, today}: Props): ReactElement {
       <GoalRing activity={activity} goals={goals} size={ringSize} />
       <View style={styles.tiles}>
         <FigureTile
-          icon="map-marker-distance"
+          icon="route"
           value={formatDistance(activity.distanceM, profile.units)}
           label={profile.units}
         />
@@ -75,6 +74,5 @@ export function TodayProgress({profile, today}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: {alignItems: 'center', gap: spacing.md},
-  skeletonCard: {alignSelf: 'stretch'},
-  tiles: {flexDirection: 'row', gap: spacing.sm},
+  tiles: {flexDirection: 'row', alignSelf: 'stretch', gap: spacing.sm},
 });

@@ -7,7 +7,7 @@ test('unreadable storage shows an error and is not overwritten', async () => {
 
   await renderApp(phone);
 
-  expect(screen.getByText("We couldn't open your data")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
   expect(phone.storage.values.get('settings')).toBe('{"isAutoRec');
 });
 

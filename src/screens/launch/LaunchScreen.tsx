@@ -21,7 +21,7 @@ export function LaunchScreen(): ReactElement {
         )}
         {status === 'failed' && (
           <ErrorState
-            title="We couldn't open your data"
+            title="Couldn’t open your data"
             message="Nothing has been changed. Check that your phone has some free space, then try again."
             onRetry={() => launch.run()}
           />

@@ -1,15 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ChoiceList} from '../../components/ChoiceList';
-import {IconBadge} from '../../components/IconBadge';
+import {FormIntro} from '../../components/FormIntro';
 import {IconButton} from '../../components/IconButton';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {getMeasure} from '../../domain/measures';
 import {
@@ -20,7 +18,7 @@ import {
 import type {RootScreenProps} from '../../navigation/routes';
 import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
-import {sizes, spacing} from '../../theme/tokens';
+import {spacing} from '../../theme/tokens';
 import {useAction} from '../auth/useAction';
 import {UNIT_CHOICES} from '../profile/profileText';
 import {MeasureSlider} from './MeasureSlider';
@@ -118,27 +116,13 @@ interface QuestionProps {
 }
 
 function Question({page, draft, onChange}: QuestionProps): ReactElement {
-  const isWindowShort = useIsWindowShort();
   return (
     <>
-      {!isWindowShort && (
-        <View style={styles.icon}>
-          <IconBadge
-            icon={page.icon}
-            size={sizes.beltControl}
-            color="onPrimary"
-            backgroundColor="primary"
-          />
-        </View>
-      )}
-      <View style={styles.text}>
-        <AppText isCentered role="heading" variant="title">
-          {page.question}
-        </AppText>
-        <AppText isCentered color="textSecondary">
-          {page.message}
-        </AppText>
-      </View>
+      <FormIntro
+        icon={page.icon}
+        title={page.question}
+        message={page.message}
+      />
       {page.fields.length === 0 && (
         <ChoiceList
           choices={UNIT_CHOICES}
@@ -159,8 +143,6 @@ function Question({page, draft, onChange}: QuestionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  icon: {alignItems: 'center', paddingTop: spacing.xl},
-  text: {gap: spacing.xs, paddingVertical: spacing.sm},
   buttons: {flexDirection: 'row', gap: spacing.md},
   skip: {flexGrow: 1},
   next: {flexGrow: 3},

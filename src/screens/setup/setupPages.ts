@@ -12,7 +12,7 @@ export interface SetupPage {
 
 export const SETUP_PAGES: SetupPage[] = [
   {
-    icon: 'map-marker-distance',
+    icon: 'route',
     question: 'Kilometres or miles?',
     message: 'You can change any answer later in your profile.',
     fields: [],
