@@ -20,7 +20,7 @@ describe('the goal notification', () => {
     expect(listTitles()).toEqual([]);
 
     await advance(1000);
-    expect(listTitles()).toEqual(['Daily goal met']);
+    expect(listTitles()).toEqual(['Daily goal reached']);
   });
 
   test("counts the day's saved workouts, each once", async () => {
@@ -32,7 +32,7 @@ describe('the goal notification', () => {
     expect(listTitles()).toEqual([]);
 
     await advance(MINUTE_MS);
-    expect(listTitles()).toEqual(['Daily goal met']);
+    expect(listTitles()).toEqual(['Daily goal reached']);
   });
 
   test('arrives once a day', async () => {
@@ -43,7 +43,7 @@ describe('the goal notification', () => {
     await walk(11 * MINUTE_MS);
     await stop();
 
-    expect(listTitles()).toEqual(['Daily goal met']);
+    expect(listTitles()).toEqual(['Daily goal reached']);
   });
 
   test('arrives again on the next day, while the app stayed in the background', async () => {
@@ -59,7 +59,7 @@ describe('the goal notification', () => {
 
     await walk(11 * MINUTE_MS);
 
-    expect(listTitles()).toEqual(['Daily goal met', 'Daily goal met']);
+    expect(listTitles()).toEqual(['Daily goal reached', 'Daily goal reached']);
   });
 
   test('is not sent for a restored workout', async () => {

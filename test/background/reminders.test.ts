@@ -9,7 +9,7 @@ import {
 } from '../../src/store/remindersSlice';
 import {createPhone, launchRuntime, MINUTE_MS} from './launchRuntime';
 
-const IOS_PENDING_LIMIT = 64;
+const ANDROID_PENDING_LIMIT = 50;
 
 /** Daily at 18:00. The test clock starts on Thursday at 09:00. */
 function createReminder(kind, changes = {}) {
@@ -108,7 +108,7 @@ describe('scheduling', () => {
     expect(schedule).not.toHaveBeenCalled();
   });
 
-  test("pending notifications stay within iOS's limit at every step", async () => {
+  test("pending notifications stay within Android's limit at every step", async () => {
     const {phone, reminders} = await launch();
     const pendingCounts = [];
     jest
@@ -127,7 +127,9 @@ describe('scheduling', () => {
     }
 
     expect(phone.reminders.scheduled.size).toBe(4);
-    expect(Math.max(...pendingCounts)).toBeLessThanOrEqual(IOS_PENDING_LIMIT);
+    expect(Math.max(...pendingCounts)).toBeLessThanOrEqual(
+      ANDROID_PENDING_LIMIT,
+    );
   });
 
   test("no reminder fires after the guest's data is erased", async () => {
@@ -280,6 +282,17 @@ describe('failures', () => {
     );
 
     expect(selectReminders(store.getState())[0].enabled).toBe(false);
+  });
+
+  test('an invalid stored reminder is dropped, and the others still fire', async () => {
+    const phone = createPhone();
+    await phone.storage.setMany({
+      reminders: JSON.stringify([{id: 'truncated'}, createReminder('move')]),
+    });
+
+    const {getNextTime} = await launch(phone);
+
+    expect(getNextTime('move')).toBe('Thu 18:00');
   });
 
   test('a scheduling failure is shown, and retried on return to the app', async () => {

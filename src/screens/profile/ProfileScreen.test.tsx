@@ -23,15 +23,22 @@ async function editNameAndPhoto() {
 }
 
 describe('name and photo', () => {
-  test('a failed upload keeps the edits, and the next attempt saves both', async () => {
+  test('a failed upload shows its cause and changes nothing', async () => {
+    const {app} = await editNameAndPhoto();
+    app.phone.server.isOffline = true;
+    await app.tap('Save');
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(getProfile(app)?.avatarUrl).toBeUndefined();
+  });
+
+  test('the attempt after a failed upload saves the name and the photo', async () => {
     const {app, account} = await editNameAndPhoto();
     app.phone.server.isOffline = true;
     await app.tap('Save');
-    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
-    expect(getProfile(app)?.avatarUrl).toBeUndefined();
-
     app.phone.server.isOffline = false;
     await app.tap('Save');
+
     expect(account.user).toMatchObject({
       displayName: 'Sam Lee',
       avatarUrl: expect.stringMatching(/^https:/),
@@ -119,28 +126,40 @@ test('a toggle whose save fails keeps its value and shows the failure', async ()
 });
 
 describe('account', () => {
-  test('sign-out names what is not uploaded, then returns to Welcome', async () => {
+  test('sign-out warns of changes that are not uploaded', async () => {
     const {app, account} = await renderSignedInProfile();
     await app.run(() => app.phone.network.setOnline(false));
     await app.run(() =>
       app.workouts.add(account.user.id, [createSampleWorkout()]),
     );
     await app.tap('Sign out');
-    expect(screen.getByText('1 change not backed up yet')).toBeOnTheScreen();
 
+    expect(screen.getByText('1 change not backed up yet')).toBeOnTheScreen();
+  });
+
+  test('a confirmed sign-out returns to Welcome', async () => {
+    const {app} = await renderSignedInProfile();
     await app.tap('Sign out');
+    await app.tap('Sign out');
+
     expect(screen.getByText('Continue as guest')).toBeOnTheScreen();
   });
 
-  test('deletion needs the correct password', async () => {
+  test('deletion with a wrong password is refused inline', async () => {
     const {app} = await renderSignedInProfile();
     await app.tap('Delete account');
     await app.fill('Password', 'not the password');
     await app.tap('Delete for good');
-    expect(screen.getByText('The password is incorrect.')).toBeOnTheScreen();
 
+    expect(screen.getByText('The password is incorrect.')).toBeOnTheScreen();
+  });
+
+  test('deletion with the password removes the account', async () => {
+    const {app} = await renderSignedInProfile();
+    await app.tap('Delete account');
     await app.fill('Password', SAM.password);
     await app.tap('Delete for good');
+
     expect(app.phone.server.tables.accounts.has(SAM.email)).toBe(false);
     expect(screen.getByText('Continue as guest')).toBeOnTheScreen();
   });

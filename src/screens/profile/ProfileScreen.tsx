@@ -10,6 +10,7 @@ import {AccountSection} from './AccountSection';
 import {BodySection} from './BodySection';
 import {DeviceSection} from './DeviceSection';
 import {GuestCard} from './GuestCard';
+import {NotificationSection} from './NotificationSection';
 import {PrivacySection} from './PrivacySection';
 import {ProfileHeader} from './ProfileHeader';
 import {ReminderSection} from './ReminderSection';
@@ -26,6 +27,7 @@ export function ProfileScreen(): ReactElement | null {
       <BodySection profile={profile} />
       <DeviceSection />
       <ReminderSection />
+      <NotificationSection />
       <DataSection />
       <PrivacySection profile={profile} />
       <AccountSection profile={profile} />

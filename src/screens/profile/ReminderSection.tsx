@@ -21,7 +21,6 @@ import {
   formatReminderTime,
   REMINDER_APPEARANCE,
 } from './reminderText';
-import {SettingToggleRow} from './ToggleRow';
 import {useFailureToast} from './useFailureToast';
 
 export function ReminderSection(): ReactElement {
@@ -42,19 +41,6 @@ export function ReminderSection(): ReactElement {
             isFull ? `You can have up to ${MAX_REMINDER_COUNT}.` : undefined
           }
           onPress={() => navigation.navigate('Reminder')}
-        />
-      </ListGroup>
-      <SectionTitle>Notifications</SectionTitle>
-      <ListGroup>
-        <SettingToggleRow
-          name="isGoalNotificationEnabled"
-          title="Goal reached"
-          subtitle="When you meet your daily goal."
-        />
-        <SettingToggleRow
-          name="isWorkoutNotificationEnabled"
-          title="Workout updates"
-          subtitle="When a workout is saved or the connection drops while you’re away from Treadle."
         />
       </ListGroup>
     </>

@@ -5,6 +5,7 @@ import {useTasks} from '../../contexts/RuntimeContext';
 import type {Settings} from '../../domain/settings';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settingsSlice';
+import type {ColorName} from '../../theme/colors';
 import {useFailureToast} from './useFailureToast';
 
 interface RowText {
@@ -13,6 +14,7 @@ interface RowText {
 }
 
 interface Props extends RowText {
+  subtitleColor?: ColorName;
   isOn: boolean;
   /** A rejection shows a toast. Without it the toggle is disabled. */
   onChange?: (isOn: boolean) => Promise<void>;

@@ -18,7 +18,7 @@ export const REMINDER_APPEARANCE: Record<
   device: {
     icon: 'oil',
     title: 'Belt care',
-    subtitle: 'Only when a belt needs oiling',
+    subtitle: 'Only when lubrication is due',
   },
 };
 

@@ -20,7 +20,7 @@ import type {GoalMonitor} from './GoalMonitor';
 function describeGoal({steps, activeMin}: DailyActivity): LocalNotification {
   return {
     topic: 'goal',
-    title: 'Daily goal met',
+    title: 'Daily goal reached',
     body: `${formatCount(Math.round(steps), 'step')} and ${formatCount(activeMin, 'active minute')}. Well done.`,
   };
 }

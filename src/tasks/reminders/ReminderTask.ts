@@ -2,11 +2,12 @@ import {Mutex} from 'async-mutex';
 import {
   DEFAULT_REMINDERS,
   reminderListSchema,
+  reminderSchema,
   type Reminder,
 } from '../../domain/reminder';
 import type {PermissionStatus} from '../../services/Permissions';
 import type {ScheduledReminder} from '../../services/ReminderScheduler';
-import {StoredValue} from '../../storage/StoredValue';
+import {keepValidItems, RepairableValue} from '../../storage/RepairableValue';
 import {selectProfile} from '../../store/accountSlice';
 import {observeStore} from '../../store/observeStore';
 import {
@@ -24,7 +25,7 @@ import {planReminders} from './planReminders';
  * No reminder fires while no user is signed in or continuing as a guest.
  */
 export class ReminderTask {
-  private readonly stored: StoredValue<Reminder[]>;
+  private readonly stored: RepairableValue<Reminder[]>;
   private readonly mutex = new Mutex();
   /** What this process last scheduled, by reminder id. Null: cancelled. */
   private readonly appliedPlans = new Map<string, ScheduledReminder | null>();
@@ -35,12 +36,12 @@ export class ReminderTask {
     private readonly context: TaskContext,
     private readonly goalMonitor: GoalMonitor,
   ) {
-    this.stored = new StoredValue(
-      context.services.storage,
-      'reminders',
-      reminderListSchema,
-      DEFAULT_REMINDERS,
-    );
+    this.stored = new RepairableValue(context.services, {
+      key: 'reminders',
+      schema: reminderListSchema,
+      recoverySchema: keepValidItems(reminderSchema),
+      defaultValue: DEFAULT_REMINDERS,
+    });
   }
 
   /** Call once, after the profile is loaded. */
@@ -148,8 +149,8 @@ export class ReminderTask {
     plans: ScheduledReminder[],
   ): Promise<void> {
     const {reminders: scheduler} = this.context.services;
-    // Reminders that release pending notifications go first, because iOS drops
-    // those beyond its limit.
+    // Reminders that release pending notifications go first, so that the
+    // total never exceeds the platform's limit.
     const changes = reminders
       .map(({id}) => {
         const plan = plans.find(other => other.id === id) ?? null;

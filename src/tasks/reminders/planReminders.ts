@@ -8,8 +8,8 @@ import {
 import {MAX_WORKOUT_SEC} from '../../domain/workout';
 import type {ScheduledReminder} from '../../services/ReminderScheduler';
 
-/** iOS keeps at most 64 pending notifications an app. */
-export const MAX_PENDING_COUNT = 60;
+/** Notifee's limit of pending notifications is 50 on Android and 64 on iOS. */
+const MAX_PENDING_COUNT = 48;
 
 export interface ReminderConditions {
   nowMs: number;
