@@ -1,7 +1,7 @@
 import {serializeBackup} from '../../src/domain/backup';
 import {createGuestProfile} from '../../src/domain/profile';
 import type {HealthStatus} from '../../src/store/healthSlice';
-import {pairDevice} from '../browser/deviceSteps';
+import {pairDevice, startSession} from '../browser/deviceSteps';
 import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {createSampleWorkout} from '../sampleWorkouts';
@@ -82,7 +82,7 @@ test('Health states', async ({phone}) => {
 });
 
 test('export, backup and restore', async ({phone}) => {
-  const {text} = serializeBackup(
+  const text = serializeBackup(
     {
       profile: {...createGuestProfile('guest', SCENE_TIME), weightKg: 82},
       programs: [],
@@ -106,6 +106,16 @@ test('export, backup and restore', async ({phone}) => {
   await phone.tap(/Back up to a file/);
   await scrollTo(phone, 'Your data');
   await phone.capture('data-export-running');
+});
+
+test('files during a workout', async ({phone}) => {
+  await pairDevice(phone, /Stride S1/);
+  await phone.tap('Start');
+  await startSession(phone);
+  await phone.tap('Back');
+  await phone.tap('Profile');
+  await scrollTo(phone, 'Your data');
+  await phone.capture('data-session');
 });
 
 test('belt care', async ({phone}) => {

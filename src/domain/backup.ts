@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {createBackupWorkoutSchema, type BackupWorkout} from './backupWorkout';
+import {
+  backupWorkoutSchema,
+  toBackupWorkout,
+  type BackupWorkout,
+} from './backupWorkout';
 import {parseJson} from './parseJson';
 import {
   createGuestProfile,
@@ -7,6 +11,7 @@ import {
   type UserProfile,
 } from './profile';
 import {programSchema, type Program} from './program';
+import type {Workout} from './workout';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
@@ -38,10 +43,10 @@ const bodySchema = z.object({
 
 type BackupProfile = z.infer<typeof backupProfileSchema>;
 
-export interface Backup {
+export interface Backup<Entry = BackupWorkout> {
   profile: BackupProfile;
   programs: Program[];
-  workouts: BackupWorkout[];
+  workouts: Entry[];
 }
 
 export type BackupRefusal =
@@ -50,39 +55,21 @@ export type BackupRefusal =
   /** `workoutNumber` starts at 1. `field` is empty when the entry is not an object. */
   | {reason: 'invalidWorkout'; workoutNumber: number; field: string};
 
-export interface SerializedBackup {
-  text: string;
-  workoutCount: number;
-  /** Workouts outside the limits, such as those recorded with a wrong clock. */
-  omittedCount: number;
-}
-
-/** Omits a workout that would make `parseBackup` refuse the whole file. */
 export function serializeBackup(
-  backup: Backup,
+  {profile, programs, workouts}: Backup<Workout>,
   nowMs: number,
-): SerializedBackup {
-  const schema = createBackupWorkoutSchema(nowMs);
-  const workouts = backup.workouts.flatMap(
-    workout => schema.safeParse(workout).data ?? [],
-  );
-  const text = JSON.stringify({
+): string {
+  return JSON.stringify({
     format: FORMAT,
     version: VERSION,
     createdAt: new Date(nowMs).toISOString(),
-    profile: backupProfileSchema.parse(backup.profile),
-    programs: backup.programs,
-    workouts,
+    profile: backupProfileSchema.parse(profile),
+    programs,
+    workouts: workouts.map(toBackupWorkout),
   });
-  const workoutCount = workouts.length;
-  const omittedCount = backup.workouts.length - workoutCount;
-  return {text, workoutCount, omittedCount};
 }
 
-export function parseBackup(
-  text: string,
-  nowMs: number,
-): Backup | BackupRefusal {
+export function parseBackup(text: string): Backup | BackupRefusal {
   // `trim` also removes a byte order mark.
   const header = parseJson(headerSchema, text.trim());
   if (!header) {
@@ -95,10 +82,9 @@ export function parseBackup(
   if (!body.success) {
     return {reason: 'invalidSection', section: getInvalidField(body.error)};
   }
-  const schema = createBackupWorkoutSchema(nowMs);
   const workouts: BackupWorkout[] = [];
   for (const entry of body.data.workouts) {
-    const workout = schema.safeParse(entry);
+    const workout = backupWorkoutSchema.safeParse(entry);
     if (!workout.success) {
       const workoutNumber = workouts.length + 1;
       const field = getInvalidField(workout.error);

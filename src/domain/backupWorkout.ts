@@ -8,22 +8,33 @@ import {
   MAX_WORKOUT_SEC,
   MIN_WORKOUT_SEC,
   workoutSchema,
+  type Workout,
 } from './workout';
 
-const HOUR_MS = 3_600_000;
-const MIN_START_MS = Date.UTC(2000, 0, 1);
-const MAX_FUTURE_MS = 24 * HOUR_MS;
-const UTC_OFFSET_MS = {min: -12 * HOUR_MS, max: 14 * HOUR_MS};
 /** Absorbs the floating-point error of a distance at the maximum speed. */
 const DISTANCE_TOLERANCE_M = 1e-6;
 
 const {goalSteps, goalMinutes} = PROFILE_LIMITS;
 const speedSchema = z.number().min(0).max(MAX_SPEED_KMH);
 
-const fieldsSchema = workoutSchema
-  .omit({userId: true, syncState: true, syncNotice: true})
+const fieldsSchema = workoutSchema.omit({
+  userId: true,
+  pointsAwarded: true,
+  goalPoints: true,
+  streakPoints: true,
+  syncState: true,
+  syncNotice: true,
+});
+
+/** A workout without its owner, its points and its sync state. */
+export type BackupWorkout = z.infer<typeof fieldsSchema>;
+
+/**
+ * The limits that every recorded or downloaded workout meets. Dates have none,
+ * because a phone's clock can be wrong.
+ */
+export const backupWorkoutSchema = fieldsSchema
   .extend({
-    id: z.uuid().toLowerCase(),
     deviceId: z.string().max(100),
     deviceName: z.string().max(255),
     durationSec: z.int().min(MIN_WORKOUT_SEC).max(MAX_WORKOUT_SEC),
@@ -33,50 +44,32 @@ const fieldsSchema = workoutSchema
     speedSamplesKmh: z.array(speedSchema).max(MAX_SPEED_SAMPLE_COUNT),
     goalSteps: z.int().min(goalSteps.min).max(goalSteps.max),
     goalMinutes: z.int().min(goalMinutes.min).max(goalMinutes.max),
-    pointsAwarded: z.int().min(0).max(calculateMinutePoints(MAX_WORKOUT_SEC)),
-  });
+  })
+  .refine(({mode, type}) => isVibrationMode(mode) === (type === 'vibration'), {
+    path: ['mode'],
+  })
+  .refine(
+    ({startedAt, endedAt}) => Date.parse(endedAt) >= Date.parse(startedAt),
+    {path: ['endedAt']},
+  )
+  .refine(({steps, durationSec}) => steps <= durationSec * MAX_STEPS_PER_SEC, {
+    path: ['steps'],
+  })
+  .refine(
+    ({distanceM, durationSec}) =>
+      distanceM <= durationSec * MAX_METRES_PER_SEC + DISTANCE_TOLERANCE_M,
+    {path: ['distanceM']},
+  );
 
-/** A workout without its owner and its sync state. */
-export type BackupWorkout = z.infer<typeof fieldsSchema>;
-
-/** The limits that the server applies to an upload at the time `nowMs`. */
-export function createBackupWorkoutSchema(
-  nowMs: number,
-): z.ZodType<BackupWorkout> {
-  return fieldsSchema.superRefine((workout, context) => {
-    const field = findImplausibleField(workout, nowMs);
-    if (field) {
-      context.addIssue({
-        code: 'custom',
-        path: [field],
-        message: `${field} is outside the server's limits`,
-      });
-    }
-  });
+export function toBackupWorkout(workout: Workout): BackupWorkout {
+  return fieldsSchema.parse(workout);
 }
 
-function findImplausibleField(
+/** The workout as `userId` would have recorded it on this phone. */
+export function fromBackupWorkout(
   workout: BackupWorkout,
-  nowMs: number,
-): keyof BackupWorkout | undefined {
-  const {type, mode, durationSec, steps, distanceM} = workout;
-  const startMs = Date.parse(workout.startedAt);
-  const endMs = Date.parse(workout.endedAt);
-  const dateStartMs = Date.parse(workout.localDate);
-  const checks: [keyof BackupWorkout, boolean][] = [
-    ['mode', isVibrationMode(mode) === (type === 'vibration')],
-    ['startedAt', startMs >= MIN_START_MS],
-    ['endedAt', endMs >= startMs && endMs <= nowMs + MAX_FUTURE_MS],
-    [
-      'localDate',
-      startMs + UTC_OFFSET_MS.max >= dateStartMs &&
-        startMs + UTC_OFFSET_MS.min < dateStartMs + 24 * HOUR_MS,
-    ],
-    ['steps', steps <= durationSec * MAX_STEPS_PER_SEC],
-    [
-      'distanceM',
-      distanceM <= durationSec * MAX_METRES_PER_SEC + DISTANCE_TOLERANCE_M,
-    ],
-  ];
-  return checks.find(([, isValid]) => !isValid)?.[0];
+  userId: string,
+): Workout {
+  const pointsAwarded = calculateMinutePoints(workout.durationSec);
+  return {...workout, userId, pointsAwarded, syncState: 'local'};
 }

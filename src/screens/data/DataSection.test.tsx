@@ -1,5 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {createSampleWorkout} from '../../../dev/sampleWorkouts';
+import {
+  renderControlScreen,
+  startSession,
+} from '../../../test/support/controlSteps';
 import {createTestPhone, renderGuestApp} from '../../../test/support/renderApp';
 import {storeWorkouts} from '../../../test/support/storeWorkouts';
 
@@ -62,6 +66,17 @@ describe('files', () => {
     await app.tap(/^Export a spreadsheet/);
     expect(screen.getByText(/after your first workout/)).toBeOnTheScreen();
     expect(app.phone.files.sharedFiles).toEqual([]);
+  });
+
+  it('offers no export and no restore during a workout', async () => {
+    const {app} = await renderControlScreen();
+    await startSession(app);
+    await app.tap('Back');
+    await app.tap('Profile');
+    expect(screen.getByText('Restore a backup')).toBeOnTheScreen();
+    expect(
+      screen.queryAllByRole('button', {name: /spreadsheet|Back up|Restore/}),
+    ).toEqual([]);
   });
 
   it('shows a failed export', async () => {

@@ -4,8 +4,10 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow, type ListRowProps} from '../../components/ListRow';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useTasks} from '../../contexts/RuntimeContext';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSessionActive} from '../../store/sessionSlice';
 import {
-  describeBackupCounts,
+  describeBackupFile,
   describeRestore,
   EMPTY_EXPORT,
   EXPORT_FAILURE,
@@ -38,7 +40,7 @@ export function DataSection(): ReactElement {
           subtitle="To keep, or for a new phone"
           progressText="Preparing your backup…"
           failure={EXPORT_FAILURE}
-          perform={() => exporter.shareBackup().then(describeBackupCounts)}
+          perform={() => exporter.shareBackup().then(describeBackupFile)}
         />
         <FileRow
           icon="backup-restore"
@@ -70,15 +72,28 @@ function FileRow({
   ...row
 }: FileRowProps): ReactElement {
   const {run, isRunning, dialog} = useNoticeAction(perform, failure);
-  return isRunning ? (
-    <ListRow
-      {...row}
-      subtitle={progressText}
-      trailing={<ActivityIndicator size={22} aria-label={progressText} />}
-    />
-  ) : (
+  // A long history blocks the JavaScript thread for seconds, which would delay Stop.
+  const isLocked = useAppSelector(selectIsSessionActive);
+  if (isRunning) {
+    return (
+      <ListRow
+        {...row}
+        subtitle={progressText}
+        trailing={<ActivityIndicator size={22} aria-label={progressText} />}
+      />
+    );
+  }
+  return (
     <>
-      <ListRow {...row} onPress={run} />
+      {isLocked ? (
+        <ListRow
+          {...row}
+          titleColor="textSecondary"
+          subtitle="Finish your workout first"
+        />
+      ) : (
+        <ListRow {...row} onPress={run} />
+      )}
       {dialog}
     </>
   );

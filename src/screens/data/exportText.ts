@@ -1,7 +1,7 @@
 import {MAX_BACKUP_MEGABYTES, type BackupRefusal} from '../../domain/backup';
 import {formatCount, formatInteger} from '../../domain/format';
 import {PROGRAM_LIMITS} from '../../domain/program';
-import type {BackupCounts, RestoreSummary} from '../../tasks/export/ExportTask';
+import type {RestoreSummary} from '../../tasks/export/ExportTask';
 
 export interface Notice {
   title: string;
@@ -39,18 +39,10 @@ const FIELD_LABELS: Record<string, string> = {
   goalMinutes: 'daily goal',
 };
 
-export function describeBackupCounts({
-  workoutCount,
-  omittedCount,
-}: BackupCounts): Notice {
+export function describeBackupFile(workoutCount: number): Notice {
   return {
-    title: 'Backup file created',
-    message: joinSentences([
-      `It holds ${formatCount(workoutCount, 'workout')}, your own programs and your goals.`,
-      omittedCount > 0 &&
-        `It leaves out ${formatCount(omittedCount, 'workout')} with an impossible date or figure.`,
-      'Keep a copy somewhere other than this phone.',
-    ]),
+    title: 'Keep your backup safe',
+    message: `The file holds ${formatCount(workoutCount, 'workout')}, your programs and your goals. Treadle keeps no copy, so back up again if you didn’t save or send it.`,
   };
 }
 

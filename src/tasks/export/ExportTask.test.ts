@@ -25,7 +25,7 @@ function restore(app, text, sizeBytes = undefined) {
   return app.tasks.exporter.restoreBackup();
 }
 
-/** Everything that History shows, without the owner and the sync state. */
+/** Everything that History shows, without the owner and the server's state. */
 async function readHistory({workouts, getProfile, listWorkouts}) {
   const {id} = getProfile();
   return {
@@ -33,6 +33,8 @@ async function readHistory({workouts, getProfile, listWorkouts}) {
       ...workout,
       userId: undefined,
       syncState: undefined,
+      goalPoints: undefined,
+      streakPoints: undefined,
     })),
     days: await workouts.listActivity(id, JUNE),
     summary: await workouts.getSummary(id),
@@ -83,6 +85,36 @@ describe('a backup', () => {
     await restore(target, await createBackupText(source));
     expect((await source.listWorkouts())[0].syncState).toBe('synced');
     expect(await readHistory(target)).toEqual(await readHistory(source));
+  });
+
+  it.each(['1970-01-02', '2031-01-01'])(
+    'keeps a workout that a wrong clock dated %s',
+    async localDate => {
+      const source = await launchDataApp();
+      await source.record(createSampleWorkout({localDate}));
+      const target = await launchDataApp();
+      await restore(target, await createBackupText(source));
+      expect(await target.listWorkouts()).toMatchObject([{localDate}]);
+    },
+  );
+
+  it('imports no points and no sync state', async () => {
+    const backup = JSON.parse(
+      await createBackupText(await launchWithHistory()),
+    );
+    const workout = {
+      ...createSampleWorkout({durationSec: 120}),
+      syncState: 'synced',
+      pointsAwarded: 700,
+      goalPoints: 20,
+    };
+    const app = await launchDataApp();
+    await restore(app, JSON.stringify({...backup, workouts: [workout]}));
+    const [{syncState, pointsAwarded, goalPoints}] = await app.listWorkouts();
+    expect({syncState, pointsAwarded, goalPoints}).toEqual({
+      syncState: 'local',
+      pointsAwarded: 2,
+    });
   });
 
   it('holds no e-mail address and no user id', async () => {

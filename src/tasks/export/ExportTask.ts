@@ -6,7 +6,6 @@ import {
   serializeBackup,
   type Backup,
   type BackupRefusal,
-  type SerializedBackup,
 } from '../../domain/backup';
 import {toLocalDate} from '../../domain/localDate';
 import type {UserProfile} from '../../domain/profile';
@@ -18,8 +17,6 @@ import type {TaskContext} from '../TaskContext';
 import {createCsv} from './createCsv';
 import {createTcx} from './createTcx';
 import {readAllWorkouts, restoreWorkouts} from './workoutTransfer';
-
-export type BackupCounts = Omit<SerializedBackup, 'text'>;
 
 export interface RestoreSummary {
   addedCount: number;
@@ -61,21 +58,18 @@ export class ExportTask {
     });
   }
 
-  async shareBackup(): Promise<BackupCounts> {
+  /** Resolves to the workout count. */
+  async shareBackup(): Promise<number> {
     const {clock, files} = this.context.services;
     const profile = this.requireProfile();
     const workouts = await readAllWorkouts(this.context.workouts, profile.id);
     const programs = await this.programs.list();
-    const {text, ...counts} = serializeBackup(
-      {profile, programs, workouts},
-      clock.now(),
-    );
     await files.shareFile({
       name: `treadle-backup-${toLocalDate(clock.now())}.json`,
       mimeType: 'application/json',
-      text,
+      text: serializeBackup({profile, programs, workouts}, clock.now()),
     });
-    return counts;
+    return workouts.length;
   }
 
   /**
@@ -83,15 +77,14 @@ export class ExportTask {
    * changes nothing. After a rejection the restore is safe to repeat.
    */
   async restoreBackup(): Promise<RestoreSummary | BackupRefusal | null> {
-    const {clock, files} = this.context.services;
-    const file = await files.pick();
+    const file = await this.context.services.files.pick();
     if (!file) {
       return null;
     }
     if (file.sizeBytes > MAX_BACKUP_BYTES) {
       return {reason: 'tooLarge'};
     }
-    const result = parseBackup(await file.readText(), clock.now());
+    const result = parseBackup(await file.readText());
     return 'reason' in result ? result : this.mergeBackup(result);
   }
 

@@ -1,4 +1,7 @@
-import type {BackupWorkout} from '../../domain/backupWorkout';
+import {
+  fromBackupWorkout,
+  type BackupWorkout,
+} from '../../domain/backupWorkout';
 import type {Workout} from '../../domain/workout';
 import type {WorkoutRepository} from '../../storage/WorkoutRepository';
 
@@ -22,7 +25,7 @@ export async function restoreWorkouts(
 ): Promise<number> {
   const added = await repository.add(
     userId,
-    workouts.map(workout => ({...workout, userId, syncState: 'local'})),
+    workouts.map(workout => fromBackupWorkout(workout, userId)),
     'restore',
   );
   return added.length;
