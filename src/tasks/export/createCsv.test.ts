@@ -25,6 +25,11 @@ it('marks a pet walk as outside the daily totals', () => {
   expect(exportRow({mode: 'pet'})['In daily totals']).toBe('No');
 });
 
+it('marks an overlapping workout as outside the daily totals', () => {
+  const syncNotice = {kind: 'overlap', message: 'No points.'};
+  expect(exportRow({syncNotice})['In daily totals']).toBe('No');
+});
+
 it('keeps quotes, commas and non-ASCII text in one cell', () => {
   const deviceName = 'Zoë’s "desk", A-1 🚶';
   expect(exportRow({deviceName}).Device).toBe(deviceName);
@@ -35,6 +40,7 @@ it.each([
   ['+1', "'+1"],
   ['-1', "'-1"],
   ['@SUM(A1)', "'@SUM(A1)"],
+  ['＝1+1', "'＝1+1"],
   [' =1+1', "' =1+1"],
   ['=1+1\nx', "'=1+1\nx"],
   ['pad;=1+1', "pad;'=1+1"],

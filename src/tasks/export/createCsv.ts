@@ -3,16 +3,16 @@ import {MODE_APPEARANCE} from '../../components/modeAppearance';
 import {formatTimeOfDay} from '../../domain/localDate';
 import type {Units} from '../../domain/profile';
 import {convertFromKm, SPEED_UNIT_LABELS} from '../../domain/units';
-import type {Workout} from '../../domain/workout';
+import {isOverlapping, type Workout} from '../../domain/workout';
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /**
- * The start of a formula, also after a character at which a spreadsheet in
- * another locale splits cells. Papa's `escapeFormulae` misses the latter.
+ * The start of a formula, also in full-width form and after a separator of
+ * another locale. Papa's `escapeFormulae` checks only the start of a cell.
  */
-const FORMULA_START = /(^|[;\t\r\n])(?=[\s"]*[=+\-@])/g;
+const FORMULA_START = /(^|[;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
 
 type Column = [
   header: string,
@@ -37,7 +37,11 @@ function listColumns(units: Units): Column[] {
       ({avgSpeedKmh}) => avgSpeedKmh && convert(avgSpeedKmh, 2),
     ],
     ['Intensity (1-10)', ({intensity}) => intensity],
-    ['In daily totals', ({mode}) => (mode === 'pet' ? 'No' : 'Yes')],
+    [
+      'In daily totals',
+      workout =>
+        workout.mode === 'pet' || isOverlapping(workout) ? 'No' : 'Yes',
+    ],
   ];
 }
 
