@@ -176,15 +176,6 @@ describe('while the permission is denied', () => {
     expect([...app.phone.storage.values].join()).not.toContain(walk.id);
   });
 
-  it('discards the pending walks when the export is disabled', async () => {
-    const app = await launchDenied();
-    await app.record(walk);
-    await app.tasks.health.disable();
-    await app.tasks.health.enable();
-    await grantPermission(app);
-    expect(app.health.writeCount).toBe(0);
-  });
-
   it('keeps only the latest walks beyond the queue limit', async () => {
     const app = await launchDenied();
     const walks = createSampleHistory({
@@ -197,5 +188,56 @@ describe('while the permission is denied', () => {
     expect([...app.health.walks.keys()]).toEqual(
       walks.slice(1).map(({id}) => id),
     );
+  });
+});
+
+describe('while the export is disabled', () => {
+  /** `walk` has a pending write when the export is disabled. */
+  async function launchWithPendingWrite() {
+    const app = await launchEnabled({pendingFailureCount: 1});
+    await app.record(walk);
+    await app.tasks.health.disable();
+    return app;
+  }
+
+  async function enableExport(app) {
+    await app.tasks.health.enable();
+    await app.advance(0);
+  }
+
+  it('runs no pending job', async () => {
+    const app = await launchWithPendingWrite();
+    await app.advance(3_600_000);
+    expect(app.health.writeCount).toBe(0);
+  });
+
+  it('keeps a pending write, and queues no new one', async () => {
+    const app = await launchWithPendingWrite();
+    await app.record(earlierWalk);
+    await enableExport(app);
+    expect([...app.health.walks.keys()]).toEqual([walk.id]);
+  });
+
+  it('keeps a pending removal', async () => {
+    const app = await launchEnabled();
+    await app.record(walk);
+    app.health.pendingFailureCount = 1;
+    await app.remove(walk);
+    await app.tasks.health.disable();
+    await enableExport(app);
+    expect(app.health.walks.size).toBe(0);
+  });
+
+  it('cancels the pending write of a deleted walk', async () => {
+    const app = await launchWithPendingWrite();
+    await app.remove(walk);
+    await enableExport(app);
+    expect(app.health.writeCount).toBe(0);
+  });
+
+  it("erases a pending write with the guest's data", async () => {
+    const app = await launchWithPendingWrite();
+    await app.tasks.account.eraseGuestData();
+    expect([...app.phone.storage.values].join()).not.toContain(walk.id);
   });
 });

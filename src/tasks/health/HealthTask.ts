@@ -9,6 +9,7 @@ import {
   applyChangeToQueue,
   dequeueJobs,
   healthQueueSchema,
+  limitToQueuedWalks,
   type HealthJob,
 } from './healthQueue';
 
@@ -31,7 +32,10 @@ export class HealthTask {
       schema: healthQueueSchema,
       defaultValue: [],
       applyChange: (queue, change) =>
-        this.isEnabled() ? applyChangeToQueue(queue, change) : queue,
+        applyChangeToQueue(
+          queue,
+          this.isEnabled() ? change : limitToQueuedWalks(change, queue),
+        ),
     });
   }
 
@@ -58,10 +62,9 @@ export class HealthTask {
     void this.refresh();
   }
 
-  /** Discards the pending jobs. Walks that are already written stay. */
+  /** Pending jobs wait until the export is enabled again. Written walks stay. */
   async disable(): Promise<void> {
     await this.settings.update({isHealthExportEnabled: false});
-    await this.queue.update(() => []);
     void this.refresh();
   }
 

@@ -49,6 +49,19 @@ export function applyChangeToQueue(
   ]);
 }
 
+/** Keeps the part of `change` that concerns a walk with a pending job. */
+export function limitToQueuedWalks(
+  change: WorkoutChange,
+  queue: HealthJob[],
+): WorkoutChange {
+  const walkIds = new Set(queue.map(job => job.walk.id));
+  return {
+    ...change,
+    added: change.added.filter(({id}) => walkIds.has(id)),
+    deleted: change.deleted.filter(({id}) => walkIds.has(id)),
+  };
+}
+
 export function dequeueJobs(
   queue: HealthJob[],
   finishedJobs: HealthJob[],
