@@ -2,7 +2,7 @@ import {PROGRAM_LIMITS} from '../../src/domain/program';
 import {pairDevice, startSession, tapRepeatedly} from '../browser/deviceSteps';
 import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
-import {SCENE_TIME} from './historyData';
+import {disableReads, SCENE_TIME} from './historyData';
 
 const MINUTE_MS = 60_000;
 
@@ -92,6 +92,17 @@ test('the editor', async ({phone}) => {
   await phone.capture('programs-discard');
 });
 
+test('miles', async ({phone}) => {
+  await phone.page.evaluate(() =>
+    window.preview.runtime.tasks.account.updateProfile({units: 'mi'}),
+  );
+  await phone.tap(/Plan your walk/);
+  await phone.capture('programs-miles');
+  await phone.tap('Target');
+  await phone.tap('Distance');
+  await phone.capture('target-miles');
+});
+
 test('a full list', async ({phone}) => {
   await addPrograms(phone, PROGRAM_LIMITS.programCount);
   await phone.tap(/Plan your walk/);
@@ -99,9 +110,7 @@ test('a full list', async ({phone}) => {
 });
 
 test('programs that cannot be read', async ({phone}) => {
-  await phone.page.evaluate(() =>
-    window.preview.runtime.services.storage.setMany({programs: '{'}),
-  );
+  await disableReads(phone, 'fail');
   await phone.tap(/Plan your walk/);
   await phone.capture('programs-error');
 });

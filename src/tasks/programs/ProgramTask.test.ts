@@ -27,6 +27,25 @@ test('a saved program survives a relaunch', async () => {
   expect(await relaunched.programs.list()).toEqual([createProgram('a')]);
 });
 
+test('an invalid stored program does not block the valid ones', async () => {
+  const {programs, phone} = await launchTasks();
+  const stored = [{id: 'invalid'}, createProgram('a')];
+
+  await phone.storage.setMany({programs: JSON.stringify(stored)});
+
+  expect(await programs.list()).toEqual([createProgram('a')]);
+});
+
+test('removeAll also removes the quarantined text', async () => {
+  const {programs, phone} = await launchTasks();
+  await phone.storage.setMany({programs: '[{"name":"Truncated'});
+  await programs.load();
+
+  await programs.removeAll();
+
+  expect([...phone.storage.values].join()).not.toContain('Truncated');
+});
+
 test('a program beyond the limit is refused', async () => {
   const {programs} = await launchTasks();
   await programs.restore(createPrograms(PROGRAM_LIMITS.programCount));

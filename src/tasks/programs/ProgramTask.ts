@@ -5,7 +5,7 @@ import {
   programSchema,
   type Program,
 } from '../../domain/program';
-import {StoredValue} from '../../storage/StoredValue';
+import {keepValidItems, RepairableValue} from '../../storage/RepairableValue';
 import {markProgramsFailed, setCustomPrograms} from '../../store/programsSlice';
 import type {TaskContext} from '../TaskContext';
 
@@ -22,11 +22,15 @@ export interface ProgramRestoreCounts {
  * `load` rejects, and changes nothing, when storage fails.
  */
 export class ProgramTask {
-  private readonly stored: StoredValue<Program[]>;
+  private readonly stored: RepairableValue<Program[]>;
 
   constructor(private readonly context: TaskContext) {
-    const {storage} = context.services;
-    this.stored = new StoredValue(storage, 'programs', programsSchema, []);
+    this.stored = new RepairableValue(context.services, {
+      key: 'programs',
+      schema: programsSchema,
+      recoverySchema: keepValidItems(programSchema),
+      defaultValue: [],
+    });
   }
 
   /** Publishes the programs, or the failure to read them, in the store. */
@@ -60,6 +64,7 @@ export class ProgramTask {
 
   async removeAll(): Promise<void> {
     await this.stored.remove();
+    await this.stored.removeQuarantinedText();
     this.context.store.dispatch(setCustomPrograms([]));
   }
 
