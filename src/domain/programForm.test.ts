@@ -40,8 +40,8 @@ test('saving in miles keeps every speed that was not edited', () => {
 });
 
 test.each([
-  [{speed: '12.1'}, 'speed', 'Enter 0.5 to 12.0 km/h.'],
-  [{speed: ''}, 'speed', 'Enter 0.5 to 12.0 km/h.'],
+  [{speed: '12.1'}, 'speed', 'Use 0.5 to 12.0.'],
+  [{speed: ''}, 'speed', 'Use 0.5 to 12.0.'],
   [{minutes: '-1'}, 'minutes', 'Enter a number.'],
   [{minutes: '121'}, 'minutes', 'At most 120 minutes.'],
   [{minutes: '0', seconds: '9'}, 'seconds', 'At least 10 seconds.'],

@@ -10,7 +10,7 @@ import {
   type Segment,
 } from './program';
 import {toCentiKmh, toKmh} from './speed';
-import {convertToKm, SPEED_UNIT_LABELS} from './units';
+import {convertToKm} from './units';
 import {MAX_WORKOUT_SEC, MIN_WORKOUT_SEC} from './workout';
 
 const {nameLength, segmentSec, speedKmh: speedLimits} = PROGRAM_LIMITS;
@@ -58,7 +58,7 @@ const durationPartSchema = z
 function createSpeedSchema(units: Units): z.ZodType<number, string> {
   const min = formatSpeed(speedLimits.min, units);
   const max = formatSpeed(speedLimits.max, units);
-  const error = `Enter ${min} to ${max} ${SPEED_UNIT_LABELS[units]}.`;
+  const error = `Use ${min} to ${max}.`;
   return z
     .string()
     .transform(parseDecimal)

@@ -61,7 +61,7 @@ test('Save opens a closed segment that has an error', async () => {
 
   await app.tap('Save');
 
-  expect(screen.getByText('Enter 0.5 to 12.0 km/h.')).toBeOnTheScreen();
+  expect(screen.getByText('Use 0.5 to 12.0.')).toBeOnTheScreen();
 });
 
 test('an error under Seconds clears when Minutes corrects it', async () => {

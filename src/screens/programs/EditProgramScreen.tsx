@@ -1,25 +1,22 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {DiscardGuard} from '../../components/DiscardGuard';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {TextField} from '../../components/TextField';
 import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTasks} from '../../contexts/RuntimeContext';
-import type {Program} from '../../domain/program';
 import type {RootScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
-import {SubmitDialog} from '../profile/SubmitDialog';
+import {DeleteButton} from '../profile/DeleteButton';
 import {useSubmission} from '../profile/useSaveForm';
 import {ProgramPreview} from './ProgramPreview';
 import {SegmentList} from './SegmentList';
 import {useProgramForm} from './useProgramForm';
 
 export function EditProgramScreen({
-  navigation,
   route,
 }: RootScreenProps<'EditProgram'>): ReactElement {
   const {program, isNew} = route.params;
@@ -27,13 +24,7 @@ export function EditProgramScreen({
   const editor = useProgramForm(program);
   const {form, segments, selectSegment} = editor;
   const {isDirty, errors} = form.formState;
-  // The screen closes after a render, so that the guard is inactive by then.
   const [isFinished, setIsFinished] = useState(false);
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
   const finish = (): void => setIsFinished(true);
   const {submit, isSubmitting, errorMessage} = useSubmission(
     form.handleSubmit(
@@ -52,7 +43,13 @@ export function EditProgramScreen({
           <ScreenHeader
             title={isNew ? 'New program' : 'Edit program'}
             action={
-              !isNew && <DeleteButton program={program} onDeleted={finish} />
+              !isNew && (
+                <DeleteButton
+                  noun="program"
+                  message={`“${program.name}” will be removed. Your workouts stay in History.`}
+                  onDelete={() => programs.remove(program.id).then(finish)}
+                />
+              )
             }
           />
           {isPreviewFixed && <View style={styles.preview}>{preview}</View>}
@@ -74,46 +71,13 @@ export function EditProgramScreen({
       />
       <SegmentList editor={editor} />
       <DiscardGuard
-        isActive={isDirty && !isFinished}
+        isActive={isDirty}
+        isFinished={isFinished}
         title="Discard your changes?"
         message="This program hasn’t been saved."
         cancelLabel="Keep editing"
       />
     </Screen>
-  );
-}
-
-interface DeleteButtonProps {
-  program: Program;
-  onDeleted: () => void;
-}
-
-function DeleteButton({program, onDeleted}: DeleteButtonProps): ReactElement {
-  const {programs} = useTasks();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const submission = useSubmission(() =>
-    programs.remove(program.id).then(onDeleted),
-  );
-  return (
-    <>
-      <IconButton
-        icon="trash-can-outline"
-        label="Delete program"
-        color="error"
-        backgroundColor="surface"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <SubmitDialog
-          isDestructive
-          title="Delete this program?"
-          message={`“${program.name}” will be removed. Your workouts stay in History.`}
-          submitLabel="Delete"
-          submission={submission}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }
 

@@ -34,7 +34,7 @@ export function getTargetScales(
     },
     distanceM: {
       label: 'Distance',
-      icon: 'map-marker-distance',
+      icon: 'route',
       unit: units,
       unitValue: convertToKm(1000, units),
       min: 0.2,
