@@ -100,6 +100,7 @@ test('a password reset by e-mailed code signs in, and signs the other phone out'
   await secondPhone.launch({serverUrl});
   await submitCredentials(secondPhone, 'Create account', credentials);
   await secondPhone.getControl('Home').waitFor();
+  await secondPhone.setOnline(false);
 
   await phone.launch({serverUrl});
   await submitCredentials(phone, 'Sign in', {
@@ -115,7 +116,7 @@ test('a password reset by e-mailed code signs in, and signs the other phone out'
   await phone.tap('Set new password');
   await expect(phone.getControl('Home')).toBeVisible();
 
-  await secondPhone.page.reload();
+  await secondPhone.setOnline(true);
   await expect(secondPhone.getText(/sign in again/)).toBeVisible();
   await expect(secondPhone.getControl('Continue as guest')).toBeVisible();
 });

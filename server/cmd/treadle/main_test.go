@@ -17,13 +17,13 @@ import (
 func TestARedisOutageIsLoggedAsJSON(t *testing.T) {
 	output, err := os.Create(filepath.Join(t.TempDir(), "log"))
 	require.NoError(t, err)
-	defer output.Close()
+	t.Cleanup(func() { assert.NoError(t, output.Close()) })
 	configureLogging(output, slog.LevelDebug)
 	client := redis.NewClient(&redis.Options{
 		MaxRetries: -1,
 		Dialer:     func(context.Context, string, string) (net.Conn, error) { return nil, errors.New("simulated outage") },
 	})
-	defer client.Close()
+	t.Cleanup(func() { assert.NoError(t, client.Close()) })
 
 	require.Error(t, client.Ping(t.Context()).Err())
 
