@@ -42,7 +42,7 @@ export function ProgramProgress({program, device}: Props): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.row}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {program.name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
@@ -50,8 +50,8 @@ export function ProgramProgress({program, device}: Props): ReactElement | null {
         </AppText>
       </View>
       <SpeedProfile segments={segments} position={position} />
-      <View style={styles.row}>
-        <View accessible style={styles.fill}>
+      <View style={styles.figures}>
+        <View accessible style={styles.current}>
           <AppText variant="caption" color="textSecondary">
             {`Segment ${position.segmentIndex + 1} of ${segments.length}`}
           </AppText>
@@ -108,7 +108,9 @@ function describeChange(
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingVertical: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
-  next: {flex: 1, alignItems: 'flex-end'},
+  name: {flex: 1},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  current: {flexGrow: 1},
+  next: {alignItems: 'flex-end', marginLeft: 'auto'},
   countdown: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

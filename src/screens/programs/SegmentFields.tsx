@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {TextField} from '../../components/TextField';
 import {fitSegments, type Segment} from '../../domain/program';
@@ -11,6 +11,9 @@ import {spacing} from '../../theme/tokens';
 import {describeSpeed} from './planText';
 import type {ProgramEditor} from './useProgramForm';
 
+/** The width of a duration label at the default text size. */
+const MIN_FIELD_WIDTH = 60;
+
 interface Props {
   editor: ProgramEditor;
   index: number;
@@ -19,6 +22,7 @@ interface Props {
 export function SegmentFields({editor, index}: Props): ReactElement {
   const {form, units, segments} = editor;
   const segment = segments[index];
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const speedLabel = `Speed (${SPEED_UNIT_LABELS[units]})`;
   const fields = [
     {name: 'minutes', label: 'Minutes', inputMode: 'numeric', flex: 3},
@@ -29,7 +33,7 @@ export function SegmentFields({editor, index}: Props): ReactElement {
     <>
       <View style={styles.row}>
         {fields.map(({name, flex, ...fieldProps}) => (
-          <View key={name} style={{flex}}>
+          <View key={name} style={{flex, minWidth}}>
             <TextField
               {...fieldProps}
               control={form.control}
@@ -63,5 +67,5 @@ function FittedSpeedNote({segment, units}: NoteProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });
