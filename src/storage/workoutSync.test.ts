@@ -174,3 +174,24 @@ describe('removeSynced', () => {
     expect(await repository.getCounts(userId)).toMatchObject({workoutCount: 1});
   });
 });
+
+describe('a restored overlapping workout', () => {
+  const overlapping = {
+    ...walk,
+    syncNotice: {kind: 'overlap', message: 'Overlap'},
+  };
+
+  it('stays out of the totals', async () => {
+    const {repository} = createTestRepository();
+    await repository.add(userId, [overlapping], 'restore');
+    expect((await repository.getSummary(userId)).totalSteps).toBe(0);
+  });
+
+  it('is uploaded', async () => {
+    const {repository} = createTestRepository();
+    await repository.add(userId, [overlapping], 'restore');
+    expect((await repository.listPending(userId, 100)).uploads).toEqual([
+      overlapping,
+    ]);
+  });
+});

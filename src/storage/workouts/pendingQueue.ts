@@ -14,7 +14,9 @@ import type {Transaction} from './Transaction';
 const PAGE_SIZE = 50;
 
 export function isPendingUpload(workout: Workout): boolean {
-  return workout.syncState === 'local' && !workout.syncNotice;
+  return (
+    workout.syncState === 'local' && workout.syncNotice?.kind !== 'rejected'
+  );
 }
 
 export function isPending(workout: Workout): boolean {

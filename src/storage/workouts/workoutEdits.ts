@@ -1,4 +1,4 @@
-import {workoutSchema, type Workout} from '../../domain/workout';
+import {isOverlapping, workoutSchema, type Workout} from '../../domain/workout';
 import type {
   AddCause,
   DownloadedChanges,
@@ -114,11 +114,12 @@ export async function removeSyncedWorkouts(
   editor.flush();
 }
 
+/** An overlap stays until the server's next result, so that its date does not count it twice. */
 function toPendingUpload(workout: Workout): Workout {
   return {
     ...workout,
     syncState: 'local',
-    syncNotice: undefined,
+    syncNotice: isOverlapping(workout) ? workout.syncNotice : undefined,
     goalPoints: undefined,
     streakPoints: undefined,
   };
