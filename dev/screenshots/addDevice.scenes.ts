@@ -60,3 +60,16 @@ test('Add Device without Bluetooth', async ({phone}) => {
   );
   await phone.capture('add-device-unsupported-phone');
 });
+
+test('Add Device after a failed scan', async ({phone}) => {
+  await phone.tap('Add a device');
+  await phone.getText(/Stride S1/).waitFor();
+  await phone.page.evaluate(() =>
+    window.preview.runtime.store.dispatch({
+      type: 'devices/setScanPhase',
+      payload: 'failed',
+    }),
+  );
+  await phone.getControl('Retry').waitFor();
+  await phone.capture('add-device-scan-failed');
+});

@@ -10,6 +10,7 @@ import {createSampleWorkout} from '../sampleWorkouts';
 import {addWorkouts, overrideProfile, SCENE_TIME} from './historyData';
 
 const MINUTE_MS = 60_000;
+const BELT_STOP_MS = 15_000;
 
 async function openControl(phone: Phone, deviceName: RegExp): Promise<void> {
   await pairDevice(phone, deviceName);
@@ -61,6 +62,8 @@ test('a walk that reaches the goal', async ({phone}) => {
   await phone.skip(3 * MINUTE_MS);
   await phone.capture('control-goal-reached');
   await phone.tap('Stop');
+  await captureWithTimeFrozen(phone, 'summary-stopping');
+  await phone.skip(BELT_STOP_MS);
   await phone.capture('summary-walk');
 });
 
@@ -103,6 +106,26 @@ test('a lost connection', async ({phone}) => {
   await phone.capture('control-bluetooth-off');
 });
 
+test('a target that continues after a lost link', async ({phone}) => {
+  await openControl(phone, /Stride S1/);
+  await phone.page.evaluate(async () => {
+    const {runtime, bluetooth, clock} = window.preview;
+    const pad = bluetooth.getDevice('ftmsPad');
+    runtime.tasks.workout.startWalk('manual', {
+      kind: 'target',
+      target: {metric: 'durationSec', value: 1200},
+    });
+    await clock.skip(90_000);
+    pad.setInRange(false);
+    await clock.skip(15_000);
+    pad.setInRange(true);
+    await clock.skip(30_000);
+  });
+  await phone.tap('Dismiss');
+  await phone.tap('Open workout controls');
+  await phone.capture('control-remaining-target');
+});
+
 test('a failed save', async ({phone}) => {
   await openControl(phone, /Stride S1/);
   await startSession(phone);
@@ -112,6 +135,7 @@ test('a failed save', async ({phone}) => {
       Promise.reject(new Error('storage is full'));
   });
   await phone.tap('Stop');
+  await phone.skip(BELT_STOP_MS);
   await phone.tap('Back');
   await phone.capture('session-save-failed');
 });
@@ -145,6 +169,7 @@ test('a pet walk', async ({phone}) => {
   await phone.skip(2 * MINUTE_MS);
   await phone.capture('pet-walking');
   await phone.tap('Stop');
+  await phone.skip(BELT_STOP_MS);
   await phone.capture('summary-pet');
 });
 
@@ -170,28 +195,42 @@ test('a pad that also vibrates', async ({phone}) => {
   await phone.capture('diagnostics');
 });
 
-test('the Summary of a workout that earns no points', async ({phone}) => {
-  const workout = createSampleWorkout({
-    syncNotice: {
-      kind: 'overlap',
-      message: 'It overlaps a workout that already earned points.',
-    },
+test('a first increase, and a walk that is not recorded', async ({phone}) => {
+  await openControl(phone, /Stride S1/);
+  await startSession(phone);
+  await phone.tap(/Preset 4/);
+  await captureWithTimeFrozen(phone, 'control-speed-check');
+  await phone.tap('Stop');
+  await phone.tap('Dismiss');
+  await phone.skip(BELT_STOP_MS);
+  await phone.page.evaluate(async () => {
+    const {runtime, bluetooth} = window.preview;
+    await runtime.tasks.settings.update({isAutoRecordEnabled: false});
+    bluetooth.getDevice('ftmsPad').remote.start();
   });
-  await phone.page.evaluate(saved => {
-    const {store, workouts} = window.preview.runtime;
-    const {id, localDate, mode} = saved;
-    workouts.get = async () => saved;
-    store.dispatch({
-      type: 'session/setLastEnded',
-      payload: {
-        key: {id, localDate},
-        mode,
-        reason: 'stopped',
-        outcome: 'saved',
-      },
-    });
-  }, workout);
-  await phone.capture('summary-overlap');
+  await phone.skip(10_000);
+  await phone.tap('Back');
+  await phone.capture('session-bar-unrecorded');
+});
+
+test('a pad without speed control that is then removed', async ({phone}) => {
+  await phone.page.evaluate(() =>
+    window.preview.bluetooth
+      .getDevice('walkingPadA1')
+      .overrideQuirks({takesMphTargets: true}),
+  );
+  await setPowered(phone, 'walkingPadA1', true);
+  await openControl(phone, /^WalkingPad/);
+  await phone.capture('control-remote-only');
+  await phone.tap('Diagnostics');
+  await phone.page.evaluate(() => {
+    const {store, tasks} = window.preview.runtime;
+    const id = String(store.getState().devices.activeDeviceId);
+    return tasks.devices.removeDevice(id);
+  });
+  await phone.capture('diagnostics-removed');
+  await phone.tap('Back');
+  await phone.capture('control-no-device');
 });
 
 test('a render error during a walk', async ({phone}) => {

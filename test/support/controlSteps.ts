@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {DeviceDescription} from '../../src/domain/device';
 import {toLocalDate} from '../../src/domain/localDate';
 import {selectProfile} from '../../src/store/accountSlice';
+import type {FakeDevice} from './FakeDevice';
 import {renderGuestApp, type TestApp} from './renderApp';
 
 /** Opens the control screen of a connected device as a guest. The default is a pad. */
@@ -14,8 +15,14 @@ export async function renderControlScreen(
   return {app, device};
 }
 
+/** Start and Resume stay disabled for the length of a double tap. */
+export function skipDoubleTapInterval(app: TestApp) {
+  return app.run(() => jest.advanceTimersByTime(500));
+}
+
 /** Taps Start and lets the device run for `durationSec`. */
 export async function startSession(app: TestApp, durationSec = 1) {
+  await skipDoubleTapInterval(app);
   await app.tap('Start');
   await app.advance(durationSec * 1000);
 }
@@ -48,4 +55,20 @@ export function listTodaysWorkouts({store, workouts, phone}: TestApp) {
     from: today,
     to: today,
   });
+}
+
+/** Starts the belt with its remote while automatic recording is off. */
+export async function startUnrecordedWalk(app: TestApp, device: FakeDevice) {
+  await app.run(() => app.tasks.settings.update({isAutoRecordEnabled: false}));
+  device.pressRemote({cmd: 'start'});
+  await app.advance(1000);
+}
+
+/** Leaves a walk of `durationSec` running, with Home in front. */
+export async function renderHomeDuringWalk(durationSec = 60) {
+  const app = await renderGuestApp();
+  const device = await app.addDevice();
+  await app.run(() => app.tasks.workout.startWalk());
+  await app.advance(durationSec * 1000);
+  return {app, device};
 }

@@ -22,6 +22,16 @@ function createPhoneNearPad() {
   return phone;
 }
 
+async function renderFailedScan(error: Error) {
+  const phone = createPhoneNearPad();
+  const connector: DeviceConnector = phone.connector;
+  jest.spyOn(connector, 'scan').mockImplementationOnce((_onDevice, onError) => {
+    void Promise.resolve(error).then(onError);
+    return () => {};
+  });
+  return renderAddDevice(phone);
+}
+
 describe('scanning', () => {
   test('a found device shows its name, type and signal strength', async () => {
     const phone = createTestPhone();
@@ -55,6 +65,14 @@ describe('scanning', () => {
     const app = await renderAddDevice();
     await app.advance(SCAN_MS);
     app.phone.connector.addDevice();
+
+    await app.tap('Retry');
+
+    expect(screen.getByText('Fake Pad')).toBeOnTheScreen();
+  });
+
+  test('Retry after a failed scan finds the device', async () => {
+    const app = await renderFailedScan(new Error('scan failed'));
 
     await app.tap('Retry');
 
@@ -125,20 +143,8 @@ describe('without Bluetooth', () => {
 });
 
 describe('with Location off on Android 11', () => {
-  async function renderFailedScan() {
-    const phone = createPhoneNearPad();
-    const connector: DeviceConnector = phone.connector;
-    jest
-      .spyOn(connector, 'scan')
-      .mockImplementationOnce((_onDevice, onError) => {
-        void Promise.resolve(new LocationOffError()).then(onError);
-        return () => {};
-      });
-    return renderAddDevice(phone);
-  }
-
   test('the screen links to the location settings', async () => {
-    const app = await renderFailedScan();
+    const app = await renderFailedScan(new LocationOffError());
 
     await app.tap('Turn on Location');
 
@@ -146,7 +152,7 @@ describe('with Location off on Android 11', () => {
   });
 
   test('the scan restarts on the return from the settings', async () => {
-    const app = await renderFailedScan();
+    const app = await renderFailedScan(new LocationOffError());
 
     await app.run(() => app.phone.lifecycle.setForeground(false));
     await app.run(() => app.phone.lifecycle.setForeground(true));

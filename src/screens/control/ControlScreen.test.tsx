@@ -3,9 +3,11 @@ import {
   renderControlScreen,
   selectPetMode,
   startSession,
+  startUnrecordedWalk,
   tapRepeatedly,
 } from '../../../test/support/controlSteps';
 import {FAKE_PLATE} from '../../../test/support/FakeDevice';
+import {selectActiveDevice} from '../../store/devicesSlice';
 
 describe('every panel', () => {
   test('the screen stays on only while Control is open', async () => {
@@ -63,6 +65,16 @@ describe('every panel', () => {
   });
 });
 
+test('with no device, the screen leads to Add Device', async () => {
+  const {app} = await renderControlScreen();
+  const {id} = selectActiveDevice(app.store.getState())!;
+  await app.run(() => app.tasks.devices.removeDevice(id));
+
+  await app.tap('Add a device');
+
+  expect(screen.getByText("Can't see your device?")).toBeOnTheScreen();
+});
+
 describe('Pet Mode', () => {
   test('declining the advice returns to Manual', async () => {
     const {app} = await renderControlScreen();
@@ -71,6 +83,17 @@ describe('Pet Mode', () => {
     await app.tap('Not now');
 
     expect(screen.getByRole('tab', {name: 'Manual'})).toBeSelected();
+  });
+
+  test('the advice does not cover Stop while the belt moves', async () => {
+    const {app, device} = await renderControlScreen();
+    await app.tap('Pet');
+
+    await startUnrecordedWalk(app, device);
+
+    expect(
+      screen.queryByText('Before your pet steps on'),
+    ).not.toBeOnTheScreen();
   });
 
   test('accepted advice is not shown again', async () => {
@@ -165,9 +188,9 @@ describe('vibration', () => {
   test('the ring shows the remaining time', async () => {
     const {app} = await renderControlScreen(FAKE_PLATE);
 
-    await startSession(app, 228);
+    await startSession(app, 8);
 
-    expect(screen.getByLabelText('6:12 left of 10 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('9:52 left of 10 min')).toBeOnTheScreen();
   });
 
   test('a pad that also vibrates starts vibration from its Vibrate chip', async () => {

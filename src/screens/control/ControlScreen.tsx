@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -11,8 +11,13 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {selectActiveDevice} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession} from '../../store/sessionSlice';
+import {selectSettings} from '../../store/settingsSlice';
+import type {RootState} from '../../store/store';
+import {selectIsDeviceInUse} from '../session/statusSelectors';
 import {listPanels, PANEL_LABELS, toPanel, type Panel} from './panels';
+import {PetAdviceDialog} from './PetAdviceDialog';
 import {PetPanel} from './PetPanel';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useKeepAwake} from './useKeepAwake';
 import {VibrationPanel} from './VibrationPanel';
 import {WalkPanel} from './WalkPanel';
@@ -49,6 +54,8 @@ function DeviceControls({
   if (sessionMode && toPanel(sessionMode) !== panel) {
     setPanel(toPanel(sessionMode));
   }
+  const isAdviceVisible = useAppSelector(selectIsAdviceDue) && panel === 'pet';
+  const isStartDisabled = useDoubleTapGuard(!useIsFocused() || isAdviceVisible);
   const panels = listPanels(device);
   const modeChips = panels.length > 1 && (
     <SegmentedControl
@@ -58,21 +65,27 @@ function DeviceControls({
       isDisabled={sessionMode !== undefined}
     />
   );
-  const idleModeChips = !sessionMode && modeChips;
+  const panelProps = {device, modeChips, isStartDisabled};
   switch (panel) {
     case 'pet':
       return (
-        <PetPanel
-          device={device}
-          modeChips={idleModeChips}
-          onLeave={() => setPanel('manual')}
-        />
+        <>
+          <PetPanel {...panelProps} />
+          {isAdviceVisible && (
+            <PetAdviceDialog onCancel={() => setPanel('manual')} />
+          )}
+        </>
       );
     case 'vibration':
-      return <VibrationPanel device={device} modeChips={idleModeChips} />;
+      return <VibrationPanel {...panelProps} />;
     default:
-      return <WalkPanel device={device} mode={panel} modeChips={modeChips} />;
+      return <WalkPanel {...panelProps} mode={panel} />;
   }
+}
+
+/** The dialog covers Stop, so it waits until the device is stationary. */
+function selectIsAdviceDue(state: RootState): boolean {
+  return !selectSettings(state).hasSeenPetAdvice && !selectIsDeviceInUse(state);
 }
 
 function NoDevice(): ReactElement {

@@ -4,11 +4,23 @@ import {spacing} from '../../theme/tokens';
 import {StopButton} from '../session/StopButton';
 import {StartButton} from './StartButton';
 
+interface Props {
+  isStartDisabled: boolean;
+  onStart: () => void;
+}
+
 /** Start and Stop keep their halves, so a double tap on Stop starts nothing. */
-export function MotionControls({onStart}: {onStart: () => void}): ReactElement {
+export function MotionControls({
+  isStartDisabled,
+  onStart,
+}: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <StartButton onStart={onStart} style={styles.button} />
+      <StartButton
+        isDisabled={isStartDisabled}
+        onStart={onStart}
+        style={styles.button}
+      />
       <StopButton style={styles.button} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -12,40 +12,41 @@ import {SPEED_UNIT_LABELS} from '../../domain/units';
 import {selectUnits} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession, selectTotals} from '../../store/sessionSlice';
-import {selectSettings} from '../../store/settingsSlice';
 import {spacing} from '../../theme/tokens';
 import {LargeStopButton} from '../session/StopButton';
 import {ControlLayout} from './ControlLayout';
-import {PetAdviceDialog} from './PetAdviceDialog';
+import type {PanelProps} from './panels';
 import {SpeedControl} from './SpeedControl';
+import {SpeedHint} from './SpeedHint';
 import {StartButton} from './StartButton';
 
-interface Props {
-  device: Device;
-  modeChips: ReactNode;
-  /** Called when the user declines the supervision advice. */
-  onLeave: () => void;
-}
-
-export function PetPanel({device, modeChips, onLeave}: Props): ReactElement {
+export function PetPanel({
+  device,
+  modeChips,
+  isStartDisabled,
+}: PanelProps): ReactElement {
   const {workout} = useTasks();
   const isIdle = useAppSelector(state => selectSession(state) === null);
-  const {hasSeenPetAdvice} = useAppSelector(selectSettings);
   return (
     <ControlLayout
       device={device}
       title="Pet Mode"
       footer={
         <>
-          {isIdle && <StartButton onStart={() => workout.startWalk('pet')} />}
+          {isIdle && (
+            <StartButton
+              isDisabled={isStartDisabled}
+              onStart={() => workout.startWalk('pet')}
+            />
+          )}
           <LargeStopButton />
         </>
       }>
-      {modeChips}
+      {isIdle && modeChips}
       <SpeedCapNotice device={device} />
       <SpeedControl device={device} mode="pet" />
       {!isIdle && <PetFigures />}
-      {isIdle && !hasSeenPetAdvice && <PetAdviceDialog onCancel={onLeave} />}
+      <SpeedHint />
     </ControlLayout>
   );
 }

@@ -8,12 +8,33 @@ import {formatSpeed} from '../../domain/format';
 import {SPEED_UNIT_LABELS} from '../../domain/units';
 import {selectUnits} from '../../store/accountSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectTargetSpeedKmh} from '../../store/sessionSlice';
+import {
+  selectMotion,
+  selectSession,
+  selectTargetSpeedKmh,
+} from '../../store/sessionSlice';
+import type {RootState} from '../../store/store';
 import {showToast} from '../../store/toastSlice';
 import {radius, shadows, sizes, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
+import {selectIsStopping} from '../session/statusSelectors';
+import {SpeedHint} from './SpeedHint';
 
 const STORE_HINT = 'Hold a preset to save your current speed';
+const STORE_ACTIONS = [{name: 'longpress', label: 'Save current speed'}];
+
+function selectHint(state: RootState): string {
+  if (selectTargetSpeedKmh(state) !== null) {
+    return STORE_HINT;
+  }
+  const isUnrecorded =
+    selectMotion(state) === 'belt' &&
+    !selectSession(state) &&
+    !selectIsStopping(state);
+  return isUnrecorded
+    ? 'Tap Start to record this walk'
+    : 'Every walk begins at the slowest speed';
+}
 
 /** A tap sets the preset's speed. A long press stores the current speed in it. */
 export function PresetSpeeds({device}: {device: Device}): ReactElement {
@@ -22,6 +43,7 @@ export function PresetSpeeds({device}: {device: Device}): ReactElement {
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const targetKmh = useAppSelector(selectTargetSpeedKmh);
+  const hint = useAppSelector(selectHint);
   const target = targetKmh === null ? null : formatSpeed(targetKmh, units);
 
   async function storePreset(index: number): Promise<void> {
@@ -53,11 +75,7 @@ export function PresetSpeeds({device}: {device: Device}): ReactElement {
           />
         ))}
       </View>
-      <AppText isCentered aria-hidden variant="label" color="textSecondary">
-        {target === null
-          ? 'Every walk begins at the slowest speed'
-          : STORE_HINT}
-      </AppText>
+      <SpeedHint defaultText={hint} />
     </View>
   );
 }
@@ -79,7 +97,8 @@ function Preset({speed, unit, target, ...handlers}: PresetProps): ReactElement {
     <Touchable
       {...handlers}
       aria-label={`Preset ${speed} ${unit}`}
-      accessibilityHint={STORE_HINT}
+      accessibilityActions={STORE_ACTIONS}
+      onAccessibilityAction={handlers.onLongPress}
       aria-selected={isSelected}
       disabled={target === null}
       style={styles.touchArea}>

@@ -11,12 +11,9 @@ import {selectConnectionState} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSpeedKmh, selectTargetSpeedKmh} from '../../store/sessionSlice';
 import {spacing} from '../../theme/tokens';
-import {selectStatusLabel} from '../session/statusSelectors';
+import {selectStatusLabel, UNKNOWN_SPEED} from '../session/statusSelectors';
 import {Dial} from './Dial';
 import {StepButton, type StepDirection} from './StepButton';
-
-/** A belt can keep running without a link, so "0.0" would be false. */
-const UNKNOWN_SPEED = '–';
 
 interface Props {
   device: Device;

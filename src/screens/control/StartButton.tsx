@@ -7,6 +7,7 @@ import {selectConnectionState} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectSession} from '../../store/sessionSlice';
 import {selectIsStopping} from '../session/statusSelectors';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 const ACTION_APPEARANCE = {
   start: {label: 'Start', icon: 'play'},
@@ -15,6 +16,7 @@ const ACTION_APPEARANCE = {
 } as const;
 
 interface Props {
+  isDisabled: boolean;
   onStart: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,7 +25,7 @@ interface Props {
  * Start, then Pause or Resume. It is disabled until the device confirms each
  * command, so that the second tap of a double tap has no effect.
  */
-export function StartButton({onStart, style}: Props): ReactElement {
+export function StartButton({isDisabled, onStart, style}: Props): ReactElement {
   const {workout} = useTasks();
   const {haptics} = useServices();
   const session = useAppSelector(selectSession);
@@ -32,6 +34,9 @@ export function StartButton({onStart, style}: Props): ReactElement {
       selectConnectionState(state) === 'connected' && !selectIsStopping(state),
   );
   const action = getAction(session);
+  // The pad can pause itself just before a tap on Pause.
+  const hasJustPaused =
+    useDoubleTapGuard(action === 'pause') && action === 'resume';
   const handlers = {
     start: onStart,
     pause: () => workout.pause(),
@@ -43,7 +48,7 @@ export function StartButton({onStart, style}: Props): ReactElement {
     <Button
       {...ACTION_APPEARANCE[action]}
       size="belt"
-      isDisabled={!isDeviceReady || !isSettled}
+      isDisabled={isDisabled || hasJustPaused || !isDeviceReady || !isSettled}
       onPress={() => {
         haptics.tap();
         handlers[action]();

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {IconButton} from '../../components/IconButton';
 import {useServices} from '../../contexts/RuntimeContext';
@@ -28,10 +29,11 @@ export function StepButton({
   size = sizes.beltControl,
   backgroundColor = 'surface',
 }: Props): ReactElement {
-  const {haptics} = useServices();
+  const {haptics, lifecycle} = useServices();
+  const isFocused = useIsFocused();
   const [isHeld, setIsHeld] = useState(false);
-  // A disabled button may receive no release event, so disabling ends the hold.
-  if (isHeld && isDisabled) {
+  // A disabled or hidden button may receive no release event.
+  if (isHeld && (isDisabled || !isFocused)) {
     setIsHeld(false);
   }
 
@@ -47,8 +49,12 @@ export function StepButton({
     }
     repeatStep();
     const intervalId = setInterval(repeatStep, REPEAT_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isHeld]);
+    const unsubscribe = lifecycle.onChange(() => setIsHeld(false));
+    return () => {
+      clearInterval(intervalId);
+      unsubscribe();
+    };
+  }, [isHeld, lifecycle]);
 
   return (
     <IconButton

@@ -1,10 +1,9 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconChoices} from '../../components/IconChoices';
 import {MODE_APPEARANCE} from '../../components/modeAppearance';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {clamp} from '../../domain/clamp';
-import type {Device} from '../../domain/device';
 import {formatDuration} from '../../domain/format';
 import {INTENSITY_RANGE, VIBRATION_MINUTES_RANGE} from '../../domain/session';
 import {
@@ -20,17 +19,17 @@ import {ControlLayout} from './ControlLayout';
 import {Dial} from './Dial';
 import {IntensityCard} from './IntensityCard';
 import {MotionControls} from './MotionControls';
+import type {PanelProps} from './panels';
 import type {StepDirection} from './StepButton';
 import {StepperCard} from './StepperCard';
 
 const DEFAULT_MINUTES = 10;
 
-interface Props {
-  device: Device;
-  modeChips: ReactNode;
-}
-
-export function VibrationPanel({device, modeChips}: Props): ReactElement {
+export function VibrationPanel({
+  device,
+  modeChips,
+  isStartDisabled,
+}: PanelProps): ReactElement {
   const {workout} = useTasks();
   const session = useAppSelector(selectSession);
   const modes = VIBRATION_MODES.filter(mode =>
@@ -61,10 +60,11 @@ export function VibrationPanel({device, modeChips}: Props): ReactElement {
       device={device}
       footer={
         <MotionControls
+          isStartDisabled={isStartDisabled}
           onStart={() => workout.startVibration({mode, intensity, minutes})}
         />
       }>
-      {modeChips}
+      {!session && modeChips}
       <TimerDial minutes={minutes} />
       <IconChoices
         label="Mode"

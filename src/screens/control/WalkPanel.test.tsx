@@ -2,84 +2,18 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   reachSpeed,
   renderControlScreen,
+  skipDoubleTapInterval,
   startSession,
+  startUnrecordedWalk,
   tapRepeatedly,
 } from '../../../test/support/controlSteps';
+import type {TestApp} from '../../../test/support/renderApp';
 import {selectActiveDevice} from '../../store/devicesSlice';
 import {selectTargetSpeedKmh} from '../../store/sessionSlice';
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', {name});
+const SPEED_CHECK_HINT = /while we check your pad/;
 
-describe('Start, Pause and Stop', () => {
-  test('opening the screen sends no command', async () => {
-    const {app, device} = await renderControlScreen();
-
-    await app.advance(5000);
-
-    expect(device.commands).toEqual([]);
-  });
-
-  test('the second tap of a double tap on Start has no effect', async () => {
-    const {app, device} = await renderControlScreen();
-
-    await app.tap('Start');
-    await app.tap('Pause');
-
-    expect(device.commands.at(-1)).toEqual({cmd: 'start'});
-  });
-
-  test('Resume appears only after the pad confirms the pause', async () => {
-    const {app} = await renderControlScreen();
-    await startSession(app);
-
-    await app.tap('Pause');
-    expect(getButton('Pause')).toBeDisabled();
-    await app.advance(1000);
-
-    expect(getButton('Resume')).toBeEnabled();
-  });
-
-  test('Resume restarts the belt', async () => {
-    const {app, device} = await renderControlScreen();
-    await startSession(app);
-    await app.tap('Pause');
-    await app.advance(1000);
-
-    await app.tap('Resume');
-
-    expect(device.state).toBe('running');
-  });
-
-  test('Stop reaches the pad when no session is active', async () => {
-    const {app, device} = await renderControlScreen();
-
-    await app.tap('Stop');
-
-    expect(device.commands).toEqual([{cmd: 'stop'}]);
-  });
-
-  test('without a connection Start is disabled and Stop is enabled', async () => {
-    const {app, device} = await renderControlScreen();
-
-    await app.run(() => device.switchOff());
-
-    expect(getButton('Start')).toBeDisabled();
-    expect(getButton('Stop')).toBeEnabled();
-  });
-
-  test('the countdown is announced', async () => {
-    const {app, device} = await renderControlScreen();
-    device.statusOverrides = {
-      state: 'idle',
-      transition: 'countdown',
-      speedKmh: 0,
-    };
-
-    await startSession(app);
-
-    expect(screen.getByText('Get ready…')).toBeOnTheScreen();
-  });
-});
+const getButton = (name: string) => screen.getByRole('button', {name});
 
 describe('speed', () => {
   test('a tap on + shows the target at once, beside the live speed', async () => {
@@ -122,11 +56,61 @@ describe('speed', () => {
     await app.run(() => fireEvent(getButton('Faster'), 'longPress'));
     device.pressRemote({cmd: 'pause'});
     await app.advance(1000);
+    await skipDoubleTapInterval(app);
 
     await app.tap('Resume');
     await app.run(() => jest.advanceTimersByTime(1000));
 
     expect(selectTargetSpeedKmh(app.store.getState())).toBe(0.5);
+  });
+
+  test.each([
+    {
+      event: 'another screen opens',
+      trigger: (app: TestApp) => app.tap('Diagnostics'),
+    },
+    {
+      event: 'the app goes to the background',
+      trigger: (app: TestApp) =>
+        app.run(() => app.phone.lifecycle.setForeground(false)),
+    },
+  ])('a hold ends when $event', async ({trigger}) => {
+    const {app} = await renderControlScreen();
+    await startSession(app);
+    await app.run(() => fireEvent(getButton('Faster'), 'longPress'));
+
+    await trigger(app);
+    const expected = selectTargetSpeedKmh(app.store.getState());
+    await app.run(() => jest.advanceTimersByTime(1000));
+
+    expect(selectTargetSpeedKmh(app.store.getState())).toBe(expected);
+  });
+
+  test('the slow first increase on a new pad is explained', async () => {
+    const {app} = await renderControlScreen();
+    await startSession(app);
+
+    await app.tap('Preset 4.0 km/h');
+
+    expect(screen.getByText(SPEED_CHECK_HINT)).toBeOnTheScreen();
+  });
+
+  test('an increase on a checked pad has no explanation', async () => {
+    const {app} = await renderControlScreen();
+    await startSession(app);
+    await reachSpeed(app, 1.5);
+
+    await app.tap('Preset 4.0 km/h');
+
+    expect(screen.queryByText(SPEED_CHECK_HINT)).not.toBeOnTheScreen();
+  });
+
+  test('a belt that is not being recorded says how to record it', async () => {
+    const {app, device} = await renderControlScreen();
+
+    await startUnrecordedWalk(app, device);
+
+    expect(screen.getByText('Tap Start to record this walk')).toBeOnTheScreen();
   });
 
   test('a preset sets its speed', async () => {
@@ -148,6 +132,18 @@ describe('speed', () => {
 
     const actual = selectActiveDevice(app.store.getState())?.presetSpeedsKmh;
     expect(actual).toEqual([1.5, 3.3, 4, 5]);
+  });
+
+  test('a screen reader action stores the current speed in a preset', async () => {
+    const {app} = await renderControlScreen();
+    await startSession(app);
+
+    await app.run(() =>
+      fireEvent(getButton('Preset 1.5 km/h'), 'accessibilityAction'),
+    );
+
+    const actual = selectActiveDevice(app.store.getState())?.presetSpeedsKmh;
+    expect(actual).toEqual([0.5, 2.5, 4, 5]);
   });
 
   test('in miles, five taps on + add 0.5 mph', async () => {
@@ -175,7 +171,9 @@ describe('speed', () => {
 
 describe('incline', () => {
   test('a pad without the capability has no incline stepper', async () => {
-    await renderControlScreen();
+    const {app} = await renderControlScreen();
+
+    await startSession(app);
 
     expect(screen.queryByText('Incline')).not.toBeOnTheScreen();
   });
@@ -217,4 +215,23 @@ describe('figures', () => {
       expect(screen.getByText(expected)).toBeOnTheScreen();
     },
   );
+});
+
+test('after a lost link the continued walk shows the rest of its target', async () => {
+  const {app, device} = await renderControlScreen();
+  await app.run(() =>
+    app.tasks.workout.startWalk('manual', {
+      kind: 'target',
+      target: {metric: 'durationSec', value: 600},
+    }),
+  );
+  await app.advance(60_000);
+  await app.run(() => device.setInRange(false));
+  await app.advance(10_000);
+  await app.run(() => device.setInRange(true));
+  await app.advance(20_000);
+
+  await app.tap('Open workout controls');
+
+  expect(screen.getByText('8:30 to go')).toBeOnTheScreen();
 });

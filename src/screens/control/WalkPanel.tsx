@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTasks} from '../../contexts/RuntimeContext';
@@ -14,14 +14,14 @@ import {TargetProgress} from '../programs/TargetProgress';
 import {ControlLayout} from './ControlLayout';
 import {InclineStepper} from './InclineStepper';
 import {MotionControls} from './MotionControls';
+import type {PanelProps} from './panels';
 import {PresetSpeeds} from './PresetSpeeds';
 import {SpeedControl} from './SpeedControl';
+import {SpeedHint} from './SpeedHint';
 import {WalkFigures} from './WalkFigures';
 
-interface Props {
-  device: Device;
+interface Props extends PanelProps {
   mode: PlanMode;
-  modeChips: ReactNode;
 }
 
 /** The session's plan or, before a session, the chosen one if `mode` can run it. */
@@ -37,22 +37,41 @@ function usePlan(device: Device, mode: PlanMode): WorkoutPlan | undefined {
 }
 
 /** Each child reads the store itself, so a status does not re-render the panel. */
-export function WalkPanel({device, mode, modeChips}: Props): ReactElement {
+export function WalkPanel({
+  device,
+  mode,
+  modeChips,
+  isStartDisabled,
+}: Props): ReactElement {
   const {workout} = useTasks();
   const isWindowShort = useIsWindowShort();
   const isIdle = useAppSelector(state => selectSession(state) === null);
   const plan = usePlan(device, mode);
   const runningPlan = isIdle ? undefined : plan;
+  // A walk that only the remote can start takes no plan.
+  const canChoosePlan =
+    mode === 'auto' || device.capabilities.includes('speed');
   const hasIncline = device.capabilities.includes('incline');
   return (
     <ControlLayout
       device={device}
-      footer={<MotionControls onStart={() => workout.startWalk(mode, plan)} />}>
+      footer={
+        <MotionControls
+          isStartDisabled={isStartDisabled}
+          onStart={() => workout.startWalk(mode, plan)}
+        />
+      }>
       {/* The chips are disabled during a session, and the progress needs their room. */}
       {!runningPlan && modeChips}
       <SpeedControl device={device} mode={mode} />
-      {plan?.kind !== 'program' && <SpeedAid device={device} mode={mode} />}
-      {isIdle && <PlanChoice device={device} mode={mode} plan={plan} />}
+      {plan?.kind === 'program' ? (
+        <SpeedHint />
+      ) : (
+        <SpeedAid device={device} mode={mode} />
+      )}
+      {isIdle && (canChoosePlan || plan) && (
+        <PlanChoice device={device} mode={mode} plan={plan} />
+      )}
       {runningPlan?.kind === 'program' && (
         <ProgramProgress program={runningPlan.program} device={device} />
       )}
@@ -62,16 +81,16 @@ export function WalkPanel({device, mode, modeChips}: Props): ReactElement {
       <WalkFigures
         isCompact={isWindowShort || hasIncline || isIdle || !!plan}
       />
-      {hasIncline && <InclineStepper />}
+      {hasIncline && !isIdle && <InclineStepper />}
     </ControlLayout>
   );
 }
 
-/** The presets or, in Auto, how to change the speed. */
+/** The presets or, without speed control, how to change the speed. */
 function SpeedAid({
   device,
   mode,
-}: Omit<Props, 'modeChips'>): ReactElement | null {
+}: Pick<Props, 'device' | 'mode'>): ReactElement {
   if (mode === 'auto') {
     return (
       <Banner
@@ -82,5 +101,10 @@ function SpeedAid({
   }
   return device.capabilities.includes('speed') ? (
     <PresetSpeeds device={device} />
-  ) : null;
+  ) : (
+    <Banner
+      icon="remote"
+      message="Use the remote to start this pad and to change its speed."
+    />
+  );
 }

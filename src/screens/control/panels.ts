@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {Device} from '../../domain/device';
 import {
   isVibrationMode,
@@ -7,6 +8,13 @@ import {
 
 /** One set of controls. The vibration modes share a panel. */
 export type Panel = PadMode | 'vibration';
+
+export interface PanelProps {
+  device: Device;
+  modeChips: ReactNode;
+  /** Also disables Pause and Resume, and never Stop. */
+  isStartDisabled: boolean;
+}
 
 export const PANEL_LABELS: Record<Panel, string> = {
   manual: 'Manual',

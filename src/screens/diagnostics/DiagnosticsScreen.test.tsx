@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderControlScreen} from '../../../test/support/controlSteps';
+import {selectActiveDevice} from '../../store/devicesSlice';
 
 async function renderDiagnostics() {
   const {app, device} = await renderControlScreen({
@@ -38,4 +39,14 @@ test('a failed share is reported to the user', async () => {
   await app.tap('Share connection log');
 
   expect(screen.getByText(/couldn't share the log/)).toBeOnTheScreen();
+});
+
+test('a removed device leads to Add Device', async () => {
+  const {app} = await renderDiagnostics();
+  const {id} = selectActiveDevice(app.store.getState())!;
+  await app.run(() => app.tasks.devices.removeDevice(id));
+
+  await app.tap('Add it again');
+
+  expect(screen.getByText("Can't see your device?")).toBeOnTheScreen();
 });

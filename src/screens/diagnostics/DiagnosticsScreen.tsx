@@ -17,6 +17,7 @@ import {showToast} from '../../store/toastSlice';
 import {listDiagnosticSections} from './listDiagnosticSections';
 
 export function DiagnosticsScreen({
+  navigation,
   route,
 }: RootScreenProps<'Diagnostics'>): ReactElement {
   const units = useAppSelector(selectUnits);
@@ -30,8 +31,13 @@ export function DiagnosticsScreen({
         <EmptyState
           icon="bluetooth-off"
           title="This device was removed"
-          message="Add it again to see its details."
-        />
+          message="Its details are no longer on this phone.">
+          <Button
+            label="Add it again"
+            icon="plus"
+            onPress={() => navigation.replace('AddDevice')}
+          />
+        </EmptyState>
       </Screen>
     );
   }

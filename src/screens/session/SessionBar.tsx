@@ -1,8 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import type {IconName} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
-import {MODE_APPEARANCE} from '../../components/modeAppearance';
+import {
+  DEVICE_TYPE_APPEARANCE,
+  MODE_APPEARANCE,
+} from '../../components/modeAppearance';
 import {Touchable} from '../../components/Touchable';
 import {
   formatCount,
@@ -12,53 +16,63 @@ import {
   formatSpeed,
 } from '../../domain/format';
 import {SPEED_UNIT_LABELS} from '../../domain/units';
-import {isVibrationMode, type WorkoutMode} from '../../domain/workout';
-import {selectUnits} from '../../store/accountSlice';
+import {isVibrationMode} from '../../domain/workout';
+import {selectProfile, selectUnits} from '../../store/accountSlice';
+import {selectActiveDevice} from '../../store/devicesSlice';
 import {useAppSelector} from '../../store/hooks';
-import {selectSpeedKmh, selectTotals} from '../../store/sessionSlice';
+import {
+  selectMotion,
+  selectSession,
+  selectSpeedKmh,
+  selectTotals,
+} from '../../store/sessionSlice';
 import type {RootState} from '../../store/store';
 import {spacing} from '../../theme/tokens';
-import {selectStatusLabel} from './statusSelectors';
+import {selectStatusLabel, UNKNOWN_SPEED} from './statusSelectors';
 import {StopButton} from './StopButton';
 
 /** The bar shares the window with a screen, so it follows the text size less. */
 const MAX_FONT_SCALE = 1.3;
 
-interface Props {
-  mode: WorkoutMode;
-  onOpen: () => void;
-}
-
-/** The active session's figures and Stop, for screens other than Control. */
-export function SessionBar({mode, onOpen}: Props): ReactElement {
+/** Stop and the device's figures, for screens other than Control. */
+export function SessionBar({onOpen}: {onOpen: () => void}): ReactElement {
+  const icon = useAppSelector(selectIcon);
+  // Control exists only for a guest or a signed-in user.
+  const canOpen = useAppSelector(state => !!selectProfile(state));
   return (
     <View style={styles.bar}>
       <Touchable
         aria-label="Open workout controls"
+        disabled={!canOpen}
         onPress={onOpen}
         style={styles.summary}>
-        <IconBadge icon={MODE_APPEARANCE[mode].icon} />
-        <SessionFigures mode={mode} />
+        <IconBadge icon={icon} />
+        <SessionFigures />
       </Touchable>
       <StopButton />
     </View>
   );
 }
 
-function SessionFigures({mode}: {mode: WorkoutMode}): ReactElement {
+function SessionFigures(): ReactElement {
   const status = useAppSelector(selectStatusLabel);
-  const durationSec = useAppSelector(state => selectTotals(state).durationSec);
-  const details = useAppSelector(state => selectDetails(state, mode));
+  const time = useAppSelector(
+    state =>
+      selectSession(state) && formatDuration(selectTotals(state).durationSec),
+  );
+  const details = useAppSelector(selectDetails);
   const textProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE};
   return (
     <View style={styles.figures}>
       <View style={styles.headline}>
-        <AppText {...textProps} variant="figure">
-          {formatDuration(durationSec)}
-        </AppText>
+        {time ? (
+          <AppText {...textProps} variant="figure">
+            {time}
+          </AppText>
+        ) : null}
         <AppText
           {...textProps}
-          variant="captionStrong"
+          variant={time ? 'captionStrong' : 'section'}
           color="primary"
           style={styles.figures}>
           {status}
@@ -71,18 +85,34 @@ function SessionFigures({mode}: {mode: WorkoutMode}): ReactElement {
   );
 }
 
-function selectDetails(state: RootState, mode: WorkoutMode): string {
+function selectIcon(state: RootState): IconName {
+  const mode = selectSession(state)?.mode;
+  const deviceType = selectMotion(state) === 'vibration' ? 'vibration' : 'pad';
+  return (mode ? MODE_APPEARANCE[mode] : DEVICE_TYPE_APPEARANCE[deviceType])
+    .icon;
+}
+
+function selectDetails(state: RootState): string {
+  const session = selectSession(state);
   const units = selectUnits(state);
-  const {steps, distanceM, calories} = selectTotals(state);
-  if (isVibrationMode(mode)) {
-    return `${formatInteger(calories)} kcal`;
+  const {durationSec, steps, distanceM, calories} = selectTotals(state);
+  const speedValue = session?.isReconnecting
+    ? UNKNOWN_SPEED
+    : formatSpeed(selectSpeedKmh(state), units);
+  const speed = `${speedValue} ${SPEED_UNIT_LABELS[units]}`;
+  if (!session) {
+    const name = selectActiveDevice(state)?.name ?? '';
+    return selectMotion(state) === 'belt' ? `${speed} · ${name}` : name;
   }
-  const speed = formatSpeed(selectSpeedKmh(state), units);
+  if (isVibrationMode(session.mode)) {
+    const remainingSec = Math.max(0, (session.timeLimitSec ?? 0) - durationSec);
+    return `${formatDuration(remainingSec)} left · ${formatInteger(calories)} kcal`;
+  }
   const total =
-    mode === 'pet'
+    session.mode === 'pet'
       ? `${formatDistance(distanceM, units)} ${units}`
       : formatCount(Math.round(steps), 'step');
-  return `${speed} ${SPEED_UNIT_LABELS[units]} · ${total}`;
+  return `${speed} · ${total}`;
 }
 
 const styles = StyleSheet.create({

@@ -14,11 +14,11 @@ import {
 import type {RootStackParamList} from '../../navigation/routes';
 import {ToastHost} from '../../navigation/ToastHost';
 import {useAppSelector} from '../../store/hooks';
-import {selectSession} from '../../store/sessionSlice';
 import {shadows, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 import {selectHasSessionAlert, SessionAlerts} from './SessionAlerts';
 import {SessionBar} from './SessionBar';
+import {selectIsDeviceInUse} from './statusSelectors';
 
 export type NavigationRef =
   NavigationContainerRefWithCurrent<RootStackParamList>;
@@ -36,7 +36,7 @@ interface Props {
 export function SessionLayout({navigationRef, children}: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const mode = useAppSelector(state => selectSession(state)?.mode);
+  const isDeviceInUse = useAppSelector(selectIsDeviceInUse);
   const hasAlert = useAppSelector(selectHasSessionAlert);
   const isControlOpen = useSyncExternalStore(
     useCallback(
@@ -45,7 +45,7 @@ export function SessionLayout({navigationRef, children}: Props): ReactElement {
     ),
     () => navigationRef.current?.getCurrentRoute()?.name === 'Control',
   );
-  const hasBar = mode !== undefined && !isControlOpen;
+  const hasBar = isDeviceInUse && !isControlOpen;
   const hasHeader = hasBar || hasAlert;
   const contentInsets = useMemo(
     () => (hasHeader ? {...insets, top: 0} : insets),
@@ -64,7 +64,6 @@ export function SessionLayout({navigationRef, children}: Props): ReactElement {
           ]}>
           {hasBar && (
             <SessionBar
-              mode={mode}
               onOpen={() =>
                 navigationRef.navigate('Control', undefined, {pop: true})
               }

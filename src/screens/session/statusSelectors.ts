@@ -8,6 +8,14 @@ import {
 } from '../../store/sessionSlice';
 import type {RootState} from '../../store/store';
 
+/** A belt can keep running without a link, so "0.0" would be false. */
+export const UNKNOWN_SPEED = '–';
+
+/** True in a session, and whenever the device moves or counts down. */
+export function selectIsDeviceInUse(state: RootState): boolean {
+  return selectSession(state) !== null || selectMotion(state) !== 'stationary';
+}
+
 /** True from Stop until the device stands still. */
 export function selectIsStopping(state: RootState): boolean {
   return (
@@ -24,14 +32,14 @@ export function selectStatusLabel(state: RootState): string {
   if (selectIsStopping(state)) {
     return 'Stopping…';
   }
+  if (selectMotion(state) === 'countdown') {
+    return 'Get ready…';
+  }
   if (!session) {
     return selectMotion(state) === 'stationary' ? 'Ready' : 'Not recording';
   }
   switch (session.phase) {
     case 'starting':
-      if (selectMotion(state) === 'countdown') {
-        return 'Get ready…';
-      }
       return session.mode === 'auto' ? 'Step on' : 'Starting…';
     case 'running':
       return isVibrationMode(session.mode)

@@ -2,20 +2,36 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {formatCount, formatInteger} from '../../domain/format';
-import type {WorkoutPoints} from '../../domain/workoutPoints';
+import type {UserProfile} from '../../domain/profile';
+import type {WorkoutKey} from '../../domain/workout';
+import {useGetWorkoutPointsQuery} from '../../store/historyApi';
 import {spacing} from '../../theme/tokens';
 
 interface Props {
-  points: WorkoutPoints;
-  isGuest: boolean;
+  workoutKey: WorkoutKey;
+  profile: UserProfile;
 }
 
-export function PointsCard({points, isGuest}: Props): ReactElement {
-  const navigation = useNavigation();
+export function PointsCard({workoutKey, profile}: Props): ReactElement | null {
+  const {
+    currentData: points,
+    isError,
+    refetch,
+  } = useGetWorkoutPointsQuery({...workoutKey, userId: profile.id});
+  if (!points) {
+    return isError ? (
+      <Banner
+        tone="error"
+        message="We couldn't show your points."
+        action={{label: 'Retry', onPress: refetch}}
+      />
+    ) : null;
+  }
   const {minutePoints, goalPoints, streakPoints, streakDays} = points;
   const lines = [
     {label: formatCount(minutePoints, 'minute'), amount: minutePoints},
@@ -40,23 +56,28 @@ export function PointsCard({points, isGuest}: Props): ReactElement {
           </AppText>
         </View>
       ))}
-      {isGuest && (
-        <View style={[styles.row, styles.guest]}>
-          <AppText
-            variant="caption"
-            color="onPointsCardSecondary"
-            style={styles.label}>
-            Sign in to collect your points and spend them on rewards.
-          </AppText>
-          <Button
-            label="Sign in"
-            variant="secondary"
-            size="pill"
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </View>
-      )}
+      {profile.isGuest && <SignInRow />}
     </Card>
+  );
+}
+
+function SignInRow(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.row, styles.guest]}>
+      <AppText
+        variant="caption"
+        color="onPointsCardSecondary"
+        style={styles.label}>
+        Sign in to collect your points and spend them on rewards.
+      </AppText>
+      <Button
+        label="Sign in"
+        variant="secondary"
+        size="pill"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </View>
   );
 }
 

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {subHours} from 'date-fns';
 import {createSampleWorkout} from '../../../dev/sampleWorkouts';
 import {
   renderControlScreen,
+  renderHomeDuringWalk,
   selectPetMode,
   startSession,
 } from '../../../test/support/controlSteps';
@@ -10,19 +12,24 @@ import {selectProfile} from '../../store/accountSlice';
 
 test('the daily goal bonus has its own line', async () => {
   const {app} = await renderControlScreen();
-  await app.run(() => app.tasks.account.updateProfile({goalMinutes: 10}));
-  await startSession(app, 12 * 60);
+  const earlierWalk = createSampleWorkout({
+    startedAt: subHours(app.phone.clock.now(), 2).toISOString(),
+    durationSec: 59 * 60,
+    steps: 1000,
+  });
+  const userId = selectProfile(app.store.getState())!.id;
+  await app.run(() => app.workouts.add(userId, [earlierWalk]));
+  await startSession(app, 60);
 
   await app.tap('Stop');
 
-  expect(screen.getByText('32 points')).toBeOnTheScreen();
-  expect(screen.getByText('+12')).toBeOnTheScreen();
+  expect(screen.getByText('21 points')).toBeOnTheScreen();
+  expect(screen.getByText('+1')).toBeOnTheScreen();
   expect(screen.getByText('+20')).toBeOnTheScreen();
 });
 
 test('a guest is told to sign in to collect the points', async () => {
-  const {app} = await renderControlScreen();
-  await startSession(app, 60);
+  const {app} = await renderHomeDuringWalk(60);
 
   await app.tap('Stop');
 
@@ -32,11 +39,11 @@ test('a guest is told to sign in to collect the points', async () => {
 test('a pet walk earns its per-minute points', async () => {
   const {app} = await renderControlScreen();
   await selectPetMode(app);
-  await startSession(app, 3 * 60);
+  await startSession(app, 60);
 
   await app.tap('Stop');
 
-  expect(screen.getByText('3 points')).toBeOnTheScreen();
+  expect(screen.getByText('1 point')).toBeOnTheScreen();
 });
 
 test('a partial workout says that the connection was lost', async () => {
@@ -50,9 +57,7 @@ test('a partial workout says that the connection was lost', async () => {
 });
 
 test('a Summary that covers another screen returns to it', async () => {
-  const {app} = await renderControlScreen();
-  await startSession(app, 60);
-  await app.tap('Back');
+  const {app} = await renderHomeDuringWalk(60);
   await app.tap('History');
   await app.tap(/Records/);
   await app.tap('Stop');
@@ -84,4 +89,47 @@ test('a workout that overlaps a credited one says that it earns no points', asyn
   await app.tap('Stop');
 
   expect(screen.getByText('No points for this workout')).toBeOnTheScreen();
+});
+
+test('Retry shows a workout that could not be read', async () => {
+  const {app} = await renderHomeDuringWalk(60);
+  const read = jest.spyOn(app.workouts, 'get');
+  read.mockRejectedValue(new Error('read failed'));
+  await app.tap('Stop');
+  read.mockRestore();
+
+  await app.tap('Retry');
+
+  expect(screen.getByText('Nice walk!')).toBeOnTheScreen();
+});
+
+test('Retry shows points that could not be read', async () => {
+  const {app} = await renderHomeDuringWalk(60);
+  const read = jest.spyOn(app.workouts, 'getPoints');
+  read.mockRejectedValue(new Error('read failed'));
+  await app.tap('Stop');
+  read.mockRestore();
+
+  await app.tap('Retry');
+
+  expect(screen.getByText('1 point')).toBeOnTheScreen();
+});
+
+test('Done leads to History while the workout is loading', async () => {
+  const {app} = await renderHomeDuringWalk(60);
+  jest.spyOn(app.workouts, 'get').mockReturnValue(new Promise(() => {}));
+  await app.tap('Stop');
+
+  await app.tap('Done');
+
+  expect(screen.getByRole('tab', {name: 'History'})).toBeSelected();
+});
+
+test('a deleted workout is named as deleted', async () => {
+  const {app} = await renderHomeDuringWalk(60);
+  jest.spyOn(app.workouts, 'get').mockResolvedValue(undefined);
+
+  await app.tap('Stop');
+
+  expect(screen.getByText('This workout was deleted')).toBeOnTheScreen();
 });

@@ -3,21 +3,18 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
 import {WorkoutTotalsCard} from '../../components/WorkoutTotalsCard';
 import type {UserProfile} from '../../domain/profile';
 import type {WorkoutKey} from '../../domain/workout';
 import type {RootScreenProps} from '../../navigation/routes';
 import {selectProfile} from '../../store/accountSlice';
-import {
-  useGetWorkoutPointsQuery,
-  useGetWorkoutQuery,
-} from '../../store/historyApi';
+import {useGetWorkoutQuery} from '../../store/historyApi';
 import {useAppSelector} from '../../store/hooks';
 import {ShareWorkoutButton} from '../community/ShareWorkoutButton';
 import {PlanResult} from '../programs/PlanResult';
 import {PointsCard} from './PointsCard';
 import {SummaryHeading} from './SummaryHeading';
+import {SummarySkeleton} from './SummarySkeleton';
 
 export function SummaryScreen({
   navigation,
@@ -46,7 +43,6 @@ interface ContentProps {
 function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
   const query = {...workoutKey, userId: profile.id};
   const {currentData: workout, isError, refetch} = useGetWorkoutQuery(query);
-  const {currentData: points} = useGetWorkoutPointsQuery(query);
   if (workout === undefined) {
     return isError ? (
       <ErrorState
@@ -55,7 +51,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
         onRetry={refetch}
       />
     ) : (
-      <ListSkeleton />
+      <SummarySkeleton />
     );
   }
   if (workout === null) {
@@ -85,7 +81,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
           message={workout.syncNotice.message}
         />
       ) : (
-        points && <PointsCard points={points} isGuest={profile.isGuest} />
+        <PointsCard workoutKey={workoutKey} profile={profile} />
       )}
       <ShareWorkoutButton workout={workout} profile={profile} />
     </>

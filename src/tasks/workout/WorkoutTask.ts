@@ -18,7 +18,11 @@ import type {TaskContext} from '../TaskContext';
 import {Checkpoints} from './Checkpoints';
 import {InclineController} from './InclineController';
 import {LinkMonitor} from './LinkMonitor';
-import {NOT_CONNECTED_MESSAGE, STILL_MOVING_MESSAGE} from './messages';
+import {
+  NOT_CONNECTED_MESSAGE,
+  REMOTE_START_MESSAGE,
+  STILL_MOVING_MESSAGE,
+} from './messages';
 import {ProgramRunner} from './ProgramRunner';
 import {SessionDetector} from './SessionDetector';
 import {SessionMachine} from './SessionMachine';
@@ -122,7 +126,7 @@ export class WorkoutTask {
     if (
       session?.phase === 'paused' &&
       this.checkConnected() &&
-      this.checkStationary()
+      this.checkStartable(session)
     ) {
       this.sendStart(session);
     }
@@ -189,7 +193,7 @@ export class WorkoutTask {
       this.programs.reset();
       this.recorder.begin(options, 'running', reading);
     } else if (
-      this.checkStationary() &&
+      this.checkStartable(options) &&
       this.recorder.begin(options, 'starting', this.createBaseline())
     ) {
       this.sendStart(options);
@@ -231,7 +235,7 @@ export class WorkoutTask {
     return this.monitor.device?.capabilities.includes(capability) ?? false;
   }
 
-  /** Tells the user when the check fails, as does `checkStationary`. */
+  /** Tells the user when the check fails, as does `checkStartable`. */
   private checkConnected(): boolean {
     if (!this.monitor.link) {
       this.context.store.dispatch(showToast(NOT_CONNECTED_MESSAGE));
@@ -239,12 +243,18 @@ export class WorkoutTask {
     return this.monitor.link !== null;
   }
 
-  private checkStationary(): boolean {
+  /** Without speed control, a Manual start may not begin at the minimum speed. */
+  private checkStartable({mode}: SessionOptions): boolean {
+    const {store} = this.context;
     const {reading} = this.monitor;
-    const isStationary = !reading || reading.motion === 'stationary';
-    if (!isStationary) {
-      this.context.store.dispatch(showToast(STILL_MOVING_MESSAGE));
+    if (reading && reading.motion !== 'stationary') {
+      store.dispatch(showToast(STILL_MOVING_MESSAGE));
+      return false;
     }
-    return isStationary;
+    if (mode === 'manual' && !this.hasCapability('speed')) {
+      store.dispatch(showToast(REMOTE_START_MESSAGE));
+      return false;
+    }
+    return true;
   }
 }

@@ -5,6 +5,7 @@ export const NOT_CONNECTED_MESSAGE =
   'Your device is not connected. Switch it on and try again.';
 export const STILL_MOVING_MESSAGE =
   'Wait until your device has stopped, then try again.';
+export const REMOTE_START_MESSAGE = 'Start this pad with its remote.';
 export const START_FAILED_MESSAGE = 'Your device did not start. Try again.';
 export const PAUSE_FAILED_MESSAGE =
   'The belt did not pause. Tap Stop or use the remote.';
