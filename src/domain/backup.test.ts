@@ -72,6 +72,12 @@ it('accepts a workout at the step and speed limits', () => {
   expect(parseWithWorkout(limits).workouts).toMatchObject([limits]);
 });
 
+it("leaves out the server's rejection of a workout", () => {
+  const syncNotice = {kind: 'rejected', message: 'Its date looks wrong.'};
+  const workouts = [{...walk, syncNotice}];
+  expect(serializeBackup({profile, programs: [], workouts}, NOW_MS)).toBe(text);
+});
+
 it('lowercases an id, as the server does', () => {
   const {workouts} = parseWithWorkout({id: walk.id.toUpperCase()});
   expect(workouts[0].id).toBe(walk.id);

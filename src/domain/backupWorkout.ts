@@ -3,6 +3,7 @@ import {MAX_METRES_PER_SEC, MAX_SPEED_KMH, MAX_STEPS_PER_SEC} from './counters';
 import {PROFILE_LIMITS} from './profile';
 import {
   calculateMinutePoints,
+  isOverlapping,
   isVibrationMode,
   MAX_SPEED_SAMPLE_COUNT,
   MAX_WORKOUT_SEC,
@@ -23,10 +24,12 @@ const fieldsSchema = workoutSchema.omit({
   goalPoints: true,
   streakPoints: true,
   syncState: true,
-  syncNotice: true,
 });
 
-/** A workout without its owner, its points and its sync state. */
+/**
+ * A workout without its owner, its points and its sync state. An overlap notice
+ * stays, because it keeps the workout out of the daily totals.
+ */
 export type BackupWorkout = z.infer<typeof fieldsSchema>;
 
 /**
@@ -44,6 +47,9 @@ export const backupWorkoutSchema = fieldsSchema
     speedSamplesKmh: z.array(speedSchema).max(MAX_SPEED_SAMPLE_COUNT),
     goalSteps: z.int().min(goalSteps.min).max(goalSteps.max),
     goalMinutes: z.int().min(goalMinutes.min).max(goalMinutes.max),
+    syncNotice: z
+      .object({kind: z.literal('overlap'), message: z.string().max(255)})
+      .optional(),
   })
   .refine(({mode, type}) => isVibrationMode(mode) === (type === 'vibration'), {
     path: ['mode'],
@@ -62,14 +68,17 @@ export const backupWorkoutSchema = fieldsSchema
   );
 
 export function toBackupWorkout(workout: Workout): BackupWorkout {
-  return fieldsSchema.parse(workout);
+  const syncNotice = isOverlapping(workout) ? workout.syncNotice : undefined;
+  return fieldsSchema.parse({...workout, syncNotice});
 }
 
-/** The workout as `userId` would have recorded it on this phone. */
+/** A pending upload of `userId`. Its points are calculated, never read from the file. */
 export function fromBackupWorkout(
   workout: BackupWorkout,
   userId: string,
 ): Workout {
-  const pointsAwarded = calculateMinutePoints(workout.durationSec);
+  const pointsAwarded = workout.syncNotice
+    ? 0
+    : calculateMinutePoints(workout.durationSec);
   return {...workout, userId, pointsAwarded, syncState: 'local'};
 }

@@ -87,6 +87,21 @@ describe('a backup', () => {
     expect(await readHistory(target)).toEqual(await readHistory(source));
   });
 
+  it('keeps an overlapping workout out of the daily totals', async () => {
+    const source = await launchWithHistory();
+    await source.workouts.applyUploadResults(source.getProfile().id, [
+      {
+        id: history[39].id,
+        syncState: 'synced',
+        pointsAwarded: 0,
+        syncNotice: {kind: 'overlap', message: 'No points.'},
+      },
+    ]);
+    const target = await launchDataApp();
+    await restore(target, await createBackupText(source));
+    expect(await readHistory(target)).toEqual(await readHistory(source));
+  });
+
   it.each(['1970-01-02', '2031-01-01'])(
     'keeps a workout that a wrong clock dated %s',
     async localDate => {
