@@ -89,6 +89,8 @@ export class Phone {
 
   /** Saves out/screenshots/<scheme>-<width>/<name>.png for each scheme and size. */
   async capture(name: string): Promise<void> {
+    // A phone has no hover state.
+    await this.page.mouse.move(0, 0);
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     for (const viewport of SCREENSHOT_VIEWPORTS) {
       await this.page.setViewportSize(viewport);

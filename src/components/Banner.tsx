@@ -8,8 +8,11 @@ import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {useAnnouncement} from './useAnnouncement';
 
+/** The action moves below the text when it would leave the text less than this. */
+const MIN_TEXT_WIDTH = 130;
+
 const TONES = {
-  info: {icon: 'information', color: 'primary', fill: 'surfaceVariant'},
+  info: {icon: 'information', color: 'primary', fill: 'infoSurface'},
   success: {icon: 'check-circle', color: 'success', fill: 'successSurface'},
   warning: {icon: 'alert', color: 'warning', fill: 'warningSurface'},
   error: {icon: 'alert-circle', color: 'error', fill: 'errorSurface'},
@@ -39,17 +42,24 @@ export function Banner({
   return (
     <View style={[styles.banner, {backgroundColor: colors[fill]}]}>
       <Icon name={icon} color={color} />
-      <View
-        accessible
-        role={tone === 'error' ? 'alert' : 'status'}
-        aria-live="polite"
-        style={styles.text}>
-        {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
-        <AppText variant={title ? 'caption' : 'body'}>{message}</AppText>
+      <View style={styles.body}>
+        <View
+          accessible
+          role={tone === 'error' ? 'alert' : 'status'}
+          aria-live="polite"
+          style={styles.text}>
+          {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
+          <AppText variant={title ? 'caption' : 'body'}>{message}</AppText>
+        </View>
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            size="pill"
+            style={styles.action}
+          />
+        )}
       </View>
-      {action && (
-        <Button {...action} variant="text" size="pill" style={styles.action} />
-      )}
     </View>
   );
 }
@@ -62,6 +72,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
-  text: {flex: 1, paddingVertical: spacing.md},
-  action: {maxWidth: '40%', paddingHorizontal: spacing.xs},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  text: {flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: spacing.md},
+  action: {maxWidth: '100%', paddingHorizontal: spacing.xs},
 });

@@ -27,7 +27,9 @@ export function EmptyState({
 }: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.illustration}>{illustration}</View>
+      {illustration ? (
+        <View style={styles.illustration}>{illustration}</View>
+      ) : null}
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="section">
           {title}
@@ -67,5 +69,9 @@ export function ErrorState({onRetry, ...text}: ErrorStateProps): ReactElement {
 const styles = StyleSheet.create({
   card: {gap: spacing.md, paddingVertical: spacing.screen},
   illustration: {alignItems: 'center'},
-  text: {gap: spacing.xs, paddingHorizontal: spacing.xs},
+  text: {
+    gap: spacing.xs,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

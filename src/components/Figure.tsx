@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../theme/colors';
-import {radius, spacing} from '../theme/tokens';
+import {spacing} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Skeleton} from './Skeleton';
+
+const TILE_ICON_SIZE = 20;
 
 interface FigureProps {
   value: string;
@@ -39,7 +41,9 @@ export function FigureTile({
 }: FigureTileProps): ReactElement {
   return (
     <Card style={styles.tile}>
-      <Icon name={icon} size={20} color={iconColor} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={TILE_ICON_SIZE} color={iconColor} />
+      </View>
       <View style={styles.row}>
         <Figure {...figure} />
       </View>
@@ -51,15 +55,15 @@ export function FigureTile({
 export function FigureTileSkeleton(): ReactElement {
   return (
     <Card style={[styles.tile, styles.skeleton]}>
-      <Skeleton width={20} height={20} borderRadius={radius.full} />
-      <Skeleton width="45%" height={20} />
-      <Skeleton width="30%" height={12} />
+      <Skeleton width="50%" height={26} />
+      <Skeleton width="70%" height={14} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   figure: {flex: 1, alignItems: 'center'},
+  icon: {height: TILE_ICON_SIZE, justifyContent: 'center'},
   row: {flexDirection: 'row', alignSelf: 'stretch'},
   tile: {
     flex: 1,
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  skeleton: {gap: 6},
+  skeleton: {gap: spacing.sm, paddingVertical: spacing.lg},
 });

@@ -49,5 +49,5 @@ export function ModalCard({onDismiss, children}: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: {marginHorizontal: spacing.xl, borderRadius: radius.lg},
+  card: {marginHorizontal: spacing.screen, borderRadius: radius.lg},
 });

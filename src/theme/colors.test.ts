@@ -9,6 +9,7 @@ const BACKGROUNDS: ColorName[] = [
   'surfaceVariant',
 ];
 const BANNER_FILLS: ColorName[] = [
+  'infoSurface',
   'successSurface',
   'warningSurface',
   'errorSurface',

@@ -33,6 +33,7 @@ export const lightColors = {
   textSecondary: '#4F5F78',
   divider: '#E2E6E9',
   outline: '#7C8BA1',
+  infoSurface: '#DFEBFF',
   success: '#22734A',
   successSurface: '#DFF3E7',
   /** For text and icons. `stop` is the fill behind `onStop`. */
@@ -66,6 +67,7 @@ export const darkColors: Colors = {
   textSecondary: '#A9BAD1',
   divider: '#2A3C56',
   outline: '#6B7F9C',
+  infoSurface: '#1E3350',
   success: '#6FD69B',
   successSurface: '#143A2C',
   error: '#FF9B94',

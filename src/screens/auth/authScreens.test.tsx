@@ -24,12 +24,17 @@ async function openFromWelcome(action) {
 const queryHomeTab = () => screen.queryByRole('tab', {name: 'Home'});
 
 describe('Welcome', () => {
-  test('a failure to create the guest is shown, and a retry works', async () => {
+  test('a failure to create the guest is shown', async () => {
     const app = await renderApp();
     app.phone.storage.shouldFailWrites = true;
     await app.tap('Continue as guest');
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+  });
 
+  test('a retry after that failure leads to Home', async () => {
+    const app = await renderApp();
+    app.phone.storage.shouldFailWrites = true;
+    await app.tap('Continue as guest');
     app.phone.storage.shouldFailWrites = false;
     await app.tap('Continue as guest');
     expect(queryHomeTab()).toBeOnTheScreen();
@@ -52,14 +57,19 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(SAM.email);
   });
 
-  test('an unreachable server is explained, and a retry works', async () => {
-    const {submit, server, tap} = await openFromWelcome('Sign in');
+  test('an unreachable server is explained', async () => {
+    const {submit, server} = await openFromWelcome('Sign in');
     server.isOffline = true;
     await submit(SAM);
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Check your connection/,
     );
+  });
 
+  test('a retry after a failed request needs no retyping', async () => {
+    const {submit, server, tap} = await openFromWelcome('Sign in');
+    server.isOffline = true;
+    await submit(SAM);
     server.isOffline = false;
     await tap('Sign in');
     expect(queryHomeTab()).toBeOnTheScreen();
@@ -126,11 +136,15 @@ describe('Create account', () => {
     expect(server.requests).toEqual([]);
   });
 
-  test('a taken address is an inline error, and carries over to Sign in', async () => {
-    const {submit, tap} = await openFromWelcome('Create account');
+  test('a taken address is an inline error', async () => {
+    const {submit} = await openFromWelcome('Create account');
     await submit(SAM);
     expect(screen.getByRole('alert')).toHaveTextContent(/already exists/);
+  });
 
+  test('the typed address carries over to Sign in', async () => {
+    const {fill, tap} = await openFromWelcome('Create account');
+    await fill('E-mail', SAM.email);
     await tap('Sign in');
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(SAM.email);
   });

@@ -26,7 +26,7 @@ export function HistoryPlaceholder({
   if (isError) {
     return (
       <ErrorState
-        title="Couldn't load your history"
+        title="Couldn’t load your history"
         message="Your workouts are still saved on this phone."
         onRetry={onRetry}
       />
@@ -60,7 +60,7 @@ export function HistoryPlaceholder({
     <EmptyState
       illustration={<PadIllustration width={200} />}
       title="No workouts yet"
-      message="Every workout of a minute or more is saved here.">
+      message="Workouts of a minute or more appear here.">
       <Button
         label="Start your first workout"
         onPress={() => navigation.navigate('Tabs', {screen: 'Home'})}

@@ -22,7 +22,7 @@ interface Props {
   history: PeriodHistory;
   profile: UserProfile;
   today: LocalDate;
-  onTurnPage: (direction: -1 | 1) => void;
+  onShiftPeriod: (direction: -1 | 1) => void;
   onSelectDate: (date: LocalDate) => void;
 }
 
@@ -31,7 +31,7 @@ export function PeriodCard({
   history,
   profile,
   today,
-  onTurnPage,
+  onShiftPeriod,
   onSelectDate,
 }: Props): ReactElement {
   const {period, days, previousDays} = history;
@@ -45,7 +45,11 @@ export function PeriodCard({
   return (
     <Card style={styles.card}>
       <View style={styles.pager}>
-        <PeriodPager period={period} today={today} onTurnPage={onTurnPage} />
+        <PeriodPager
+          period={period}
+          today={today}
+          onShiftPeriod={onShiftPeriod}
+        />
       </View>
       <View>
         <View accessible style={styles.steps}>
@@ -69,7 +73,7 @@ export function PeriodCard({
         onSelectDate={onSelectDate}
       />
       <Divider bold />
-      <View style={styles.row}>
+      <View style={styles.figures}>
         <Figure
           value={formatDistance(totals.distanceM, profile.units)}
           label={profile.units}
@@ -93,7 +97,7 @@ function Comparison({
   const trendIcon = isIncrease ? 'trending-up' : 'trending-down';
   const change = `${formatInteger(Math.abs(changePercent))}% ${isIncrease ? 'more' : 'fewer'}${kind === 'day' ? '' : ' a day'} than`;
   return (
-    <View style={styles.row}>
+    <View style={styles.comparison}>
       <Icon
         name={changePercent === 0 ? 'trending-neutral' : trendIcon}
         size={16}
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  figures: {flexDirection: 'row', gap: spacing.xs},
+  comparison: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   fill: {flex: 1},
 });

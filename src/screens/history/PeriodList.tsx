@@ -47,7 +47,7 @@ export function PeriodList({
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [period.from, period.to]);
 
-  function turnPage(direction: -1 | 1): void {
+  function selectAdjacentPeriod(direction: -1 | 1): void {
     const {kind, to} = shiftPeriod(period, direction);
     onSelect({kind, date: to < today ? to : undefined});
   }
@@ -59,7 +59,7 @@ export function PeriodList({
         history={history}
         profile={profile}
         today={today}
-        onTurnPage={turnPage}
+        onShiftPeriod={selectAdjacentPeriod}
         onSelectDate={date => onSelect({kind: 'day', date})}
       />
     </View>
@@ -76,7 +76,11 @@ export function PeriodList({
       contentContainerStyle={useScreenContentStyle()}
       ListHeaderComponent={
         isError ? (
-          <PeriodPager period={period} today={today} onTurnPage={turnPage} />
+          <PeriodPager
+            period={period}
+            today={today}
+            onShiftPeriod={selectAdjacentPeriod}
+          />
         ) : (
           header
         )

@@ -8,16 +8,20 @@ import {formatPeriod, type Period} from '../../domain/periods';
 interface Props {
   period: Period;
   today: LocalDate;
-  onTurnPage: (direction: -1 | 1) => void;
+  onShiftPeriod: (direction: -1 | 1) => void;
 }
 
-export function PeriodPager({period, today, onTurnPage}: Props): ReactElement {
+export function PeriodPager({
+  period,
+  today,
+  onShiftPeriod,
+}: Props): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
         label={`Previous ${period.kind}`}
-        onPress={() => onTurnPage(-1)}
+        onPress={() => onShiftPeriod(-1)}
       />
       <AppText
         isCentered
@@ -30,7 +34,7 @@ export function PeriodPager({period, today, onTurnPage}: Props): ReactElement {
         icon="chevron-right"
         label={`Next ${period.kind}`}
         disabled={period.to >= today}
-        onPress={() => onTurnPage(1)}
+        onPress={() => onShiftPeriod(1)}
       />
     </View>
   );

@@ -41,7 +41,7 @@ function Records({profile: {id, units}}: {profile: UserProfile}): ReactElement {
   if (isError) {
     return (
       <ErrorState
-        title="Couldn't load your records"
+        title="Couldn’t load your records"
         message="Your workouts are still saved on this phone."
         onRetry={refetch}
       />
@@ -74,7 +74,7 @@ function Records({profile: {id, units}}: {profile: UserProfile}): ReactElement {
           label="steps in total"
         />
         <FigureTile
-          icon="map-marker-distance"
+          icon="route"
           value={formatDistance(summary.totalDistanceM, units)}
           label={`${units} in total`}
         />
@@ -134,7 +134,7 @@ function BestDays({
         )}
         {renderRecord(
           'Furthest',
-          'map-marker-distance',
+          'route',
           summary.mostDistanceM,
           value => `${formatDistance(value, units)} ${units}`,
         )}

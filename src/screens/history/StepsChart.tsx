@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
+import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {useLayoutWidth} from '../../components/useLayoutWidth';
@@ -9,11 +10,12 @@ import {radius, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 
 const PLOT_HEIGHT = 104;
-
 const LABEL_HEIGHT = 24;
 const LABEL_WIDTH = 44;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.72;
+const GOAL_LINE = {thickness: 1.5, dashWidth: 4, dashGap: 3};
+const LEGEND_LINE_WIDTH = 18;
 
 interface Bar {
   steps: number;
@@ -38,11 +40,7 @@ export function StepsChart({caption, bars, goalSteps}: Props): ReactElement {
         <AppText variant="label" color="textSecondary">
           {caption}
         </AppText>
-        {goalSteps !== undefined && (
-          <AppText variant="label" color="textSecondary">
-            Goal {formatInteger(goalSteps)}
-          </AppText>
-        )}
+        {goalSteps !== undefined && <GoalLegend goalSteps={goalSteps} />}
       </View>
       <View onLayout={onLayout} style={styles.chart}>
         {width > 0 && <Plot bars={bars} goalSteps={goalSteps} width={width} />}
@@ -50,6 +48,26 @@ export function StepsChart({caption, bars, goalSteps}: Props): ReactElement {
           <Column key={index} {...bar} />
         ))}
       </View>
+    </View>
+  );
+}
+
+function GoalLegend({goalSteps}: {goalSteps: number}): ReactElement {
+  const colors = useColors();
+  const {thickness, dashWidth, dashGap} = GOAL_LINE;
+  return (
+    <View style={styles.legend}>
+      <Svg width={LEGEND_LINE_WIDTH} height={thickness}>
+        <Path
+          d={`M0 ${thickness / 2}H${LEGEND_LINE_WIDTH}`}
+          stroke={colors.minutes}
+          strokeWidth={thickness}
+          strokeDasharray={[dashWidth, dashGap]}
+        />
+      </Svg>
+      <AppText variant="label" color="textSecondary">
+        Goal {formatInteger(goalSteps)}
+      </AppText>
     </View>
   );
 }
@@ -100,10 +118,8 @@ function Plot({
         showReferenceLine1={goalSteps !== undefined}
         referenceLine1Position={goalSteps}
         referenceLine1Config={{
+          ...GOAL_LINE,
           color: colors.minutes,
-          thickness: 1.5,
-          dashWidth: 4,
-          dashGap: 3,
           width: width - gap,
         }}
       />
@@ -142,10 +158,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  legend: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   chart: {
     flexDirection: 'row',
     height: PLOT_HEIGHT + LABEL_HEIGHT,
-    marginTop: spacing.sm,
+    marginTop: spacing.lg,
   },
   plot: {...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none'},
   column: {flex: 1},

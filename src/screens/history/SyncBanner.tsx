@@ -17,8 +17,8 @@ export function SyncBanner(): ReactElement | null {
     return (
       <Banner
         icon="cloud-off-outline"
-        title="You're offline"
-        message={`${changes} will be backed up when you're back online.`}
+        title="You’re offline"
+        message={`${changes} will be backed up when you’re back online.`}
       />
     );
   }

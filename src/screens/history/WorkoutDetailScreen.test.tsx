@@ -71,7 +71,7 @@ describe('Delete', () => {
     await app.tap('Delete');
     await app.tap('Delete workout');
     expect(
-      screen.getByText("Couldn't delete the workout. Try again."),
+      screen.getByText('Couldn’t delete the workout. Try again.'),
     ).toBeOnTheScreen();
   });
 });

@@ -90,7 +90,7 @@ function WorkoutDetail({profile, workoutKey, onClose}: Props): ReactElement {
       <ExportTcxButton workout={workout} />
       <Button
         label="Delete"
-        icon="delete-outline"
+        icon="trash-can-outline"
         variant="dangerText"
         onPress={() => setIsConfirming(true)}
       />
@@ -122,7 +122,7 @@ function Placeholder({
   if (isError) {
     return (
       <ErrorState
-        title="Couldn't load this workout"
+        title="Couldn’t load this workout"
         message="It is still saved on this phone."
         onRetry={onRetry}
       />
@@ -130,7 +130,7 @@ function Placeholder({
   }
   return isMissing ? (
     <EmptyState
-      icon="delete-outline"
+      icon="trash-can-outline"
       title="This workout was deleted"
       message="It is no longer in your history.">
       <Button label="Back to History" onPress={onClose} />
@@ -161,7 +161,7 @@ function DeleteDialog({
       title="Delete this workout?"
       message={
         profile.isGuest
-          ? "It will be removed from your history and from that day's totals."
+          ? 'It will be removed from your history and from that day’s totals.'
           : 'It will be removed from your history on all your phones. You keep the points it earned.'
       }
       confirmLabel="Delete workout"
@@ -171,7 +171,7 @@ function DeleteDialog({
       {isError && (
         <Banner
           tone="error"
-          message="Couldn't delete the workout. Try again."
+          message="Couldn’t delete the workout. Try again."
         />
       )}
     </ConfirmDialog>

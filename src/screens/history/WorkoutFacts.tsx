@@ -47,7 +47,7 @@ export function WorkoutFacts({workout, profile}: Props): ReactElement {
       {workout.mode === 'pet' && (
         <Banner
           icon="paw"
-          message="Pet walks don't count towards your daily goal."
+          message="Pet walks don’t count towards your daily goal."
         />
       )}
       <ListGroup>

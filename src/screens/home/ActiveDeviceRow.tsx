@@ -24,10 +24,13 @@ export function ActiveDeviceRow({device, children}: Props): ReactElement {
           {device.name}
         </AppText>
         <View style={styles.status}>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" style={styles.label}>
             {label}
           </AppText>
-          <AppText variant="captionStrong" color={connection.color}>
+          <AppText
+            variant="captionStrong"
+            color={connection.color}
+            style={styles.label}>
             {connection.label}
           </AppText>
         </View>
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
   },
   titles: {flex: 1},
   status: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  label: {flexShrink: 1},
 });

@@ -42,14 +42,20 @@ test('a confirmed removal returns to Profile without the device', async () => {
   expect(screen.getByText('Body and goals')).toBeOnTheScreen();
 });
 
-test('a session disables device changes, also in an open dialog', async () => {
+test('a session disables the removal in an open dialog', async () => {
   const {app, pad} = await renderPlateScreen();
   await app.tap('Remove device');
   pad.pressRemote({cmd: 'start'});
   await app.advance(5000);
-  expect(screen.getByRole('button', {name: 'Remove'})).toBeDisabled();
 
-  await app.tap('Cancel');
+  expect(screen.getByRole('button', {name: 'Remove'})).toBeDisabled();
+});
+
+test('a session disables device changes', async () => {
+  const {app, pad} = await renderPlateScreen();
+  pad.pressRemote({cmd: 'start'});
+  await app.advance(5000);
+
   for (const name of ['Use this device', 'Rename', 'Remove device']) {
     expect(screen.getByRole('button', {name})).toBeDisabled();
   }

@@ -5,7 +5,6 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ChoiceList} from '../../components/ChoiceList';
 import {DiscardGuard} from '../../components/DiscardGuard';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionTitle} from '../../components/SectionTitle';
@@ -17,10 +16,10 @@ import {
 } from '../../domain/reminder';
 import type {RootScreenProps} from '../../navigation/routes';
 import {DayPicker} from './DayPicker';
+import {DeleteButton} from './DeleteButton';
 import {REMINDER_APPEARANCE} from './reminderText';
-import {SubmitDialog} from './SubmitDialog';
 import {TimeField} from './TimeField';
-import {useSaveForm, useSubmission} from './useSaveForm';
+import {useSaveForm} from './useSaveForm';
 
 const KIND_CHOICES = REMINDER_KINDS.map(value => ({
   value,
@@ -57,7 +56,10 @@ export function ReminderScreen({
           title={existing ? 'Edit reminder' : 'New reminder'}
           action={
             existing && (
-              <DeleteReminderButton id={existing.id} onDeleted={finish} />
+              <DeleteButton
+                noun="reminder"
+                onDelete={() => reminders.remove(existing.id).then(finish)}
+              />
             )
           }
         />
@@ -106,39 +108,5 @@ export function ReminderScreen({
         cancelLabel="Keep editing"
       />
     </Screen>
-  );
-}
-
-interface DeleteButtonProps {
-  id: string;
-  onDeleted: () => void;
-}
-
-function DeleteReminderButton({
-  id,
-  onDeleted,
-}: DeleteButtonProps): ReactElement {
-  const {reminders} = useTasks();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const submission = useSubmission(() => reminders.remove(id).then(onDeleted));
-  return (
-    <>
-      <IconButton
-        icon="trash-can-outline"
-        label="Delete reminder"
-        color="error"
-        backgroundColor="surface"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <SubmitDialog
-          isDestructive
-          title="Delete this reminder?"
-          submitLabel="Delete"
-          submission={submission}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }

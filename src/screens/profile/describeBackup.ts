@@ -3,7 +3,7 @@ import {formatCount} from '../../domain/format';
 import type {SyncStatus} from '../../store/syncSlice';
 import type {ColorName} from '../../theme/colors';
 
-export interface BackupAppearance {
+interface BackupAppearance {
   label: string;
   icon: IconName;
   color: ColorName;

@@ -16,7 +16,7 @@ export const REMINDER_APPEARANCE: Record<
     subtitle: 'Skipped once your goal is met',
   },
   device: {
-    icon: 'oil',
+    icon: 'water',
     title: 'Belt care',
     subtitle: 'Only when lubrication is due',
   },

@@ -3,27 +3,44 @@ import {getProfile} from '../../../test/support/profileSteps';
 import {renderApp, renderGuestApp} from '../../../test/support/renderApp';
 import {KG_PER_POUND} from '../../domain/units';
 
-test('the setup saves answered pages, keeps skipped ones and returns to Home', async () => {
+async function renderSetup() {
   const app = await renderGuestApp();
   await app.tap('Set up');
+  return app;
+}
+
+test('Next saves an answer in the chosen units', async () => {
+  const app = await renderSetup();
   await app.tap('Miles');
   await app.tap('Next');
   await app.run(() =>
     fireEvent(screen.getByLabelText('Weight'), 'valueChange', 176),
   );
   await app.tap('Next');
-  await app.tap('Increase stride');
-  await app.tap('Skip');
-  await app.tap('Increase steps');
-  await app.tap('Finish');
 
   expect(getProfile(app)).toMatchObject({
     units: 'mi',
     weightKg: 176 * KG_PER_POUND,
-    strideCm: 70,
-    goalSteps: 6500,
-    goalMinutes: 60,
   });
+});
+
+test('Skip saves nothing', async () => {
+  const app = await renderSetup();
+  await app.tap('Miles');
+  await app.tap('Skip');
+
+  expect(getProfile(app)?.units).toBe('km');
+});
+
+test('Finish saves the goal and returns to Home', async () => {
+  const app = await renderSetup();
+  for (let pageIndex = 0; pageIndex < 3; pageIndex++) {
+    await app.tap('Skip');
+  }
+  await app.tap('Increase steps');
+  await app.tap('Finish');
+
+  expect(getProfile(app)?.goalSteps).toBe(6500);
   expect(screen.getByRole('button', {name: 'Profile'})).toBeOnTheScreen();
 });
 

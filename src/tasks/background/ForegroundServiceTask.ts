@@ -13,8 +13,8 @@ import {selectSession} from '../../store/sessionSlice';
 import type {TaskContext} from '../TaskContext';
 import {createForegroundContent} from './createForegroundContent';
 
-export const RECONNECT_WINDOW_MS = 30 * 60 * 1000;
-export const FIGURES_INTERVAL_MS = 5000;
+const RECONNECT_WINDOW_MS = 30 * 60 * 1000;
+const FIGURES_INTERVAL_MS = 5000;
 
 export type WorkoutControls = Record<ForegroundAction, () => void>;
 

@@ -11,7 +11,7 @@ import type {ScheduledReminder} from '../../services/ReminderScheduler';
 /** Notifee's limit of pending notifications is 50 on Android and 64 on iOS. */
 const MAX_PENDING_COUNT = 48;
 
-export interface ReminderConditions {
+interface ReminderConditions {
   nowMs: number;
   isSessionActive: boolean;
   goalMetDate: LocalDate | null;
