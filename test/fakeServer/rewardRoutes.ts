@@ -12,13 +12,20 @@ import {getBalance, type Account, type Tables} from './Tables';
 function insertRedemption(
   tables: Tables,
   account: Account,
-  {id, rewardId}: NewRedemption,
+  {id, rewardId, expectedCost}: NewRedemption,
 ): Redemption {
   const reward = tables.rewards.find(row => row.id === rewardId);
   if (!reward) {
     throw new Refusal(404, {
       code: 'not_found',
       message: 'This reward is no longer available.',
+    });
+  }
+  if (expectedCost !== undefined && expectedCost !== reward.cost) {
+    throw new Refusal(400, {
+      code: 'invalid_request',
+      message: `The cost has changed to ${reward.cost} points. Nothing was spent.`,
+      field: 'expectedCost',
     });
   }
   if (getBalance(account) < reward.cost) {

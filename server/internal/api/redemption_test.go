@@ -48,6 +48,31 @@ func TestARewardOutOfStockIsRefusedAndCostsNothing(t *testing.T) {
 	assert.Equal(t, 30, user.GetBalance())
 }
 
+func TestARewardWhoseCostDiffersFromTheConfirmedOneIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := registerUserWithPoints(server, 30)
+	body := map[string]any{"id": uuid.NewString(), "rewardId": addReward(server, 20, 1), "expectedCost": 5}
+
+	actual := user.Send(http.MethodPost, "/redemptions", body).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
+
+	assert.Contains(t, actual.Message, "20 points")
+	assert.Equal(t, 30, user.GetBalance())
+}
+
+func TestARetryReturnsItsRedemptionAfterTheCostChanges(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user, rewardID := registerUserWithPoints(server, 30), addReward(server, 5, 2)
+	body := map[string]any{"id": uuid.NewString(), "rewardId": rewardID, "expectedCost": 5}
+	expected := apitest.Decode[contract.RedemptionResult](user.Send(http.MethodPost, "/redemptions", body), http.StatusCreated)
+	server.RequireAdmin("rewards", "edit", rewardID, "-cost", "20")
+
+	actual := apitest.Decode[contract.RedemptionResult](user.Send(http.MethodPost, "/redemptions", body), http.StatusCreated)
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestAnInactiveOrUnknownRewardCannotBeRedeemed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -28,7 +28,8 @@ func (s *Server) ListRedemptions(ctx context.Context, request contract.ListRedem
 
 // CreateRedemption handles POST /redemptions.
 func (s *Server) CreateRedemption(ctx context.Context, request contract.CreateRedemptionRequestObject) (contract.CreateRedemptionResponseObject, error) {
-	redemption, balance, err := s.Rewards.Redeem(ctx, getUser(ctx).ID, request.Body.ID.String(), request.Body.RewardID.String())
+	input := reward.NewRedemption{ID: request.Body.ID.String(), RewardID: request.Body.RewardID.String(), ExpectedCost: request.Body.ExpectedCost}
+	redemption, balance, err := s.Rewards.Redeem(ctx, getUser(ctx).ID, input)
 	if err != nil {
 		return nil, err
 	}

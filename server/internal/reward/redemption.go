@@ -53,23 +53,31 @@ type Redemption struct {
 	CreatedAt      time.Time
 }
 
+// NewRedemption is a request to redeem. The client generates its ID.
+type NewRedemption struct {
+	ID       string
+	RewardID string
+	// ExpectedCost is the cost that the user confirmed. Nil accepts any cost.
+	ExpectedCost *int
+}
+
 // Redeem spends the user's points on one item, and returns the redemption and the remaining balance.
-// Repeating redemptionID spends nothing. It returns NotFound, NotEnoughPoints, OutOfStock or
-// IDConflict.
-func (s *Service) Redeem(ctx context.Context, userID, redemptionID, rewardID string) (redemption Redemption, balance int, err error) {
+// Repeating an ID spends nothing. It returns NotFound, InvalidRequest, NotEnoughPoints, OutOfStock
+// or IDConflict.
+func (s *Service) Redeem(ctx context.Context, userID string, input NewRedemption) (redemption Redemption, balance int, err error) {
 	var isNew bool
 	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if _, err = account.LockUser(tx, userID); err != nil {
 			return err
 		}
-		redemption, err = findRedemption(tx, redemptionID)
+		redemption, err = findRedemption(tx, input.ID)
 		if isNew = errors.Is(err, gorm.ErrRecordNotFound); isNew {
-			redemption, err = insertRedemption(tx, userID, redemptionID, rewardID)
+			redemption, err = insertRedemption(tx, userID, input)
 		}
 		if err != nil {
 			return err
 		}
-		if redemption.UserID != userID || redemption.RewardID != rewardID {
+		if redemption.UserID != userID || redemption.RewardID != input.RewardID {
 			return errRedemptionIDConflict
 		}
 		balance, err = points.GetBalance(tx, userID)
@@ -103,24 +111,27 @@ func (s *Service) ListRedemptions(ctx context.Context, userID, cursor string, li
 	return redemptions, nextCursor, nil
 }
 
-func insertRedemption(tx *gorm.DB, userID, redemptionID, rewardID string) (Redemption, error) {
-	reward, err := lockReward(tx, rewardID)
+func insertRedemption(tx *gorm.DB, userID string, input NewRedemption) (Redemption, error) {
+	reward, err := lockReward(tx, input.RewardID)
 	if err != nil {
 		return Redemption{}, err
 	}
 	if !reward.IsActive {
 		return Redemption{}, errRewardNotFound
 	}
-	if err := points.Record(tx, userID, points.Entry{Amount: -reward.Cost, Reason: points.ReasonRedeem, RefID: redemptionID}); err != nil {
+	if input.ExpectedCost != nil && *input.ExpectedCost != reward.Cost {
+		return Redemption{}, apperror.NewInvalidField("expectedCost", "The cost has changed to "+formatPoints(reward.Cost)+". Nothing was spent.")
+	}
+	if err := points.Record(tx, userID, points.Entry{Amount: -reward.Cost, Reason: points.ReasonRedeem, RefID: input.ID}); err != nil {
 		return Redemption{}, err
 	}
 	if reward.Stock == 0 {
 		return Redemption{}, errOutOfStock
 	}
-	if err := addStock(tx, rewardID, -1); err != nil {
+	if err := addStock(tx, reward.ID, -1); err != nil {
 		return Redemption{}, err
 	}
-	redemption := Redemption{ID: redemptionID, UserID: userID, RewardID: rewardID, RewardTitle: reward.Title, Cost: reward.Cost, State: Pending}
+	redemption := Redemption{ID: input.ID, UserID: userID, RewardID: reward.ID, RewardTitle: reward.Title, Cost: reward.Cost, State: Pending}
 	isInserted, err := database.InsertIfAbsent(tx, &redemption)
 	if err != nil {
 		return Redemption{}, err

@@ -50,7 +50,11 @@ export function Catalogue({userId, header}: Props): ReactElement {
       />
       {offer && (
         <RedeemDialog
-          {...offer}
+          reward={
+            rewards.data?.rewards.find(({id}) => id === offer.reward.id) ??
+            offer.reward
+          }
+          balance={offer.balance}
           userId={userId}
           onClose={() => setOffer(undefined)}
         />

@@ -20,6 +20,15 @@ interface Props {
   onClose: () => void;
 }
 
+/** The cost can exceed the balance when the operator raises it while the dialog is open. */
+function describeCost(cost: number, balance: number): string {
+  const remainder =
+    cost > balance
+      ? `You have ${formatCount(balance, 'point')}.`
+      : `You’ll have ${formatCount(balance - cost, 'point')} left.`;
+  return `It costs ${formatCount(cost, 'point')}. ${remainder}`;
+}
+
 export function RedeemDialog({
   reward,
   balance,
@@ -29,11 +38,11 @@ export function RedeemDialog({
   const navigation = useNavigation();
   const runtime = useRuntime();
   const [redeemer] = useState(
-    () => new RewardRedeemer(runtime, userId, reward),
+    () => new RewardRedeemer(runtime, userId, reward.id),
   );
   const [outcome, setOutcome] = useState<RedemptionOutcome>();
   const {run, isRunning, errorMessage} = useAction(async () => {
-    setOutcome(await redeemer.redeem());
+    setOutcome(await redeemer.redeem(reward.cost));
     runtime.services.haptics.success();
   });
 
@@ -61,7 +70,7 @@ export function RedeemDialog({
   ) : (
     <ConfirmDialog
       title={`Redeem “${reward.title}”?`}
-      message={`It costs ${formatCount(reward.cost, 'point')}. You’ll have ${formatCount(balance - reward.cost, 'point')} left.`}
+      message={describeCost(reward.cost, balance)}
       confirmLabel="Redeem"
       isLoading={isRunning}
       onConfirm={run}

@@ -118,6 +118,29 @@ test('the server’s refusal shows in the dialog and corrects the balance', asyn
   expect(getBalanceCard(20)).toBeOnTheScreen();
 });
 
+test.each([
+  [80, 'It costs 80 points. You’ll have 20 points left.'],
+  [150, 'It costs 150 points. You have 100 points.'],
+])(
+  'an open confirmation follows a change of the cost to %d',
+  async (cost, expected) => {
+    const app = await openCatalogue();
+    await app.tap('Redeem Socks');
+    app.reward.cost = cost;
+    await sendEvent(app, {type: 'rewardsChanged'});
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
+test('a cost that rose unseen is charged only after a second confirmation', async () => {
+  const app = await openCatalogue();
+  app.reward.cost = 80;
+  await redeemSocks(app);
+  expect(getBalance(app.sam)).toBe(100);
+  await app.tap('Redeem');
+  expect(getBalance(app.sam)).toBe(20);
+});
+
 test('a reward without stock is disabled and says so', async () => {
   await openCatalogue(0);
   expect(getRedeemButton()).toBeDisabled();

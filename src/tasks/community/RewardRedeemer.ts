@@ -1,6 +1,5 @@
 import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
-import type {Reward} from '../../api/generated';
 import {toRequestFailure} from '../../api/RequestError';
 import {rewardsApi} from '../../api/rewardsApi';
 import {unwrapMutation} from '../../api/serverApi';
@@ -19,22 +18,24 @@ export class RewardRedeemer {
   constructor(
     private readonly context: TaskContext,
     userId: string,
-    private readonly reward: Reward,
+    private readonly rewardId: string,
   ) {
     this.unconfirmedId = new StoredValue(
       context.services.storage,
-      `${getUserKeyPrefix(userId)}redemptions/${reward.id}`,
+      `${getUserKeyPrefix(userId)}redemptions/${rewardId}`,
       z.string(),
       '',
     );
   }
 
-  async redeem(): Promise<RedemptionOutcome> {
+  /** The server refuses the request if the reward no longer costs `expectedCost`. */
+  async redeem(expectedCost: number): Promise<RedemptionOutcome> {
     const newId = createUuid();
     const id = await this.unconfirmedId.update(storedId => storedId || newId);
     const request = rewardsApi.endpoints.createRedemption.initiate({
       id,
-      rewardId: this.reward.id,
+      rewardId: this.rewardId,
+      expectedCost,
     });
     try {
       await unwrapMutation(this.context.store.dispatch(request));
