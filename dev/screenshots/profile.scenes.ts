@@ -4,6 +4,8 @@ import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {overrideProfile, SCENE_TIME} from './historyData';
 
+const PHOTO_PATH =
+  'ios/Treadle/Images.xcassets/AppIcon.appiconset/icon.png';
 const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh';
 
 async function overrideSyncStatus(
@@ -32,6 +34,13 @@ async function captureDialog(
   await phone.tap('Cancel');
 }
 
+async function addPhoto(phone: Phone): Promise<void> {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Add a photo');
+  await (await chooser).setFiles(PHOTO_PATH);
+  await phone.getControl('Remove photo').waitFor();
+}
+
 async function openWithTwoDevices(
   phone: Phone,
   displayName: string,
@@ -54,6 +63,10 @@ test.beforeEach(({phone}) => {
 test('Profile of a guest', async ({phone}) => {
   await phone.tap('Profile');
   await phone.capture('profile-guest');
+  await phone.tap('Edit profile');
+  await addPhoto(phone);
+  await phone.capture('profile-edit');
+  await phone.tap('Save');
   await phone.tap(/^Daily goal/);
   await phone.fill('Steps', '500');
   await captureDialog(phone, 'Save', 'profile-goal-error');
@@ -68,9 +81,7 @@ test('Profile of a signed-in user', async ({phone}) => {
   await phone.getControl('Edit profile').scrollIntoViewIfNeeded();
   await phone.capture('profile');
   await phone.tap('Edit profile');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Add a photo');
-  await (await chooser).setFiles('src/assets/icon.svg');
+  await addPhoto(phone);
   await captureDialog(phone, 'Save', 'profile-edit-error');
   await scrollTo(phone, /^Treadle \d/);
   await phone.capture('profile-end');

@@ -44,6 +44,26 @@ describe('the image picker', () => {
     });
   });
 
+  test('returns a thumbnail as a data URI', async () => {
+    launchImageLibrary.mockImplementation(async ({includeBase64}) => ({
+      assets: [{uri: 'file:///photo', base64: includeBase64 && 'AAAA'}],
+    }));
+
+    expect(await nativeImagePicker.pickThumbnail()).toBe(
+      'data:image/jpeg;base64,AAAA',
+    );
+  });
+
+  test('rejects a thumbnail that the library did not resize', async () => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [{uri: 'file:///photo', base64: 'A'.repeat(600_001)}],
+    });
+
+    await expect(nativeImagePicker.pickThumbnail()).rejects.toThrow(
+      'thumbnail length 600001',
+    );
+  });
+
   test('resolves to null when cancelled', async () => {
     launchImageLibrary.mockResolvedValue({didCancel: true});
 

@@ -10,8 +10,14 @@ import {spacing} from '../../theme/tokens';
 
 const AVATAR_SIZE = 88;
 
-/** A change of avatar that is not saved yet. */
-export type AvatarEdit = PickedImage | 'remove';
+/**
+ * A change of avatar that is not saved yet: an `image` to upload, or else the
+ * `uri` to store, which is a guest's data URI or is empty for a removal.
+ */
+export interface AvatarEdit {
+  uri: string;
+  image?: PickedImage;
+}
 
 interface Props {
   profile: UserProfile;
@@ -28,13 +34,21 @@ export function AvatarPicker({
 }: Props): ReactElement {
   const {imagePicker} = useServices();
   const [hasFailed, setHasFailed] = useState(false);
-  const imageUrl =
-    edit === 'remove' ? undefined : (edit?.uri ?? profile.avatarUrl);
+  const imageUrl = edit?.uri ?? profile.avatarUrl;
+
+  async function pickEdit(): Promise<AvatarEdit | null> {
+    if (profile.isGuest) {
+      const uri = await imagePicker.pickThumbnail();
+      return uri ? {uri} : null;
+    }
+    const image = await imagePicker.pick();
+    return image && {uri: image.uri, image};
+  }
 
   function pickImage(): void {
     setHasFailed(false);
-    imagePicker.pick().then(
-      image => image && onChange(image),
+    pickEdit().then(
+      picked => picked && onChange(picked),
       () => setHasFailed(true),
     );
   }
@@ -62,7 +76,7 @@ export function AvatarPicker({
               variant="dangerText"
               size="pill"
               isDisabled={isDisabled}
-              onPress={() => onChange('remove')}
+              onPress={() => onChange({uri: ''})}
             />
           ) : null}
         </View>

@@ -14,7 +14,6 @@ interface Props {
   onClose: () => void;
 }
 
-/** A guest has no photo, because a picked file is temporary and only an upload lasts. */
 export function EditProfileDialog({profile, onClose}: Props): ReactElement {
   const {account} = useTasks();
   const [avatarEdit, setAvatarEdit] = useState<AvatarEdit>();
@@ -26,10 +25,10 @@ export function EditProfileDialog({profile, onClose}: Props): ReactElement {
   );
 
   async function save({displayName}: {displayName: string}): Promise<void> {
-    if (avatarEdit === 'remove') {
-      await account.updateProfile({avatarUrl: ''});
+    if (avatarEdit?.image) {
+      await account.uploadAvatar(avatarEdit.image, upload.signal);
     } else if (avatarEdit) {
-      await account.uploadAvatar(avatarEdit, upload.signal);
+      await account.updateProfile({avatarUrl: avatarEdit.uri});
     }
     if (displayName !== profile.displayName) {
       await account.updateProfile({displayName});
@@ -49,24 +48,21 @@ export function EditProfileDialog({profile, onClose}: Props): ReactElement {
       submission={submission}
       isDirty={form.formState.isDirty || avatarEdit !== undefined}
       onClose={cancel}>
-      {!profile.isGuest && (
-        <AvatarPicker
-          profile={profile}
-          edit={avatarEdit}
-          isDisabled={submission.isSubmitting}
-          onChange={setAvatarEdit}
-        />
-      )}
+      <AvatarPicker
+        profile={profile}
+        edit={avatarEdit}
+        isDisabled={submission.isSubmitting}
+        onChange={setAvatarEdit}
+      />
       <TextField
         control={form.control}
         name="displayName"
         label="Display name"
         hint={
           profile.isGuest
-            ? 'With an account you can add a photo too.'
+            ? 'Your name and photo stay on this phone.'
             : 'Other walkers see only your name and photo.'
         }
-        autoFocus={profile.isGuest}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
