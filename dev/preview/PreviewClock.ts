@@ -1,17 +1,9 @@
 import {Mutex} from 'async-mutex';
 import {SimulatedClock} from '../standIns/SimulatedClock';
+import {flushPromises} from './flushPromises';
 
 const OFFSET_KEY = 'preview/clockOffsetMs';
 const TICK_MS = 40;
-
-/** Resolves in a later task, without the minimum delay of a timer. */
-function flushPromises(): Promise<unknown> {
-  const {port1, port2} = new MessageChannel();
-  return new Promise(resolve => {
-    port1.onmessage = resolve;
-    port2.postMessage(null);
-  });
-}
 
 function readOffsetMs(): number {
   return Number(

@@ -1,3 +1,4 @@
+import {clamp} from '../../src/domain/clamp';
 import type {DeviceCommand} from '../../src/domain/device';
 import {createEmitter} from '../../src/domain/subscription';
 import {isVibrationMode, type WorkoutMode} from '../../src/domain/workout';
@@ -151,7 +152,7 @@ export class Machine {
 
   private clampSpeed(speedKmh: number): number {
     const {minSpeedKmh, maxSpeedKmh} = this.model;
-    return Math.min(Math.max(speedKmh, minSpeedKmh), maxSpeedKmh);
+    return clamp(speedKmh, {min: minSpeedKmh, max: maxSpeedKmh});
   }
 
   private scheduleTick(): void {

@@ -52,10 +52,7 @@ export interface DeviceDriver {
 }
 
 /** Decodes the next notification of a stream into the statuses that it completes. */
-export type StatusDecoder = (
-  value: Uint8Array,
-  unit: TargetUnit,
-) => DeviceStatus[];
+type StatusDecoder = (value: Uint8Array, unit: TargetUnit) => DeviceStatus[];
 
 export interface Protocol {
   /** Stored with a saved device, so it never changes. */

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {MAX_METRES_PER_SEC, MAX_SPEED_KMH, MAX_STEPS_PER_SEC} from './counters';
 import {PROFILE_LIMITS} from './profile';
+import {INTENSITY_RANGE} from './session';
 import {
   calculateMinutePoints,
   isOverlapping,
@@ -43,7 +44,11 @@ export const backupWorkoutSchema = fieldsSchema
     durationSec: z.int().min(MIN_WORKOUT_SEC).max(MAX_WORKOUT_SEC),
     calories: z.number().min(0).max(50_000),
     avgSpeedKmh: speedSchema.optional(),
-    intensity: z.int().min(1).max(10).optional(),
+    intensity: z
+      .int()
+      .min(INTENSITY_RANGE.min)
+      .max(INTENSITY_RANGE.max)
+      .optional(),
     speedSamplesKmh: z.array(speedSchema).max(MAX_SPEED_SAMPLE_COUNT),
     goalSteps: z.int().min(goalSteps.min).max(goalSteps.max),
     goalMinutes: z.int().min(goalMinutes.min).max(goalMinutes.max),

@@ -3,10 +3,10 @@ import type {LifetimeSummary} from './records';
 import {convertFromKm} from './units';
 
 export const BADGE_KINDS = ['steps', 'distance', 'streak'] as const;
-export const BADGE_TIERS = ['bronze', 'silver', 'gold'] as const;
+const BADGE_TIERS = ['bronze', 'silver', 'gold'] as const;
 
 export type BadgeKind = (typeof BADGE_KINDS)[number];
-export type BadgeTier = (typeof BADGE_TIERS)[number];
+type BadgeTier = (typeof BADGE_TIERS)[number];
 
 /** `value` and `target` are in steps, in the user's distance unit, or in days. */
 export interface Badge {

@@ -25,7 +25,7 @@ export const capabilitySchema = z.enum([
 export type Capability = z.infer<typeof capabilitySchema>;
 
 /** What a device reports about itself on connection. */
-export const deviceDescriptionSchema = z.object({
+const deviceDescriptionSchema = z.object({
   protocol: z.string(),
   type: z.enum(['pad', 'vibration']),
   model: z.string(),

@@ -14,7 +14,7 @@ export const PROGRAM_LIMITS = {
 
 const {nameLength, segmentCount, segmentSec, speedKmh} = PROGRAM_LIMITS;
 
-export const segmentSchema = z.object({
+const segmentSchema = z.object({
   durationSec: z.int().min(segmentSec.min).max(segmentSec.max),
   /** Clamped to the device's range when the program runs. */
   speedKmh: z.number().min(speedKmh.min).max(speedKmh.max),

@@ -23,7 +23,7 @@ export const lifetimeSummarySchema = z.object({
 });
 
 export type DayRecord = z.infer<typeof dayRecordSchema>;
-export type Streak = z.infer<typeof streakSchema>;
+type Streak = z.infer<typeof streakSchema>;
 export type LifetimeSummary = z.infer<typeof lifetimeSummarySchema>;
 
 export const EMPTY_SUMMARY: LifetimeSummary = {

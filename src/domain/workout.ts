@@ -4,7 +4,7 @@ export const MIN_WORKOUT_SEC = 60;
 export const MAX_WORKOUT_SEC = 12 * 60 * 60;
 export const MAX_SPEED_SAMPLE_COUNT = 60;
 
-export const PAD_MODES = ['manual', 'auto', 'pet'] as const;
+const PAD_MODES = ['manual', 'auto', 'pet'] as const;
 export const VIBRATION_MODES = ['flow', 'tone', 'beat', 'burn'] as const;
 
 export const workoutModeSchema = z.enum([...PAD_MODES, ...VIBRATION_MODES]);

@@ -6,7 +6,7 @@ export interface Permissions {
   requestBluetooth(): Promise<PermissionStatus>;
   /** Opens this app's page in the phone's settings. */
   openAppSettings(): Promise<void>;
-  /** Opens the closest place at which the user can switch Bluetooth on. */
+  /** Opens the settings page that is closest to the Bluetooth switch. */
   openBluetoothSettings(): Promise<void>;
   /** Android only: up to version 11, a scan requires location services. */
   openLocationSettings(): Promise<void>;

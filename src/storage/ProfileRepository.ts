@@ -8,7 +8,7 @@ import {
 } from '../domain/profile';
 import type {KeyValueStore} from '../services/KeyValueStore';
 import {StoredValue} from './StoredValue';
-import {getUserKeyPrefix} from './userKeys';
+import {getProfileKey} from './userKeys';
 
 const recordSchema = z.object({
   /** The server's latest copy, or a guest's defaults. Absent after sign-out. */
@@ -18,10 +18,6 @@ const recordSchema = z.object({
 });
 
 type ProfileRecord = z.infer<typeof recordSchema>;
-
-export function getProfileKey(userId: string): string {
-  return `${getUserKeyPrefix(userId)}profile`;
-}
 
 /** Every user's profile. A returned profile includes the pending changes. */
 export class ProfileRepository {

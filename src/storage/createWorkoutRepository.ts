@@ -6,7 +6,7 @@ import {createEmitter, type Unsubscribe} from '../domain/subscription';
 import type {Workout, WorkoutKey} from '../domain/workout';
 import type {WorkoutPoints} from '../domain/workoutPoints';
 import type {KeyValueStore} from '../services/KeyValueStore';
-import {getUserKeyPrefix} from './userKeys';
+import {getUserKeyPrefix, getWorkoutKeyPrefix} from './userKeys';
 import type {
   AddCause,
   ChangeCause,
@@ -200,7 +200,7 @@ class KeyValueWorkoutRepository implements WorkoutRepository {
     userId: string,
     run: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const prefix = `${getUserKeyPrefix(userId)}workouts/`;
+    const prefix = getWorkoutKeyPrefix(userId);
     return this.mutex.runExclusive(() =>
       this.runTransaction(prefix, run).catch(async error => {
         if (!(error instanceof InvalidValueError)) {

@@ -2,3 +2,11 @@
 export function getUserKeyPrefix(userId: string): string {
   return `user/${userId}/`;
 }
+
+export function getProfileKey(userId: string): string {
+  return `${getUserKeyPrefix(userId)}profile`;
+}
+
+export function getWorkoutKeyPrefix(userId: string): string {
+  return `${getUserKeyPrefix(userId)}workouts/`;
+}

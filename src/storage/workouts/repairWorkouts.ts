@@ -2,12 +2,13 @@ import {z} from 'zod';
 import type {LocalDate} from '../../domain/localDate';
 import {parseJson} from '../../domain/parseJson';
 import {workoutSchema} from '../../domain/workout';
+import {keepValidItems} from '../RepairableValue';
 import {dateIndexTable, dayTable, quarantineTable, type Day} from './tables';
 import type {Transaction} from './Transaction';
 import {WorkoutEditor} from './WorkoutEditor';
 
 const partlyValidDaySchema = z.object({
-  workouts: z.array(workoutSchema.nullable().catch(null)),
+  workouts: keepValidItems(workoutSchema),
 });
 
 /**
@@ -41,14 +42,12 @@ async function readDays(
       transaction.set(quarantineTable, `${date}/${copyCount}`, text);
       invalidDayCount += 1;
     }
-    days.set(date, day ?? recoverDay(text));
+    days.set(
+      date,
+      day ?? parseJson(partlyValidDaySchema, text) ?? {workouts: []},
+    );
   }
   return {days, invalidDayCount};
-}
-
-function recoverDay(text: string): Day {
-  const workouts = parseJson(partlyValidDaySchema, text)?.workouts ?? [];
-  return {workouts: workouts.filter(workout => workout !== null)};
 }
 
 /** The ids whose deletion the server has confirmed. */

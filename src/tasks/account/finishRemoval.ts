@@ -1,5 +1,8 @@
-import {getProfileKey} from '../../storage/ProfileRepository';
-import {getUserKeyPrefix} from '../../storage/userKeys';
+import {
+  getProfileKey,
+  getUserKeyPrefix,
+  getWorkoutKeyPrefix,
+} from '../../storage/userKeys';
 import type {AccountContext} from './AccountContext';
 
 /** Carries out the removal that the account state records, if any. Safe to repeat. */
@@ -27,7 +30,7 @@ async function removeSyncedData(
   userId: string,
 ): Promise<void> {
   const prefix = getUserKeyPrefix(userId);
-  const keptPrefixes = [`${prefix}workouts/`, getProfileKey(userId)];
+  const keptPrefixes = [getWorkoutKeyPrefix(userId), getProfileKey(userId)];
   const keys = (await storage.getAllKeys()).filter(
     key =>
       key.startsWith(prefix) &&

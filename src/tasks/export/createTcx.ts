@@ -1,5 +1,6 @@
 import XmlBuilder from 'fast-xml-builder';
 import {MODE_APPEARANCE} from '../../components/modeAppearance';
+import {clamp} from '../../domain/clamp';
 import type {Workout} from '../../domain/workout';
 
 const TRACKPOINT_INTERVAL_SEC = 5;
@@ -74,7 +75,7 @@ function listTrackpoints(workout: Workout): object[] {
 function sumWeights(weights: number[], position: number): number {
   return weights.reduce(
     (sum, weight, index) =>
-      sum + weight * Math.max(0, Math.min(1, position - index)),
+      sum + weight * clamp(position - index, {min: 0, max: 1}),
     0,
   );
 }

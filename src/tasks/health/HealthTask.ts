@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {calculateBackoffMs} from '../../domain/backoff';
 import type {CancelTimer} from '../../services/Clock';
 import type {Projection} from '../../storage/WorkoutRepository';
 import {updateHealthStatus} from '../../store/healthSlice';
@@ -13,8 +14,7 @@ import {
   type HealthJob,
 } from './healthQueue';
 
-const FIRST_RETRY_DELAY_MS = 10_000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const RETRY_DELAY_RANGE_MS = {min: 10_000, max: 15 * 60_000};
 
 /** Writes recorded walks to the phone's health store, and removes deleted ones. */
 export class HealthTask {
@@ -139,10 +139,7 @@ export class HealthTask {
     if (this.failureCount === 0) {
       crashReporter.recordError('service', error);
     }
-    const delayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
+    const delayMs = calculateBackoffMs(this.failureCount, RETRY_DELAY_RANGE_MS);
     this.failureCount += 1;
     this.cancelRetry = clock.setTimeout(() => this.refresh(), delayMs);
   }

@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {describeError, toRequestFailure} from '../../api/RequestError';
 import {serverApi} from '../../api/serverApi';
+import {calculateBackoffMs} from '../../domain/backoff';
 import type {CancelTimer} from '../../services/Clock';
 import type {ProfileRepository} from '../../storage/ProfileRepository';
 import type {ChangeCause} from '../../storage/WorkoutRepository';
@@ -19,8 +20,7 @@ import {
   uploadWorkouts,
 } from './syncWorkouts';
 
-const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const RETRY_DELAY_RANGE_MS = {min: 5_000, max: 5 * 60_000};
 
 const LOCAL_CAUSES: ChangeCause[] = [
   'record',
@@ -138,10 +138,7 @@ export class SyncTask {
     if (this.failureCount === 0) {
       crashReporter.recordError('sync', error);
     }
-    const delayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
+    const delayMs = calculateBackoffMs(this.failureCount, RETRY_DELAY_RANGE_MS);
     this.failureCount += 1;
     this.cancelRetry = clock.setTimeout(() => this.requestSync(), delayMs);
   }

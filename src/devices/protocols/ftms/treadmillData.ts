@@ -8,9 +8,10 @@ const FLAGS_SIZE = 2;
 const MORE_DATA_FLAG = 0x0001;
 const STEPS_FLAG = 0x2000;
 const UNDEFINED_FLAGS = 0xc000;
+const UNAVAILABLE_INCLINE = 0x7fff;
 const UNAVAILABLE_ENERGY = 0xffff;
 /** FTMS has no checksum, so an impossible speed is the sign of a corrupt frame. */
-const MAX_SPEED_KMH = 30;
+const MAX_PLAUSIBLE_SPEED_KMH = 30;
 
 interface FieldLayout {
   bit: number;
@@ -44,7 +45,7 @@ const FIELD_LAYOUTS: FieldLayout[] = [
 
 function readIncline(bytes: Uint8Array, offset: number): Fields {
   const incline = readIntLE(bytes, offset, 2);
-  return incline === 0x7fff ? {} : {inclinePercent: incline / 10};
+  return incline === UNAVAILABLE_INCLINE ? {} : {inclinePercent: incline / 10};
 }
 
 function readEnergy(bytes: Uint8Array, offset: number): Fields {
@@ -89,7 +90,9 @@ function decodeFragment(bytes: Uint8Array): Fields | undefined {
     readFields(bytes, hasSpeed, 2) ??
     // Some firmware sets More Data and still includes the speed.
     readFields(bytes, true, 1);
-  return (fields?.speedKmh ?? 0) <= MAX_SPEED_KMH ? fields : undefined;
+  return (fields?.speedKmh ?? 0) <= MAX_PLAUSIBLE_SPEED_KMH
+    ? fields
+    : undefined;
 }
 
 /** Returns a decoder that merges fragments until one carries the speed. */

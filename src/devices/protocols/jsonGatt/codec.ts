@@ -1,6 +1,8 @@
 import {Buffer} from 'buffer';
 import {z} from 'zod';
+import {MAX_SPEED_KMH} from '../../../domain/counters';
 import {capabilitySchema, type DeviceCommand} from '../../../domain/device';
+import {parseJson} from '../../../domain/parseJson';
 import {workoutModeSchema} from '../../../domain/workout';
 
 export const SERVICE_UUID = '7e4d0001-5a1c-4b8e-9d63-2f0c8a71b5e4';
@@ -10,7 +12,7 @@ export const STATUS_UUID = '7e4d0004-5a1c-4b8e-9d63-2f0c8a71b5e4';
 
 const MAX_MESSAGE_SIZE = 512;
 
-const speedSchema = z.number().min(0).max(25);
+const speedSchema = z.number().min(0).max(MAX_SPEED_KMH);
 const counterSchema = z.number().min(0).max(1e8).optional();
 
 const capabilitiesSchema = z
@@ -64,14 +66,9 @@ function decodeMessage<Message>(
   value: Uint8Array,
   schema: z.ZodType<Message>,
 ): Message | undefined {
-  if (value.length > MAX_MESSAGE_SIZE) {
-    return undefined;
-  }
-  try {
-    return schema.parse(JSON.parse(Buffer.from(value).toString('utf8')));
-  } catch {
-    return undefined;
-  }
+  return value.length > MAX_MESSAGE_SIZE
+    ? undefined
+    : parseJson(schema, Buffer.from(value).toString('utf8'));
 }
 
 export function decodeCapabilities(

@@ -46,7 +46,7 @@ export interface Settings {
   isImperial: boolean;
 }
 
-export interface StatusMessage {
+interface StatusMessage {
   type: 'status';
   status: DeviceStatus;
   mode?: Mode;
