@@ -1,5 +1,5 @@
 import {
-  createAccountFixture,
+  createSignedInFixture,
   createWalks,
   PRIYA,
 } from '../../test/support/AccountPhone';
@@ -23,32 +23,28 @@ beforeEach(() => {
 });
 
 test('an upload refetches the points', async () => {
-  const {phone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone} = await createSignedInFixture();
   await phone.store.dispatch(getTestPoints.initiate());
   await phone.record(createWalks(1));
   expect(selectPoints(phone).data.balance).toBe(45);
 });
 
 test('a query without a connection fails as unreachable', async () => {
-  const {phone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone} = await createSignedInFixture();
   await phone.setOnline(false);
   const actual = await phone.store.dispatch(getTestPoints.initiate());
   expect(actual.error).toMatchObject({kind: 'unreachable'});
 });
 
 test('a response that does not match its schema is a fault', async () => {
-  const {phone, server} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, server} = await createSignedInFixture();
   server.refusal = {status: 200, body: {balance: 'many'}};
   const actual = await phone.store.dispatch(getTestPoints.initiate());
   expect(actual.error).toMatchObject({kind: 'fault'});
 });
 
 test('the next user sees nothing of the cache', async () => {
-  const {phone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone} = await createSignedInFixture();
   await phone.store.dispatch(getTestPoints.initiate());
   await phone.account.signOut();
   await phone.signIn(PRIYA);
@@ -56,8 +52,7 @@ test('the next user sees nothing of the cache', async () => {
 });
 
 test('a response that arrives after a switch never reaches the next user', async () => {
-  const {phone, server, clock} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, server, clock} = await createSignedInFixture();
   await phone.record(createWalks(1));
   server.delayMs = 5000;
   void phone.store.dispatch(getTestPoints.initiate());

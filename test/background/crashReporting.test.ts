@@ -1,4 +1,4 @@
-import {launchRuntime} from './launchRuntime';
+import {launchRuntime} from '../support/launchRuntime';
 
 async function launchSignedIn() {
   const app = await launchRuntime();

@@ -1,7 +1,7 @@
 import {selectActiveDevice} from '../../src/store/devicesSlice';
 import {selectLastEnded, selectSession} from '../../src/store/sessionSlice';
 import {FAKE_PLATE} from '../support/FakeDevice';
-import {launchRuntime, MINUTE_MS} from './launchRuntime';
+import {launchRuntime, MINUTE_MS} from '../support/launchRuntime';
 
 async function launchWithDevice(description = {}) {
   const app = await launchRuntime();

@@ -1,6 +1,7 @@
 import {createSampleWorkout} from '../../dev/sampleWorkouts';
 import {selectProfile} from '../../src/store/accountSlice';
-import {createPhone, launchRuntime, MINUTE_MS} from './launchRuntime';
+import {createFakeServices} from '../support/createFakeServices';
+import {launchRuntime, MINUTE_MS} from '../support/launchRuntime';
 
 /** The guest's goal is 10 minutes. */
 async function launchWithPad() {
@@ -180,7 +181,7 @@ describe('a workout notification', () => {
 });
 
 test('the permission is requested after the first pairing, and not at launch or after the second', async () => {
-  const phone = createPhone();
+  const phone = createFakeServices();
   Object.assign(phone.reminders, {
     permissionStatus: 'denied',
     promptResult: 'denied',

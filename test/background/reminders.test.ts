@@ -1,44 +1,15 @@
-import {format} from 'date-fns';
 import {createSampleWorkout} from '../../dev/sampleWorkouts';
-import {MAX_REMINDER_COUNT} from '../../src/domain/reminder';
 import {selectProfile} from '../../src/store/accountSlice';
-import {
-  selectAreNotificationsOff,
-  selectHaveRemindersFailed,
-  selectReminders,
-} from '../../src/store/remindersSlice';
-import {createPhone, launchRuntime, MINUTE_MS} from './launchRuntime';
+import {selectReminders} from '../../src/store/remindersSlice';
+import {createFakeServices} from '../support/createFakeServices';
+import {MINUTE_MS} from '../support/launchRuntime';
+import {createReminder, launchReminders} from './launchReminders';
 
 const ANDROID_PENDING_LIMIT = 50;
 
-/** Daily at 18:00. The test clock starts on Thursday at 09:00. */
-function createReminder(kind, changes = {}) {
-  return {
-    id: kind,
-    kind,
-    time: '18:00',
-    days: [0, 1, 2, 3, 4, 5, 6],
-    enabled: true,
-    ...changes,
-  };
-}
-
-async function launch(phone = createPhone()) {
-  const app = await launchRuntime(phone);
-  const getNextTime = id => {
-    const timeMs = phone.reminders.scheduled.get(id)?.occurrenceTimesMs[0];
-    return timeMs && format(timeMs, 'EEE HH:mm');
-  };
-  const returnToApp = () => {
-    phone.lifecycle.setForeground(true);
-    return app.advance(0);
-  };
-  return {...app, reminders: app.tasks.reminders, getNextTime, returnToApp};
-}
-
 describe('scheduling', () => {
   test('reminders are off by default', async () => {
-    const {phone, store} = await launch();
+    const {phone, store} = await launchReminders();
 
     expect(
       selectReminders(store.getState()).map(({enabled}) => enabled),
@@ -47,7 +18,7 @@ describe('scheduling', () => {
   });
 
   test('a reminder is scheduled for its time and days', async () => {
-    const {reminders, getNextTime} = await launch();
+    const {reminders, getNextTime} = await launchReminders();
 
     await reminders.save(createReminder('move', {time: '07:30', days: [1]}));
 
@@ -55,7 +26,7 @@ describe('scheduling', () => {
   });
 
   test('a disabled reminder is cancelled', async () => {
-    const {phone, reminders} = await launch();
+    const {phone, reminders} = await launchReminders();
     await reminders.save(createReminder('move'));
 
     await reminders.save(createReminder('move', {enabled: false}));
@@ -64,7 +35,7 @@ describe('scheduling', () => {
   });
 
   test('a removed reminder is cancelled and leaves the list', async () => {
-    const {phone, store, reminders} = await launch();
+    const {phone, store, reminders} = await launchReminders();
     await reminders.save(createReminder('move'));
 
     await reminders.remove('move');
@@ -77,11 +48,11 @@ describe('scheduling', () => {
   });
 
   test('a stored reminder is scheduled again at the next launch', async () => {
-    const first = await launch();
+    const first = await launchReminders();
     await first.reminders.save(createReminder('move'));
 
-    const {getNextTime} = await launch({
-      ...createPhone(),
+    const {getNextTime} = await launchReminders({
+      ...createFakeServices(),
       storage: first.phone.storage,
     });
 
@@ -89,7 +60,8 @@ describe('scheduling', () => {
   });
 
   test('returning to the app replaces the occurrences that have passed', async () => {
-    const {reminders, advance, returnToApp, getNextTime} = await launch();
+    const {reminders, advance, returnToApp, getNextTime} =
+      await launchReminders();
     await reminders.save(createReminder('move'));
     await advance(48 * 60 * MINUTE_MS);
 
@@ -99,7 +71,7 @@ describe('scheduling', () => {
   });
 
   test('an unchanged reminder is not scheduled again', async () => {
-    const {phone, reminders, returnToApp} = await launch();
+    const {phone, reminders, returnToApp} = await launchReminders();
     await reminders.save(createReminder('move'));
     const schedule = jest.spyOn(phone.reminders, 'schedule');
 
@@ -109,7 +81,7 @@ describe('scheduling', () => {
   });
 
   test("pending notifications stay within Android's limit at every step", async () => {
-    const {phone, reminders} = await launch();
+    const {phone, reminders} = await launchReminders();
     const pendingCounts = [];
     jest
       .spyOn(phone.reminders, 'schedule')
@@ -133,7 +105,7 @@ describe('scheduling', () => {
   });
 
   test("no reminder fires after the guest's data is erased", async () => {
-    const {phone, tasks, reminders, advance} = await launch();
+    const {phone, tasks, reminders, advance} = await launchReminders();
     await reminders.save(createReminder('move'));
 
     await tasks.account.eraseGuestData();
@@ -145,7 +117,7 @@ describe('scheduling', () => {
 
 describe('skipping', () => {
   test('a move reminder is skipped during a session and returns after it', async () => {
-    const {reminders, pair, walk, stop, getNextTime} = await launch();
+    const {reminders, pair, walk, stop, getNextTime} = await launchReminders();
     await reminders.save(createReminder('move'));
     await pair();
 
@@ -157,7 +129,8 @@ describe('skipping', () => {
   });
 
   test("today's goal reminder is skipped once a running walk meets the goal", async () => {
-    const {tasks, reminders, pair, walk, advance, getNextTime} = await launch();
+    const {tasks, reminders, pair, walk, advance, getNextTime} =
+      await launchReminders();
     await tasks.account.updateProfile({goalMinutes: 10});
     await reminders.save(createReminder('goal'));
     await pair();
@@ -170,7 +143,8 @@ describe('skipping', () => {
   });
 
   test('the goal reminder returns when the workout that met the goal is deleted', async () => {
-    const {store, workouts, reminders, advance, getNextTime} = await launch();
+    const {store, workouts, reminders, advance, getNextTime} =
+      await launchReminders();
     const userId = selectProfile(store.getState()).id;
     const workout = createSampleWorkout({durationSec: 3600});
     await reminders.save(createReminder('goal'));
@@ -185,7 +159,7 @@ describe('skipping', () => {
   });
 
   test('a device reminder is scheduled only while belt care is due', async () => {
-    const {phone, reminders, advance} = await launch();
+    const {phone, reminders, advance} = await launchReminders();
     await reminders.save(createReminder('device'));
     expect(phone.reminders.scheduled.size).toBe(0);
 
@@ -198,113 +172,5 @@ describe('skipping', () => {
     reminders.setBeltCareDue([]);
     await advance(0);
     expect(phone.reminders.scheduled.size).toBe(0);
-  });
-});
-
-describe('the permission', () => {
-  const launchWithPermission = (permissionStatus, promptResult) => {
-    const phone = createPhone();
-    Object.assign(phone.reminders, {permissionStatus, promptResult});
-    return launch(phone);
-  };
-
-  test('is requested when a reminder is enabled', async () => {
-    const {reminders, getNextTime} = await launchWithPermission(
-      'denied',
-      'granted',
-    );
-
-    await reminders.save(createReminder('move'));
-
-    expect(getNextTime('move')).toBe('Thu 18:00');
-  });
-
-  test('when refused, leaves the reminder saved and notifications off', async () => {
-    const {store, reminders} = await launchWithPermission('denied', 'blocked');
-
-    await reminders.save(createReminder('move'));
-
-    expect(selectReminders(store.getState())[0].enabled).toBe(true);
-    expect(selectAreNotificationsOff(store.getState())).toBe(true);
-  });
-
-  test("when blocked, is changed in the phone's settings", async () => {
-    const {phone, reminders} = await launchWithPermission('blocked', 'blocked');
-
-    await reminders.allowNotifications();
-
-    expect(phone.permissions.openedSettings).toEqual(['app']);
-  });
-
-  test('is checked again on return to the app', async () => {
-    const {phone, store, reminders, returnToApp, getNextTime} =
-      await launchWithPermission('blocked', 'blocked');
-    await reminders.save(createReminder('move'));
-    phone.reminders.permissionStatus = 'granted';
-
-    await returnToApp();
-
-    expect(selectAreNotificationsOff(store.getState())).toBe(false);
-    expect(getNextTime('move')).toBe('Thu 18:00');
-  });
-});
-
-describe('failures', () => {
-  test('a reminder without a day is refused with the cause', async () => {
-    const {reminders} = await launch();
-
-    await expect(
-      reminders.save(createReminder('move', {days: []})),
-    ).rejects.toThrow('Choose at least one day');
-  });
-
-  test('a reminder beyond the limit is refused with the cause', async () => {
-    const {store, reminders} = await launch();
-    const addReminder = () =>
-      reminders.save(
-        createReminder('move', {
-          id: `extra-${selectReminders(store.getState()).length}`,
-        }),
-      );
-    while (selectReminders(store.getState()).length < MAX_REMINDER_COUNT) {
-      await addReminder();
-    }
-
-    await expect(addReminder()).rejects.toThrow('up to 12 reminders');
-  });
-
-  test('a failed write rejects and keeps the previous reminder', async () => {
-    const {phone, store, reminders} = await launch();
-    phone.storage.shouldFailWrites = true;
-
-    await expect(reminders.save(createReminder('move'))).rejects.toThrow(
-      'storage write failed',
-    );
-
-    expect(selectReminders(store.getState())[0].enabled).toBe(false);
-  });
-
-  test('an invalid stored reminder is dropped, and the others still fire', async () => {
-    const phone = createPhone();
-    await phone.storage.setMany({
-      reminders: JSON.stringify([{id: 'truncated'}, createReminder('move')]),
-    });
-
-    const {getNextTime} = await launch(phone);
-
-    expect(getNextTime('move')).toBe('Thu 18:00');
-  });
-
-  test('a scheduling failure is shown, and retried on return to the app', async () => {
-    const {phone, store, reminders, returnToApp, getNextTime} = await launch();
-    phone.reminders.shouldFail = true;
-    await reminders.save(createReminder('move'));
-    expect(selectHaveRemindersFailed(store.getState())).toBe(true);
-
-    phone.reminders.shouldFail = false;
-    await returnToApp();
-
-    expect(selectHaveRemindersFailed(store.getState())).toBe(false);
-    expect(getNextTime('move')).toBe('Thu 18:00');
   });
 });

@@ -7,12 +7,12 @@ import {MAX_FRAME_COUNT} from '../../src/devices/FrameLog';
 import {expandUuid} from '../../src/devices/gatt';
 import {PROTOCOLS} from '../../src/devices/protocols';
 import {
-  createConnectedRig,
-  createRig,
-  createRunningRig,
+  createConnectedFixture,
+  createFixture,
+  createRunningFixture,
   PAD_IDS,
   PROTOCOL_PAD_IDS,
-} from './createRig';
+} from './createFixture';
 
 async function scanDevices({connector, clock}) {
   const devices = [];
@@ -40,29 +40,29 @@ const SERVICES = {
 
 describe('scan', () => {
   test.each([...PAD_IDS, 'vibrationPlate'])('lists %s', async id => {
-    const rig = createRig(id);
-    const {advertisedName, type} = rig.device.model;
-    expect(await scanDevices(rig)).toEqual([
+    const fixture = createFixture(id);
+    const {advertisedName, type} = fixture.device.model;
+    expect(await scanDevices(fixture)).toEqual([
       {bleId: id, advertisedName, type, rssi: expect.any(Number)},
     ]);
   });
 
   test('omits a FitShow bike', async () => {
-    expect(await scanDevices(createRig('fitshowBike'))).toEqual([]);
+    expect(await scanDevices(createFixture('fitshowBike'))).toEqual([]);
   });
 
   test.each([
     ['headphones', {name: 'Earbuds', serviceUuids: [expandUuid('fff0')]}],
     ['an FTMS bike', {serviceData: {[expandUuid('1826')]: [1, 0x20, 0]}}],
   ])('omits %s', async (_name, change) => {
-    const rig = createRig('ftmsPad');
-    const advertisement = rig.device.getAdvertisement();
-    rig.device.getAdvertisement = () => ({
+    const fixture = createFixture('ftmsPad');
+    const advertisement = fixture.device.getAdvertisement();
+    fixture.device.getAdvertisement = () => ({
       ...advertisement,
       serviceData: {},
       ...change,
     });
-    expect(await scanDevices(rig)).toEqual([]);
+    expect(await scanDevices(fixture)).toEqual([]);
   });
 });
 
@@ -89,20 +89,20 @@ describe('protocol selection', () => {
   });
 
   test('an unsupported device is refused and disconnected with no write', async () => {
-    const {device, connect} = createRig('unsupportedDevice');
+    const {device, connect} = createFixture('unsupportedDevice');
     await expect(connect()).rejects.toThrow(UnsupportedDeviceError);
     expect([device.writeCount, device.isConnected]).toEqual([0, false]);
   });
 
   test('a bike that a scan has seen is refused with no write', async () => {
-    const rig = createRig('fitshowBike');
-    await scanDevices(rig);
-    await expect(rig.connect()).rejects.toThrow(UnsupportedDeviceError);
-    expect(rig.device.writeCount).toBe(0);
+    const fixture = createFixture('fitshowBike');
+    await scanDevices(fixture);
+    await expect(fixture.connect()).rejects.toThrow(UnsupportedDeviceError);
+    expect(fixture.device.writeCount).toBe(0);
   });
 
   test('a saved FTMS device is not downgraded when its service is missing', async () => {
-    const {device, connect} = createRig('fitshowPad');
+    const {device, connect} = createFixture('fitshowPad');
     await expect(connect({protocol: 'ftms'})).rejects.toThrow(
       'the services do not match saved protocol ftms',
     );
@@ -111,43 +111,43 @@ describe('protocol selection', () => {
 });
 
 describe('connect', () => {
-  async function beginConnection(rig) {
+  async function beginConnection(fixture) {
     const controller = new AbortController();
-    const {id, advertisedName} = rig.device.model;
-    const result = rig.connector
+    const {id, advertisedName} = fixture.device.model;
+    const result = fixture.connector
       .connect({bleId: id, advertisedName}, controller.signal)
       .catch(error => error);
-    await rig.clock.advance(150);
+    await fixture.clock.advance(150);
     return {controller, result};
   }
 
   test('an abort ends an attempt that never completes', async () => {
-    const rig = createRig('ftmsPad');
-    rig.transport.stallNextConnections(1);
-    const {controller, result} = await beginConnection(rig);
+    const fixture = createFixture('ftmsPad');
+    fixture.transport.stallNextConnections(1);
+    const {controller, result} = await beginConnection(fixture);
     controller.abort();
     expect(await result).toBeInstanceOf(Error);
   });
 
   test.each(PROTOCOL_PAD_IDS)('an abort disconnects from %s', async id => {
-    const rig = createRig(id);
-    const {controller, result} = await beginConnection(rig);
+    const fixture = createFixture(id);
+    const {controller, result} = await beginConnection(fixture);
     controller.abort();
     expect((await result).message).toBe('connection aborted');
-    expect(rig.device.isConnected).toBe(false);
+    expect(fixture.device.isConnected).toBe(false);
   });
 
   test.each(PROTOCOL_PAD_IDS)('losing %s fails the handshake', async id => {
-    const rig = createRig(id);
-    const {result} = await beginConnection(rig);
-    rig.device.setPowered(false);
+    const fixture = createFixture(id);
+    const {result} = await beginConnection(fixture);
+    fixture.device.setPowered(false);
     expect((await result).message).toBe('connection lost during the handshake');
   });
 
   test.each(['speraxRm01', 'walkingPadA1', 'fitshowPad'])(
     '%s gets no link without a valid frame',
     async id => {
-      const {device, connect} = createRig(id);
+      const {device, connect} = createFixture(id);
       device.loseNextWrites(100);
       await expect(connect()).rejects.toThrow('has no reply');
     },
@@ -156,7 +156,7 @@ describe('connect', () => {
   test.each(['speraxRm01', 'walkingPadA1', 'fitshowPad', 'kingsmithZ1'])(
     'a lost query to %s is repeated',
     async id => {
-      const {device, connect} = createRig(id);
+      const {device, connect} = createFixture(id);
       device.loseNextWrites(2);
       expect((await connect()).description.capabilities).toContain('speed');
     },
@@ -167,7 +167,7 @@ describe('the frame log', () => {
   test.each([...PROTOCOL_PAD_IDS, 'fitshowMphPad'])(
     'of %s replays to the last status',
     async id => {
-      const {connector, link, getStatus} = await createRunningRig(id);
+      const {connector, link, getStatus} = await createRunningFixture(id);
       const {statuses} = replayFrames(
         PROTOCOLS.find(({name}) => name === link.description.protocol),
         frameLogSchema.parse(JSON.parse(connector.exportFrameLog(id))),
@@ -181,7 +181,7 @@ describe('the frame log', () => {
     ['fitshowPad', '3A7C19'],
     ['kingsmithZ1', 'Z1D'],
   ])('of %s holds no identifier', async (id, nameSuffix) => {
-    const {connector} = await createRunningRig(id);
+    const {connector} = await createRunningFixture(id);
     const actual = connector.exportFrameLog(id);
     for (const identifier of [id, nameSuffix, SERIAL_NUMBER]) {
       expect(actual).not.toContain(identifier);
@@ -190,7 +190,7 @@ describe('the frame log', () => {
   });
 
   test('is bounded, and keeps the handshake', async () => {
-    const {clock, connector} = await createConnectedRig('ftmsPad');
+    const {clock, connector} = await createConnectedFixture('ftmsPad');
     await clock.advance(2 * MAX_FRAME_COUNT * 1000);
     const actual = JSON.parse(connector.exportFrameLog('ftmsPad'));
     expect(actual).toHaveLength(MAX_FRAME_COUNT);
@@ -201,6 +201,8 @@ describe('the frame log', () => {
   });
 
   test('of a device that never connected is empty', () => {
-    expect(createRig('ftmsPad').connector.exportFrameLog('other')).toBe('[]');
+    expect(createFixture('ftmsPad').connector.exportFrameLog('other')).toBe(
+      '[]',
+    );
   });
 });

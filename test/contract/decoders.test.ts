@@ -2,24 +2,24 @@ import fc from 'fast-check';
 import {expandUuid} from '../../src/devices/gatt';
 import {PROTOCOLS} from '../../src/devices/protocols';
 import {parseHex} from '../support/hex';
-import {createRunningRig, PROTOCOL_PAD_IDS} from './createRig';
+import {createRunningFixture, PROTOCOL_PAD_IDS} from './createFixture';
 
 const OPTIONS = {seed: 20270617, numRuns: 300};
 
 /** A running link, its latest status frame and a factory for its decoder. */
 async function createDecoderRig(id) {
-  const rig = await createRunningRig(id, {splitsFrames: false});
+  const fixture = await createRunningFixture(id, {splitsFrames: false});
   const protocol = PROTOCOLS.find(
-    ({name}) => name === rig.device.model.protocol,
+    ({name}) => name === fixture.device.model.protocol,
   );
-  const {hex} = JSON.parse(rig.connector.exportFrameLog(id)).findLast(
+  const {hex} = JSON.parse(fixture.connector.exportFrameLog(id)).findLast(
     ({characteristic}) => expandUuid(characteristic) === protocol.statusUuid,
   );
   const decodeChunks = chunks => {
     const decode = protocol.createStatusDecoder();
     return chunks.flatMap(chunk => decode(Uint8Array.from(chunk), 'kmh'));
   };
-  return {...rig, protocol, frame: parseHex(hex), decodeChunks};
+  return {...fixture, protocol, frame: parseHex(hex), decodeChunks};
 }
 
 const noise = fc.uint8Array({minLength: 2, maxLength: 600, size: 'max'});

@@ -1,14 +1,14 @@
 import {
-  createConnectedRig,
-  createRunningRig,
+  createConnectedFixture,
+  createRunningFixture,
   PAD_IDS,
   SETTLE_MS,
   START_MS,
-} from './createRig';
+} from './createFixture';
 
 describe.each(PAD_IDS)('the link to %s', id => {
   test('describes the protocol and the speed range', async () => {
-    const {link, device} = await createConnectedRig(id);
+    const {link, device} = await createConnectedFixture(id);
     expect(link.description).toMatchObject({
       protocol: device.model.protocol,
       type: 'pad',
@@ -18,14 +18,14 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('reports a stationary pad as idle, and sends it no command', async () => {
-    const {clock, getStatus, device} = await createConnectedRig(id);
+    const {clock, getStatus, device} = await createConnectedFixture(id);
     await clock.advance(60000);
     expect(getStatus()).toMatchObject({state: 'idle', speedKmh: 0});
     expect(device.commandLog).toEqual([]);
   });
 
   test('reconnects to a running belt within 2 s, with no command', async () => {
-    const {clock, device, connector, link} = await createRunningRig(id);
+    const {clock, device, connector, link} = await createRunningFixture(id);
     await link.close();
     const statuses = [];
     void connector
@@ -40,7 +40,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('starts the belt at the minimum speed', async () => {
-    const {clock, link, device, getStatus} = await createConnectedRig(id);
+    const {clock, link, device, getStatus} = await createConnectedFixture(id);
     link.send({cmd: 'start'});
     await clock.advance(START_MS);
     expect(getStatus().state).toBe('running');
@@ -48,7 +48,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('writes one start for a double tap', async () => {
-    const {clock, link, getCommandNames} = await createConnectedRig(id);
+    const {clock, link, getCommandNames} = await createConnectedFixture(id);
     link.send({cmd: 'start'});
     await clock.advance(link.writeIntervalMs);
     link.send({cmd: 'start'});
@@ -57,7 +57,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('does not repeat a start that has no effect', async () => {
-    const {clock, link, getCommandNames} = await createConnectedRig(id, {
+    const {clock, link, getCommandNames} = await createConnectedFixture(id, {
       ignoresCommands: true,
     });
     link.send({cmd: 'start'});
@@ -66,20 +66,20 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('drops a start while the belt runs', async () => {
-    const {clock, link, device} = await createRunningRig(id);
+    const {clock, link, device} = await createRunningFixture(id);
     link.send({cmd: 'start'});
     await clock.advance(SETTLE_MS);
     expect(device.commandLog).toEqual([]);
   });
 
   test('sets the speed, and never above the request', async () => {
-    const {device} = await createRunningRig(id, {}, 3);
+    const {device} = await createRunningFixture(id, {}, 3);
     expect(device.getState().speedKmh).toBeLessThanOrEqual(3);
     expect(device.getState().speedKmh).toBeGreaterThan(2.85);
   });
 
   test('drops speed and incline while the belt is stationary', async () => {
-    const {clock, link, device} = await createConnectedRig(id);
+    const {clock, link, device} = await createConnectedFixture(id);
     link.send({cmd: 'setSpeed', value: 3});
     link.send({cmd: 'setIncline', value: 2});
     await clock.advance(SETTLE_MS);
@@ -87,7 +87,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test.each(['pause', 'stop'])('drops a speed that follows %s', async cmd => {
-    const {clock, link, getSpeedTargets} = await createRunningRig(id);
+    const {clock, link, getSpeedTargets} = await createRunningFixture(id);
     link.send({cmd});
     link.send({cmd: 'setSpeed', value: 4});
     await clock.advance(SETTLE_MS);
@@ -95,7 +95,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('writes only the speed that the caller sends on the first moving status', async () => {
-    const {clock, link, getSpeedTargets} = await createConnectedRig(id);
+    const {clock, link, getSpeedTargets} = await createConnectedFixture(id);
     const unsubscribe = link.onStatus(({state}) => {
       if (state === 'running') {
         unsubscribe();
@@ -108,7 +108,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('writes the final speed of a burst within one write interval', async () => {
-    const {clock, link, getSpeedTargets} = await createRunningRig(id);
+    const {clock, link, getSpeedTargets} = await createRunningFixture(id);
     for (const value of [3.6, 4.2, 4.83]) {
       await clock.advance(100);
       link.send({cmd: 'setSpeed', value});
@@ -118,7 +118,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('reports a status at least every 5 s while a button is held', async () => {
-    const {clock, link} = await createRunningRig(id);
+    const {clock, link} = await createRunningFixture(id);
     const timesMs = [clock.now()];
     link.onStatus(() => timesMs.push(clock.now()));
     for (let index = 0; index < 200; index++) {
@@ -132,7 +132,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('pauses the belt', async () => {
-    const {clock, link, device, getStatus} = await createRunningRig(id);
+    const {clock, link, device, getStatus} = await createRunningFixture(id);
     link.send({cmd: 'pause'});
     await clock.advance(2 * SETTLE_MS);
     expect(device.getState().speedKmh).toBe(0);
@@ -141,7 +141,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('resumes without returning to the previous speed', async () => {
-    const {clock, link, device} = await createRunningRig(id, {
+    const {clock, link, device} = await createRunningFixture(id, {
       startSpeedKmh: undefined,
     });
     link.send({cmd: 'pause'});
@@ -154,14 +154,15 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('stops the belt and reports it', async () => {
-    const rig = await createRunningRig(id);
-    await rig.stopUntilConfirmed();
-    expect(rig.device.getState().phase).toBe('idle');
-    expect(rig.getStatus()).toMatchObject({state: 'idle', speedKmh: 0});
+    const fixture = await createRunningFixture(id);
+    await fixture.stopUntilConfirmed();
+    expect(fixture.device.getState().phase).toBe('idle');
+    expect(fixture.getStatus()).toMatchObject({state: 'idle', speedKmh: 0});
   });
 
   test('writes Stop in the next slot although a write never completes', async () => {
-    const {clock, link, device, getCommandNames} = await createRunningRig(id);
+    const {clock, link, device, getCommandNames} =
+      await createRunningFixture(id);
     device.stallNextWrites(1);
     link.send({cmd: 'setSpeed', value: 4});
     await clock.advance(link.writeIntervalMs);
@@ -172,17 +173,15 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('stops the belt although the first writes are lost', async () => {
-    const {device, stopUntilConfirmed} = await createRunningRig(id);
+    const {device, stopUntilConfirmed} = await createRunningFixture(id);
     device.loseNextWrites(4);
     await stopUntilConfirmed();
     expect(device.getState().phase).toBe('idle');
   });
 
   test('stops a belt that refuses Stop in its countdown', async () => {
-    const {clock, link, device, stopUntilConfirmed} = await createConnectedRig(
-      id,
-      {refusesStopInCountdown: true},
-    );
+    const {clock, link, device, stopUntilConfirmed} =
+      await createConnectedFixture(id, {refusesStopInCountdown: true});
     link.send({cmd: 'start'});
     await clock.advance(1000);
     await stopUntilConfirmed();
@@ -190,9 +189,12 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('never reports a belt that ignores Stop as stationary', async () => {
-    const {device, statuses, stopUntilConfirmed} = await createRunningRig(id, {
-      sendsIsolatedZeroSpeed: false,
-    });
+    const {device, statuses, stopUntilConfirmed} = await createRunningFixture(
+      id,
+      {
+        sendsIsolatedZeroSpeed: false,
+      },
+    );
     device.overrideQuirks({ignoresCommands: true});
     statuses.length = 0;
     await stopUntilConfirmed();
@@ -202,7 +204,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('follows a belt that the remote starts, with no command', async () => {
-    const {clock, device, getStatus} = await createConnectedRig(id);
+    const {clock, device, getStatus} = await createConnectedFixture(id);
     device.remote.start(3.22);
     await clock.advance(65000);
     expect(getStatus().speedKmh).toBeCloseTo(3.2, 1);
@@ -211,7 +213,8 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('keeps reporting while timers are suspended', async () => {
-    const {clock, suspendApp, device, getStatus} = await createRunningRig(id);
+    const {clock, suspendApp, device, getStatus} =
+      await createRunningFixture(id);
     suspendApp();
     device.loseNextWrites(2);
     await clock.advance(60000);
@@ -222,7 +225,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
 
   test('writes a queued Stop while timers are suspended', async () => {
     const {clock, suspendApp, link, getCommandNames} =
-      await createRunningRig(id);
+      await createRunningFixture(id);
     suspendApp();
     link.send({cmd: 'setSpeed', value: 4});
     link.send({cmd: 'stop'});
@@ -231,14 +234,14 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('connects while timers are suspended', async () => {
-    const {suspendApp, link, connect} = await createConnectedRig(id);
+    const {suspendApp, link, connect} = await createConnectedFixture(id);
     await link.close();
     suspendApp();
     expect((await connect()).description).toEqual(link.description);
   });
 
   test('reports a lost connection once, and then writes nothing', async () => {
-    const {clock, link, device} = await createRunningRig(id);
+    const {clock, link, device} = await createRunningFixture(id);
     const handleDisconnect = jest.fn();
     link.onDisconnect(handleDisconnect);
     device.setInRange(false);
@@ -251,7 +254,7 @@ describe.each(PAD_IDS)('the link to %s', id => {
   });
 
   test('emits nothing after close', async () => {
-    const {clock, link, statuses} = await createConnectedRig(id);
+    const {clock, link, statuses} = await createConnectedFixture(id);
     const handleDisconnect = jest.fn();
     link.onDisconnect(handleDisconnect);
     await link.close();

@@ -1,16 +1,16 @@
 import {
-  createConnectedRig,
-  createRunningRig,
+  createConnectedFixture,
+  createRunningFixture,
   SETTLE_MS,
   START_MS,
-} from './createRig';
+} from './createFixture';
 
 async function startInMode(id, mode, quirks = {}) {
-  const rig = await createConnectedRig(id, quirks);
-  rig.link.send({cmd: 'setMode', value: mode});
-  rig.link.send({cmd: 'start'});
-  await rig.clock.advance(START_MS);
-  return rig;
+  const fixture = await createConnectedFixture(id, quirks);
+  fixture.link.send({cmd: 'setMode', value: mode});
+  fixture.link.send({cmd: 'start'});
+  await fixture.clock.advance(START_MS);
+  return fixture;
 }
 
 test.each([
@@ -26,7 +26,7 @@ test.each([
   ['fitshowPad', 'speed incline'],
   ['fitshowMphPad', 'speed'],
 ])('%s has the capabilities %s', async (id, expected) => {
-  const {link} = await createConnectedRig(id);
+  const {link} = await createConnectedFixture(id);
   expect(link.description.capabilities.join(' ')).toBe(expected);
 });
 
@@ -64,7 +64,7 @@ describe.each(['vibrationPlate', 'fullPad', 'speraxRm01'])(
     });
 
     test('ends with a Stop that precedes its first status', async () => {
-      const {clock, link, device} = await createConnectedRig(id);
+      const {clock, link, device} = await createConnectedFixture(id);
       link.send({cmd: 'setMode', value: 'tone'});
       link.send({cmd: 'start'});
       while (!device.getState().isVibrating) {
@@ -79,7 +79,7 @@ describe.each(['vibrationPlate', 'fullPad', 'speraxRm01'])(
 
 describe.each(['fullPad', 'speraxP3Max'])('%s, a pad that vibrates,', id => {
   test('does not vibrate while its belt moves', async () => {
-    const {clock, link, device} = await createRunningRig(id);
+    const {clock, link, device} = await createRunningFixture(id);
     link.send({cmd: 'setMode', value: 'burn'});
     link.send({cmd: 'start'});
     await clock.advance(START_MS);
@@ -94,17 +94,17 @@ describe.each(['fullPad', 'speraxP3Max'])('%s, a pad that vibrates,', id => {
   });
 
   test('walks again after vibration', async () => {
-    const rig = await startInMode(id, 'flow');
-    await rig.stopUntilConfirmed();
-    rig.link.send({cmd: 'setMode', value: 'manual'});
-    rig.link.send({cmd: 'start'});
-    await rig.clock.advance(START_MS);
-    expect(rig.device.getState().speedKmh).toBe(0.5);
+    const fixture = await startInMode(id, 'flow');
+    await fixture.stopUntilConfirmed();
+    fixture.link.send({cmd: 'setMode', value: 'manual'});
+    fixture.link.send({cmd: 'start'});
+    await fixture.clock.advance(START_MS);
+    expect(fixture.device.getState().speedKmh).toBe(0.5);
   });
 });
 
 test('a lost vibration mode never lets the start move the belt', async () => {
-  const {clock, link, device} = await createConnectedRig('fullPad');
+  const {clock, link, device} = await createConnectedFixture('fullPad');
   device.loseNextWrites(1);
   link.send({cmd: 'setMode', value: 'burn'});
   link.send({cmd: 'start'});
@@ -113,7 +113,7 @@ test('a lost vibration mode never lets the start move the belt', async () => {
 });
 
 test('the mode and the intensity are written before the start', async () => {
-  const {clock, link, device} = await createConnectedRig('vibrationPlate');
+  const {clock, link, device} = await createConnectedFixture('vibrationPlate');
   link.send({cmd: 'setMode', value: 'burn'});
   link.send({cmd: 'setIntensity', value: 7});
   link.send({cmd: 'start'});
@@ -133,7 +133,7 @@ test('the intensity changes during vibration', async () => {
 
 describe.each(['fullPad', 'walkingPadA1', 'walkingPadR1'])('Auto on %s', id => {
   test('is not entered before a start', async () => {
-    const {clock, link, device} = await createConnectedRig(id);
+    const {clock, link, device} = await createConnectedFixture(id);
     link.send({cmd: 'setMode', value: 'auto'});
     await clock.advance(SETTLE_MS);
     expect(device.commandLog).toEqual([]);
@@ -167,7 +167,7 @@ describe.each(['fullPad', 'merachPad', 'speraxP3Max', 'fitshowPad'])(
   'incline on %s',
   id => {
     test('keeps the speed that the remote set', async () => {
-      const {clock, link, device, getStatus} = await createRunningRig(id);
+      const {clock, link, device, getStatus} = await createRunningFixture(id);
       device.remote.setSpeed(2);
       await clock.advance(2000);
       link.send({cmd: 'setIncline', value: 4});
@@ -176,7 +176,7 @@ describe.each(['fullPad', 'merachPad', 'speraxP3Max', 'fitshowPad'])(
     });
 
     test('keeps a speed that was sent just before', async () => {
-      const {clock, link, getStatus} = await createRunningRig(id);
+      const {clock, link, getStatus} = await createRunningFixture(id);
       link.send({cmd: 'setSpeed', value: 5});
       link.send({cmd: 'setIncline', value: 4});
       await clock.advance(SETTLE_MS);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {createConnectedRig, PAD_IDS, START_MS} from './createRig';
+import {createConnectedFixture, PAD_IDS, START_MS} from './createFixture';
 
 const MAX_TARGET_KMH = 3;
 
@@ -27,8 +27,8 @@ const actionsArbitrary = fc.array(actionArbitrary, {
   maxLength: 40,
 });
 
-async function performAction(rig, {name, speedKmh}) {
-  const {device, link} = rig;
+async function performAction(fixture, {name, speedKmh}) {
+  const {device, link} = fixture;
   const actions = {
     setSpeed: () => link.send({cmd: name, value: speedKmh}),
     setIncline: () => link.send({cmd: name, value: 2}),
@@ -40,15 +40,15 @@ async function performAction(rig, {name, speedKmh}) {
     async reconnect() {
       device.dropConnection();
       device.loseNextWrites(0);
-      rig.link = await rig.connect();
+      fixture.link = await fixture.connect();
     },
   };
   await (actions[name] ?? (() => link.send({cmd: name})))();
 }
 
 /** Returns the times at which the belt started without a valid request. */
-async function runActions(rig, actions) {
-  const {clock, device} = rig;
+async function runActions(fixture, actions) {
+  const {clock, device} = fixture;
   const unaskedStartTimesMs = [];
   let requestTimeMs = -Infinity;
   let wasStationary = true;
@@ -66,7 +66,7 @@ async function runActions(rig, actions) {
       requestTimeMs = action.name === 'start' ? clock.now() : -Infinity;
     }
     isRemoteActive = action.name === 'remoteStart';
-    await performAction(rig, action);
+    await performAction(fixture, action);
     isRemoteActive = false;
     await clock.advance(action.delayMs);
   }
@@ -76,8 +76,10 @@ async function runActions(rig, actions) {
 async function checkProperty(id, check) {
   await fc.assert(
     fc.asyncProperty(actionsArbitrary, async actions => {
-      const rig = await createConnectedRig(id, {startSpeedKmh: undefined});
-      await check(rig, await runActions(rig, actions), actions);
+      const fixture = await createConnectedFixture(id, {
+        startSpeedKmh: undefined,
+      });
+      await check(fixture, await runActions(fixture, actions), actions);
     }),
     {seed: 20270617, numRuns: 10},
   );
@@ -91,18 +93,20 @@ describe.each(PAD_IDS)('under random use of %s', id => {
   });
 
   test('no more starts are written than were requested', async () => {
-    await checkProperty(id, (rig, _timesMs, actions) => {
-      const actual = rig.getCommandNames().filter(name => name === 'start');
+    await checkProperty(id, (fixture, _timesMs, actions) => {
+      const actual = fixture.getCommandNames().filter(name => name === 'start');
       const requests = actions.filter(({name}) => name === 'start');
       expect(actual.length).toBeLessThanOrEqual(requests.length);
     });
   });
 
   test('no written speed exceeds the highest one chosen', async () => {
-    await checkProperty(id, rig => {
+    await checkProperty(id, fixture => {
       // The console displays a remote's 3.0 km/h as 1.9 mph.
       const limitKmh = id === 'fitshowMphPad' ? 3.06 : MAX_TARGET_KMH;
-      expect(Math.max(...rig.getSpeedTargets())).toBeLessThanOrEqual(limitKmh);
+      expect(Math.max(...fixture.getSpeedTargets())).toBeLessThanOrEqual(
+        limitKmh,
+      );
     });
   });
 

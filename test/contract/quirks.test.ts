@@ -5,23 +5,23 @@ import {
 import * as kingsmith from '../../src/devices/protocols/kingsmith/codec';
 import {parseHex} from '../support/hex';
 import {
-  createConnectedRig,
-  createRunningRig,
+  createConnectedFixture,
+  createRunningFixture,
   SETTLE_MS,
   START_MS,
-} from './createRig';
+} from './createFixture';
 
 test.each(['fullPad', 'ftmsPad'])(
   'an idle link to %s writes a start with no delay',
   async id => {
-    const {link, getCommandNames} = await createConnectedRig(id);
+    const {link, getCommandNames} = await createConnectedFixture(id);
     link.send({cmd: 'start'});
     expect(getCommandNames()).toEqual(['start']);
   },
 );
 
 test('a pause does not replace a queued Stop', async () => {
-  const {clock, link, getCommandNames} = await createRunningRig('ftmsPad');
+  const {clock, link, getCommandNames} = await createRunningFixture('ftmsPad');
   link.send({cmd: 'setSpeed', value: 4});
   link.send({cmd: 'stop'});
   link.send({cmd: 'pause'});
@@ -30,7 +30,8 @@ test('a pause does not replace a queued Stop', async () => {
 });
 
 test('a pause discards a start that is queued behind a Stop', async () => {
-  const {clock, link, getCommandNames} = await createConnectedRig('ftmsPad');
+  const {clock, link, getCommandNames} =
+    await createConnectedFixture('ftmsPad');
   link.send({cmd: 'stop'});
   link.send({cmd: 'start'});
   link.send({cmd: 'pause'});
@@ -41,19 +42,19 @@ test('a pause discards a start that is queued behind a Stop', async () => {
 test.each(['ftmsPad', 'fullPad', 'speraxRm01', 'walkingPadA1'])(
   'a saved target unit of mph corrects the targets of %s',
   async id => {
-    const rig = await createConnectedRig(id, {}, {targetUnit: 'mph'});
-    rig.device.overrideQuirks({takesMphTargets: true});
-    rig.device.remote.start();
-    await rig.clock.advance(START_MS);
-    rig.link.send({cmd: 'setSpeed', value: 3.22});
-    await rig.clock.advance(SETTLE_MS);
-    expect(rig.device.getState().speedKmh).toBeCloseTo(3.22);
+    const fixture = await createConnectedFixture(id, {}, {targetUnit: 'mph'});
+    fixture.device.overrideQuirks({takesMphTargets: true});
+    fixture.device.remote.start();
+    await fixture.clock.advance(START_MS);
+    fixture.link.send({cmd: 'setSpeed', value: 3.22});
+    await fixture.clock.advance(SETTLE_MS);
+    expect(fixture.device.getState().speedKmh).toBeCloseTo(3.22);
   },
 );
 
 describe('FTMS', () => {
   test('a Stop refused in an unreported countdown is repeated by the link', async () => {
-    const {clock, link, device} = await createConnectedRig('ftmsPad', {
+    const {clock, link, device} = await createConnectedFixture('ftmsPad', {
       omitsEvents: true,
       refusesStopInCountdown: true,
     });
@@ -69,7 +70,7 @@ describe('FTMS', () => {
   });
 
   test('the KingSmith R3 is paused, then stopped at zero speed', async () => {
-    const {clock, link, device} = await createRunningRig('kingsmithR3');
+    const {clock, link, device} = await createRunningFixture('kingsmithR3');
     link.send({cmd: 'stop'});
     await clock.advance(SETTLE_MS);
     expect(device.commandLog).toMatchObject([
@@ -79,7 +80,7 @@ describe('FTMS', () => {
   });
 
   test('an unknown pad that refuses Stop is paused', async () => {
-    const {device, stopUntilConfirmed} = await createRunningRig('ftmsPad', {
+    const {device, stopUntilConfirmed} = await createRunningFixture('ftmsPad', {
       refusesStopWhileMoving: true,
     });
     await stopUntilConfirmed();
@@ -87,7 +88,8 @@ describe('FTMS', () => {
   });
 
   test('a pad that was paused before the connection starts at the minimum', async () => {
-    const {clock, link, device, connect} = await createRunningRig('urevoPad');
+    const {clock, link, device, connect} =
+      await createRunningFixture('urevoPad');
     await link.close();
     device.remote.pause();
     (await connect()).send({cmd: 'start'});
@@ -96,7 +98,7 @@ describe('FTMS', () => {
   });
 
   test('a resume whose stop is lost writes no start', async () => {
-    const {clock, link, device} = await createRunningRig('urevoPad');
+    const {clock, link, device} = await createRunningFixture('urevoPad');
     device.remote.pause();
     await clock.advance(SETTLE_MS);
     device.loseNextWrites(1);
@@ -106,14 +108,14 @@ describe('FTMS', () => {
   });
 
   test('isolated zero-speed frames are not reported', async () => {
-    const {clock, statuses} = await createRunningRig('merachPad');
+    const {clock, statuses} = await createRunningFixture('merachPad');
     statuses.length = 0;
     await clock.advance(60000);
     expect(statuses.filter(({speedKmh}) => speedKmh === 0)).toEqual([]);
   });
 
   test('a pad that falls silent is stationary only once it has stopped', async () => {
-    const {clock, link, device, getStatus} = await createRunningRig(
+    const {clock, link, device, getStatus} = await createRunningFixture(
       'kingsmithZ1',
       {accelerationKmhPerSec: 0.5},
     );
@@ -130,14 +132,16 @@ describe('FTMS', () => {
   });
 
   test('silence without a halt event is not a stationary belt', async () => {
-    const {clock, device, getStatus} = await createConnectedRig('kingsmithZ1');
+    const {clock, device, getStatus} =
+      await createConnectedFixture('kingsmithZ1');
     device.injectNotification(TREADMILL_DATA_UUID, parseHex('00 00 2C 01'));
     await clock.advance(60000);
     expect(getStatus().state).toBe('running');
   });
 
   test('undecodable data is not silence', async () => {
-    const {clock, device, statuses} = await createConnectedRig('kingsmithZ1');
+    const {clock, device, statuses} =
+      await createConnectedFixture('kingsmithZ1');
     statuses.length = 0;
     for (let index = 0; index < 10; index++) {
       device.injectNotification(TREADMILL_DATA_UUID, parseHex('00 00 2C'));
@@ -147,7 +151,7 @@ describe('FTMS', () => {
   });
 
   test('control is requested again after it was lost', async () => {
-    const {device, connector} = await createConnectedRig('ftmsPad');
+    const {device, connector} = await createConnectedFixture('ftmsPad');
     device.injectNotification(MACHINE_STATUS_UUID, parseHex('FF'));
     expect(
       JSON.parse(connector.exportFrameLog('ftmsPad')).at(-1),
@@ -155,7 +159,7 @@ describe('FTMS', () => {
   });
 
   test('a maximum speed of 3.8 means that the range and targets are mph', async () => {
-    const {link, device, connect} = await createConnectedRig('ftmsPad');
+    const {link, device, connect} = await createConnectedFixture('ftmsPad');
     await link.close();
     jest.replaceProperty(device.model, 'maxSpeedKmh', 3.8);
     const {description} = await connect();
@@ -167,7 +171,7 @@ describe('FTMS', () => {
   });
 
   test('a Merach pad is unlocked again every 30 s', async () => {
-    const {clock, device} = await createConnectedRig('merachPad');
+    const {clock, device} = await createConnectedFixture('merachPad');
     const {writeCount} = device;
     await clock.advance(65000);
     expect(device.writeCount - writeCount).toBe(2);
@@ -177,27 +181,27 @@ describe('FTMS', () => {
 describe('KingSmith', () => {
   test('Stop escalates to standby when speed zero has no effect', async () => {
     const {getCommandNames, stopUntilConfirmed} =
-      await createRunningRig('walkingPadR1');
+      await createRunningFixture('walkingPadR1');
     await stopUntilConfirmed();
     expect(getCommandNames().slice(0, 2)).toEqual(['stop', 'standby']);
   });
 
   test('Stop does not escalate while the belt slows', async () => {
     const {getCommandNames, stopUntilConfirmed} =
-      await createRunningRig('walkingPadA1');
+      await createRunningFixture('walkingPadA1');
     await stopUntilConfirmed();
     expect(getCommandNames()).not.toContain('standby');
   });
 
   test('a pad set to miles offers no speed control', async () => {
-    const {link} = await createConnectedRig('walkingPadA1', {
+    const {link} = await createConnectedFixture('walkingPadA1', {
       takesMphTargets: true,
     });
     expect(link.description.capabilities).toEqual(['auto']);
   });
 
   test('a half-cleared status is not reported', async () => {
-    const {device, statuses} = await createRunningRig('walkingPadA1');
+    const {device, statuses} = await createRunningFixture('walkingPadA1');
     const body = parseHex('A2 00 03 01 000000 000000 0001F4 00000000');
     statuses.length = 0;
     device.injectNotification(
@@ -209,7 +213,11 @@ describe('KingSmith', () => {
 });
 
 test('a held button does not restart a Sperax belt that the remote stopped', async () => {
-  const {clock, link, device} = await createRunningRig('speraxRm01', {}, 0.5);
+  const {clock, link, device} = await createRunningFixture(
+    'speraxRm01',
+    {},
+    0.5,
+  );
   for (let index = 0; index < 100; index++) {
     link.send({cmd: 'setSpeed', value: 0.5 + (index % 2) / 10});
     if (index === 20) {
@@ -222,7 +230,7 @@ test('a held button does not restart a Sperax belt that the remote stopped', asy
 
 test('a FitShow console without a pause command is stopped instead', async () => {
   const {clock, link, getCommandNames} =
-    await createRunningRig('fitshowMphPad');
+    await createRunningFixture('fitshowMphPad');
   link.send({cmd: 'pause'});
   await clock.advance(SETTLE_MS);
   expect(getCommandNames()).toEqual(['stop']);
@@ -230,7 +238,7 @@ test('a FitShow console without a pause command is stopped instead', async () =>
 
 test('a polled pad is followed through a pause while timers are suspended', async () => {
   const {clock, suspendApp, device, getStatus} =
-    await createRunningRig('walkingPadA1');
+    await createRunningFixture('walkingPadA1');
   suspendApp();
   device.remote.stop();
   await clock.advance(9 * 60000);
@@ -241,7 +249,7 @@ test('a polled pad is followed through a pause while timers are suspended', asyn
 
 test('a remote start after an idle hour is reported while timers are suspended', async () => {
   const {clock, suspendApp, device, getStatus} =
-    await createConnectedRig('walkingPadA1');
+    await createConnectedFixture('walkingPadA1');
   suspendApp();
   await clock.advance(60 * 60000);
   device.remote.start();

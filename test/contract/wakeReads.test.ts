@@ -1,10 +1,10 @@
 import {expandUuid} from '../../src/devices/gatt';
-import {createRig} from './createRig';
+import {createFixture} from './createFixture';
 
 /** A polled pad whose only readable characteristic is in `serviceUuid`. */
 async function connectPolledPad(serviceUuid = expandUuid('180a')) {
-  const rig = createRig('walkingPadA1');
-  const connection = rig.device.acceptConnection();
+  const fixture = createFixture('walkingPadA1');
+  const connection = fixture.device.acceptConnection();
   const readable = {...connection.characteristics[0], serviceUuid};
   connection.characteristics[0] = readable;
   const read = jest
@@ -12,13 +12,13 @@ async function connectPolledPad(serviceUuid = expandUuid('180a')) {
     .mockImplementation(
       () =>
         new Promise(resolve =>
-          rig.clock.setTimeout(() => resolve(new Uint8Array()), 100),
+          fixture.clock.setTimeout(() => resolve(new Uint8Array()), 100),
         ),
     );
-  jest.spyOn(rig.transport, 'connect').mockResolvedValue(connection);
+  jest.spyOn(fixture.transport, 'connect').mockResolvedValue(connection);
   const handleStatus = jest.fn();
-  (await rig.connect()).onStatus(handleStatus);
-  return {...rig, read, handleStatus};
+  (await fixture.connect()).onStatus(handleStatus);
+  return {...fixture, read, handleStatus};
 }
 
 test('a polled pad is not read in the foreground', async () => {

@@ -1,5 +1,5 @@
 import type {DeviceModelId} from '../../dev/simulator/catalogue';
-import {createRunningRig, PROTOCOL_PAD_IDS} from './createRig';
+import {createRunningFixture, PROTOCOL_PAD_IDS} from './createFixture';
 
 /** Together they begin a burst in every phase of every poll interval. */
 const OFFSETS_MS = [0, 90, 180, 270, 360, 450, 540, 630, 720];
@@ -10,7 +10,7 @@ async function measureWorstDelay(
   tapCounts: number[],
   lastCommand = {cmd: 'setSpeed', value: 4},
 ) {
-  const {clock, link, device} = await createRunningRig(id);
+  const {clock, link, device} = await createRunningFixture(id);
   const delaysMs: number[] = [];
   for (const tapCount of tapCounts) {
     for (const offsetMs of OFFSETS_MS) {
@@ -53,7 +53,7 @@ test.each(PROTOCOL_PAD_IDS)(
   'Stop reaches %s within one write interval at any moment of a hold',
   async id => {
     for (let tapCount = 28; tapCount < 43; tapCount += 2) {
-      const {clock, link, device} = await createRunningRig(id);
+      const {clock, link, device} = await createRunningFixture(id);
       for (let index = 0; index < tapCount; index++) {
         await clock.advance(100);
         link.send({cmd: 'setSpeed', value: 2 + (index % 10) / 10});

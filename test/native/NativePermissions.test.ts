@@ -60,7 +60,7 @@ test('Android opens its Bluetooth settings', async () => {
   );
 });
 
-test("iOS opens the app's settings in place of the Bluetooth settings", async () => {
+test("iOS opens the app's settings instead of the Bluetooth settings", async () => {
   setPlatform('ios');
 
   await permissions.openBluetoothSettings();

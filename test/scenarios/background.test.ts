@@ -1,4 +1,7 @@
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
 async function suspendFor20Minutes() {
   const fixture = await connectSimulatedDevice('ftmsPad');
@@ -40,7 +43,7 @@ test('timers that resume before the statuses do not end the session', async () =
   expect(await phone.listWorkouts()).toEqual([]);
 });
 
-test.each(PROTOCOL_PADS)(
+test.each(PROTOCOL_PAD_IDS)(
   'a program runs to its end on %s with timers suspended',
   async modelId => {
     const {phone, pad} = await connectSimulatedDevice(modelId, {

@@ -6,7 +6,7 @@ import {createTestClock} from '../support/createTestClock';
 import {TaskPhone} from '../support/TaskPhone';
 
 /** One pad of each protocol. */
-export const PROTOCOL_PADS: DeviceModelId[] = [
+export const PROTOCOL_PAD_IDS: DeviceModelId[] = [
   'fullPad',
   'ftmsPad',
   'speraxP3Max',

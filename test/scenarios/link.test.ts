@@ -1,4 +1,7 @@
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
 test('a pad that was off for an hour reconnects after a stalled attempt', async () => {
   const {phone, pad, transport} = await connectSimulatedDevice('ftmsPad');
@@ -15,7 +18,7 @@ test('a pad that was off for an hour reconnects after a stalled attempt', async 
   expect(phone.state.devices.connection).toBe('connected');
 });
 
-describe.each(PROTOCOL_PADS)('%s', modelId => {
+describe.each(PROTOCOL_PAD_IDS)('%s', modelId => {
   async function dropLink(durationSec: number) {
     const fixture = await connectSimulatedDevice(modelId);
     const {phone, pad, startByRemote, stopByRemote} = fixture;

@@ -1,6 +1,9 @@
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
-describe.each(PROTOCOL_PADS)('%s', modelId => {
+describe.each(PROTOCOL_PAD_IDS)('%s', modelId => {
   test('launch, connect, reconnect, recovery and a change of units send no command', async () => {
     const {phone, pad, startByRemote} = await connectSimulatedDevice(modelId);
     await phone.relaunch();
@@ -73,7 +76,7 @@ describe.each(PROTOCOL_PADS)('%s', modelId => {
 });
 
 test.each([
-  ...PROTOCOL_PADS,
+  ...PROTOCOL_PAD_IDS,
   'urevoPad',
   'kingsmithR3',
   'kingsmithZ1',

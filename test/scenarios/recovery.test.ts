@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import type {Workout} from '../../src/domain/workout';
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
 const CREDENTIALS = {email: 'lena@example.com', password: 'lena-password'};
 
@@ -64,7 +67,7 @@ test('a walk that ended while the app was terminated is saved from the kept coun
 
 test('200 random terminations duplicate no workout and lose at most 5 s', async () => {
   const termination = fc.record({
-    modelId: fc.constantFrom(...PROTOCOL_PADS),
+    modelId: fc.constantFrom(...PROTOCOL_PAD_IDS),
     walkMs: fc.integer({min: 66_000, max: 80_000}),
     moment: fc.constantFrom('walk', 'save', 'recovery', 'merge'),
     writeCount: fc.nat(8),

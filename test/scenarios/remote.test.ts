@@ -1,6 +1,9 @@
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
-describe.each([...PROTOCOL_PADS, 'kingsmithZ1', 'merachPad'] as const)(
+describe.each([...PROTOCOL_PAD_IDS, 'kingsmithZ1', 'merachPad'] as const)(
   '%s',
   modelId => {
     test('a walk by the remote is saved with no tap and no command', async () => {

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import type {Workout} from '../../src/domain/workout';
 import type {WorkoutPlan} from '../../src/domain/workoutPlan';
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
 type Fixture = Awaited<ReturnType<typeof connectSimulatedDevice>>;
 
@@ -188,7 +191,7 @@ function expectConsistentWorkouts(workouts: Workout[]) {
 }
 
 test.each([
-  ...PROTOCOL_PADS,
+  ...PROTOCOL_PAD_IDS,
   'toggleMphPad',
   'kingsmithR3',
   'kingsmithZ1',

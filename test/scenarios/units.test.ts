@@ -1,6 +1,9 @@
 import {formatSpeed} from '../../src/domain/format';
 import {convertToKm} from '../../src/domain/units';
-import {connectSimulatedDevice, PROTOCOL_PADS} from './connectSimulatedDevice';
+import {
+  connectSimulatedDevice,
+  PROTOCOL_PAD_IDS,
+} from './connectSimulatedDevice';
 
 const TWO_MPH_KMH = convertToKm(2, 'mi');
 
@@ -101,7 +104,7 @@ test('a km/h pad that was mistaken for an mph pad recovers after one walk', asyn
   expect(await walkAtRemoteSpeed()).toBe(3.6);
 });
 
-test.each(PROTOCOL_PADS)(
+test.each(PROTOCOL_PAD_IDS)(
   '%s gets no target below its range after a mistaken correction',
   async modelId => {
     const {phone, pad, listCommands} = await connectSimulatedDevice(modelId);

@@ -1,19 +1,20 @@
 import {createSampleWorkout} from '../../dev/sampleWorkouts';
-import {createStandIns} from '../../dev/standIns/createStandIns';
 import type {SimulatedClock} from '../../dev/standIns/SimulatedClock';
 import {shiftLocalDate} from '../../src/domain/localDate';
 import type {Workout} from '../../src/domain/workout';
 import {createRuntime, type Runtime} from '../../src/runtime';
 import {getUserKeyPrefix} from '../../src/storage/userKeys';
+import {readAllWorkouts} from '../../src/tasks/export/workoutTransfer';
 import {FakeServer} from '../fakeServer/FakeServer';
 import {createTestClock} from './createTestClock';
-import {FakeDeviceConnector, toDiscoveredDevice} from './FakeDeviceConnector';
+import {createFakeServices} from './createFakeServices';
+import {toDiscoveredDevice} from './FakeDeviceConnector';
 
 export const SAM = {email: 'sam@example.com', password: 'sam-password'};
 export const PRIYA = {email: 'priya@example.com', password: 'priya-password'};
 
 /** The app without its screens, on one of several phones that share a server. */
-export class AccountPhone {
+class AccountPhone {
   readonly services;
   private runtime!: Runtime;
 
@@ -21,13 +22,7 @@ export class AccountPhone {
     readonly server: FakeServer,
     readonly clock: SimulatedClock,
   ) {
-    this.services = {
-      ...createStandIns(),
-      clock,
-      connector: new FakeDeviceConnector(clock),
-      serverUrl: 'https://treadle.test',
-      httpAdapter: server.adapter,
-    };
+    this.services = createFakeServices(clock, server);
   }
 
   get store() {
@@ -113,12 +108,8 @@ export class AccountPhone {
     await this.clock.advance(5000);
   }
 
-  async listWorkouts(userId = this.profile!.id) {
-    const workouts: Workout[] = [];
-    await this.workouts.forEachChunk(userId, chunk => {
-      workouts.push(...chunk);
-    });
-    return workouts;
+  listWorkouts(userId = this.profile!.id) {
+    return readAllWorkouts(this.workouts, userId);
   }
 
   async listWorkoutIds(userId?: string) {
@@ -145,6 +136,13 @@ export async function createAccountFixture() {
     phone: await launchPhone(),
     launchPhone,
   };
+}
+
+/** As `createAccountFixture`, with Sam signed in on `phone`. */
+export async function createSignedInFixture() {
+  const fixture = await createAccountFixture();
+  await fixture.phone.signIn();
+  return fixture;
 }
 
 /** 45-minute walks on consecutive dates, oldest first. */

@@ -5,11 +5,11 @@ import {SuspendableClock} from '../../dev/standIns/SuspendableClock';
 import type {DeviceConnector} from '../../src/devices/DeviceConnector';
 import type {DeviceLink} from '../../src/devices/DeviceLink';
 import type {DeviceCommand, DeviceDescription} from '../../src/domain/device';
-import type {Workout} from '../../src/domain/workout';
 import {createRuntime, type Runtime} from '../../src/runtime';
 import type {Clock} from '../../src/services/Clock';
 import type {KeyValueStore} from '../../src/services/KeyValueStore';
 import {selectActiveDevice} from '../../src/store/devicesSlice';
+import {readAllWorkouts} from '../../src/tasks/export/workoutTransfer';
 import {FakeServer} from '../fakeServer/FakeServer';
 import {createTestClock} from './createTestClock';
 import {FakeDeviceConnector, toDiscoveredDevice} from './FakeDeviceConnector';
@@ -20,7 +20,7 @@ export class TaskPhone {
   readonly server;
   /** Every command that the tasks gave to a link, across launches. */
   readonly sentCommands: DeviceCommand[] = [];
-  /** The app is terminated in place of the storage write after this many. */
+  /** The app is terminated instead of the storage write after this many. */
   remainingWriteCount = Infinity;
   runtime!: Runtime;
   appClock!: SuspendableClock;
@@ -117,11 +117,7 @@ export class TaskPhone {
   /** The current user's workouts, oldest first, once pending saves are done. */
   async listWorkouts(userId = this.state.account.profile!.id) {
     await this.advanceSec(0);
-    const workouts: Workout[] = [];
-    await this.runtime.workouts.forEachChunk(userId, chunk => {
-      workouts.push(...chunk);
-    });
-    return workouts;
+    return readAllWorkouts(this.runtime.workouts, userId);
   }
 
   private trackLinks(connector: DeviceConnector): DeviceConnector {

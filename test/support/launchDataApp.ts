@@ -1,11 +1,12 @@
 import type {Workout} from '../../src/domain/workout';
 import {readAllWorkouts} from '../../src/tasks/export/workoutTransfer';
-import {createPhone, launchRuntime} from '../background/launchRuntime';
+import {createFakeServices} from './createFakeServices';
+import {launchRuntime} from './launchRuntime';
 
 export const ANN = {email: 'ann@example.com', password: 'long password'};
 
 /** The app's tasks as a guest, with shortcuts to the current user's workouts. */
-export async function launchDataApp(phone = createPhone()) {
+export async function launchDataApp(phone = createFakeServices()) {
   const app = await launchRuntime(phone);
   const getProfile = () => app.store.getState().account.profile!;
 
@@ -21,7 +22,7 @@ export async function launchDataApp(phone = createPhone()) {
 
   /** A new process on a copy of the storage as it is now. */
   function copyPhone() {
-    const next = createPhone();
+    const next = createFakeServices();
     phone.storage.values.forEach((text, key) =>
       next.storage.values.set(key, text),
     );
@@ -30,11 +31,7 @@ export async function launchDataApp(phone = createPhone()) {
 
   /** Another phone with the same server and clock. */
   const launchSecondPhone = () =>
-    launchDataApp({
-      ...createPhone(),
-      clock: phone.clock,
-      httpAdapter: phone.httpAdapter,
-    });
+    launchDataApp(createFakeServices(phone.clock, phone.server));
 
   const listWorkouts = () => readAllWorkouts(app.workouts, getProfile().id);
 

@@ -1,11 +1,10 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {createStandIns} from '../../dev/standIns/createStandIns';
 import {App} from '../../src/App';
 import type {DeviceDescription} from '../../src/domain/device';
 import {createRuntime} from '../../src/runtime';
-import {FakeServer} from '../fakeServer/FakeServer';
+import {createFakeServices} from './createFakeServices';
 import {createTestClock} from './createTestClock';
-import {FakeDeviceConnector, toDiscoveredDevice} from './FakeDeviceConnector';
+import {toDiscoveredDevice} from './FakeDeviceConnector';
 
 /** Long enough for Redux's batched notifications and a short animation. */
 const UI_SETTLE_MS = 50;
@@ -14,19 +13,11 @@ const UI_SETTLE_ROUND_COUNT = 3;
 // Jest's timers drive only the UI. Tasks and devices run on the test clock.
 beforeEach(() => jest.useFakeTimers());
 
-/** A phone's fakes. They outlive an app, so a test can prepare or relaunch it. */
+/** Fake services whose server is unreachable while the network is off. */
 export function createTestPhone(clock = createTestClock()) {
-  const standIns = createStandIns();
-  const server = new FakeServer(clock);
-  standIns.network.onChange(isOnline => (server.isOffline = !isOnline));
-  return {
-    ...standIns,
-    clock,
-    server,
-    connector: new FakeDeviceConnector(clock),
-    httpAdapter: server.adapter,
-    serverUrl: 'https://treadle.test',
-  };
+  const phone = createFakeServices(clock);
+  phone.network.onChange(isOnline => (phone.server.isOffline = !isOnline));
+  return phone;
 }
 
 /** Launches the whole app on `phone` and waits for its first screen. */

@@ -1,6 +1,7 @@
 import {listWorkouts} from '../../../test/fakeServer/Tables';
 import {
   createAccountFixture,
+  createSignedInFixture,
   createWalks,
   PRIYA,
   SAM,
@@ -21,15 +22,13 @@ describe('launch', () => {
   });
 
   test('a signed-in user is restored without a network', async () => {
-    const {phone} = await createAccountFixture();
-    await phone.signIn();
+    const {phone} = await createSignedInFixture();
     await phone.setOnline(false);
     expect((await phone.relaunch()).profile.email).toBe(SAM.email);
   });
 
   test('a token left by an earlier install is cleared', async () => {
-    const {phone} = await createAccountFixture();
-    await phone.signIn();
+    const {phone} = await createSignedInFixture();
     phone.services.storage.values.clear();
     const reinstalled = await phone.relaunch();
     expect(reinstalled.profile).toBeNull();
@@ -37,8 +36,7 @@ describe('launch', () => {
   });
 
   test('a locked keychain keeps the user signed in, and sync resumes', async () => {
-    const {phone, sam, clock} = await createAccountFixture();
-    await phone.signIn();
+    const {phone, sam, clock} = await createSignedInFixture();
     const locked = phone.terminate();
     locked.services.tokenStore.shouldFail = true;
     await locked.launch();
@@ -51,8 +49,7 @@ describe('launch', () => {
   });
 
   test('a failed read fails the launch and changes nothing', async () => {
-    const {phone} = await createAccountFixture();
-    await phone.signIn();
+    const {phone} = await createSignedInFixture();
     const next = phone.terminate();
     next.services.storage.shouldFailReads = true;
     await next.launch();
@@ -65,14 +62,13 @@ describe('launch', () => {
 
 describe('sign-in', () => {
   test('the token is kept in encrypted storage only', async () => {
-    const {phone, sam} = await createAccountFixture();
-    await phone.signIn();
+    const {phone, sam} = await createSignedInFixture();
     const {tokenStore, storage} = phone.services;
     expect([...sam.tokens]).toEqual([tokenStore.token]);
     expect([...storage.values.values()].join()).not.toContain(tokenStore.token);
   });
 
-  test('a wrong password leaves the guest in place', async () => {
+  test('a wrong password keeps the guest active', async () => {
     const {phone} = await createAccountFixture();
     await phone.account.continueAsGuest();
     await expect(
@@ -147,8 +143,7 @@ describe('during a session', () => {
     ['sign-out', account => account.signOut()],
     ['account deletion', account => account.deleteAccount(SAM.password)],
   ])('%s waits until it ends', async (_title, changeAccount) => {
-    const {phone} = await createAccountFixture();
-    await phone.signIn();
+    const {phone} = await createSignedInFixture();
     await phone.startSession();
     const change = changeAccount(phone.account);
     await phone.settle();

@@ -2,6 +2,7 @@ import {listWorkouts} from '../../../test/fakeServer/Tables';
 import {storeWorkout} from '../../../test/fakeServer/workoutRoutes';
 import {
   createAccountFixture,
+  createSignedInFixture,
   createWalks,
   PRIYA,
   SAM,
@@ -9,11 +10,10 @@ import {
 import {getUserKeyPrefix} from '../../storage/userKeys';
 
 /** Sam is signed in, with one synced workout and a value of another feature. */
-async function createSignedInFixture() {
-  const fixture = await createAccountFixture();
+async function createSyncedFixture() {
+  const fixture = await createSignedInFixture();
   const {phone, sam} = fixture;
   const [syncedWalk, newWalk] = createWalks(2);
-  await phone.signIn();
   await phone.record([syncedWalk]);
   phone.services.storage.values.set(
     `${getUserKeyPrefix(sam.user.id)}feed`,
@@ -24,7 +24,7 @@ async function createSignedInFixture() {
 
 describe('sign-out', () => {
   test('uploads first and then leaves nothing of the user', async () => {
-    const {phone, server, sam, newWalk} = await createSignedInFixture();
+    const {phone, server, sam, newWalk} = await createSyncedFixture();
     server.isOffline = true;
     await phone.record([newWalk]);
     server.isOffline = false;
@@ -37,7 +37,7 @@ describe('sign-out', () => {
   });
 
   test('keeps only what could not be uploaded', async () => {
-    const {phone, sam, newWalk} = await createSignedInFixture();
+    const {phone, sam, newWalk} = await createSyncedFixture();
     await phone.setOnline(false);
     await phone.record([newWalk]);
     await phone.account.updateProfile({weightKg: 90});
@@ -51,7 +51,7 @@ describe('sign-out', () => {
   });
 
   test('the same user gets the whole history back and uploads the rest', async () => {
-    const {phone, sam, newWalk} = await createSignedInFixture();
+    const {phone, sam, newWalk} = await createSyncedFixture();
     await phone.setOnline(false);
     await phone.record([newWalk]);
     await phone.account.updateProfile({weightKg: 90});
@@ -68,7 +68,7 @@ describe('sign-out', () => {
   });
 
   test('another user neither sees nor uploads what was kept', async () => {
-    const {phone, priya, newWalk} = await createSignedInFixture();
+    const {phone, priya, newWalk} = await createSyncedFixture();
     await phone.setOnline(false);
     await phone.record([newWalk]);
     await phone.account.updateProfile({weightKg: 90});
@@ -83,7 +83,7 @@ describe('sign-out', () => {
   });
 
   test('ends an upload in flight, so no later batch goes to the next user', async () => {
-    const {phone, server, priya, clock} = await createSignedInFixture();
+    const {phone, server, priya, clock} = await createSyncedFixture();
     server.delayMs = 5000;
     await phone.record(createWalks(150));
     server.delayMs = 0;
@@ -98,7 +98,7 @@ describe('sign-out', () => {
   });
 
   test('ends a download in flight, so it stores nothing afterwards', async () => {
-    const {phone, server, sam, clock, newWalk} = await createSignedInFixture();
+    const {phone, server, sam, clock, newWalk} = await createSyncedFixture();
     storeWorkout(server.tables, sam, newWalk);
     server.delayMs = 5000;
     void phone.account.sync.syncNow();
@@ -112,7 +112,7 @@ describe('sign-out', () => {
   });
 
   test('that cannot be stored leaves the user signed in', async () => {
-    const {phone} = await createSignedInFixture();
+    const {phone} = await createSyncedFixture();
     phone.services.storage.shouldFailWrites = true;
     await expect(phone.account.signOut()).rejects.toThrow(/write failed/);
     expect(phone.profile.email).toBe(SAM.email);
@@ -121,7 +121,7 @@ describe('sign-out', () => {
 
 describe('account deletion', () => {
   test('erases the account on the server and on the phone', async () => {
-    const {phone, server, sam, newWalk} = await createSignedInFixture();
+    const {phone, server, sam, newWalk} = await createSyncedFixture();
     await phone.record([{...newWalk, steps: 900_000}]);
 
     await phone.account.deleteAccount(SAM.password);
@@ -134,7 +134,7 @@ describe('account deletion', () => {
   });
 
   test('with a wrong password erases nothing, also after a later 401', async () => {
-    const {phone, sam, syncedWalk} = await createSignedInFixture();
+    const {phone, sam, syncedWalk} = await createSyncedFixture();
     await expect(
       phone.account.deleteAccount('incorrect'),
     ).rejects.toMatchObject({
@@ -147,7 +147,7 @@ describe('account deletion', () => {
   });
 
   test('whose response was lost erases the phone at the next sync', async () => {
-    const {phone, server, sam} = await createSignedInFixture();
+    const {phone, server, sam} = await createSyncedFixture();
     server.shouldLoseResponses = true;
     await expect(phone.account.deleteAccount(SAM.password)).rejects.toThrow();
     server.shouldLoseResponses = false;
@@ -159,7 +159,7 @@ describe('account deletion', () => {
   });
 
   test('that never reached the server erases nothing after a later 401', async () => {
-    const {phone, sam, syncedWalk, newWalk} = await createSignedInFixture();
+    const {phone, sam, syncedWalk, newWalk} = await createSyncedFixture();
     await phone.setOnline(false);
     await expect(phone.account.deleteAccount(SAM.password)).rejects.toThrow();
     await phone.record([newWalk]);
@@ -174,7 +174,7 @@ describe('account deletion', () => {
   });
 
   test('whose response was lost during a sync erases the phone', async () => {
-    const {phone, server, sam, clock} = await createSignedInFixture();
+    const {phone, server, sam, clock} = await createSyncedFixture();
     server.delayMs = 1000;
     void phone.account.sync.syncNow();
     await phone.settle();
@@ -189,7 +189,7 @@ describe('account deletion', () => {
   });
 
   test('on another phone leaves only the unsynced workouts', async () => {
-    const {phone, server, sam, newWalk} = await createSignedInFixture();
+    const {phone, server, sam, newWalk} = await createSyncedFixture();
     server.tables.deleteAccount(sam);
 
     await phone.record([newWalk]);
@@ -199,7 +199,7 @@ describe('account deletion', () => {
   });
 
   test('that is interrupted finishes at the next launch', async () => {
-    const {phone, sam} = await createSignedInFixture();
+    const {phone, sam} = await createSyncedFixture();
     jest
       .spyOn(phone.services.storage, 'removeMany')
       .mockRejectedValue(new Error('I/O'));
@@ -246,7 +246,7 @@ describe("erasing a guest's data", () => {
   });
 
   test('is refused for a signed-in user', async () => {
-    const {phone} = await createSignedInFixture();
+    const {phone} = await createSyncedFixture();
     await expect(phone.account.eraseGuestData()).rejects.toThrow(/isGuest/);
     expect(await phone.listWorkouts()).toHaveLength(1);
   });

@@ -2,7 +2,7 @@ import {
   createSampleHistory,
   createSampleWorkout,
 } from '../../../dev/sampleWorkouts';
-import {createPhone} from '../../../test/background/launchRuntime';
+import {createFakeServices} from '../../../test/support/createFakeServices';
 import {ANN, launchDataApp} from '../../../test/support/launchDataApp';
 import {MAX_HEALTH_JOB_COUNT} from './healthQueue';
 
@@ -10,7 +10,7 @@ const walk = createSampleWorkout({localDate: '2027-06-16', steps: 5000});
 const earlierWalk = createSampleWorkout({localDate: '2027-06-15'});
 
 async function launchEnabled(healthOverrides = {}) {
-  const phone = createPhone();
+  const phone = createFakeServices();
   Object.assign(phone.health, healthOverrides);
   const app = await launchDataApp(phone);
   await app.tasks.health.enable();

@@ -1,7 +1,7 @@
 import {listWorkouts} from '../../../test/fakeServer/Tables';
 import {storeWorkout} from '../../../test/fakeServer/workoutRoutes';
 import {
-  createAccountFixture,
+  createSignedInFixture,
   createWalks,
 } from '../../../test/support/AccountPhone';
 
@@ -10,9 +10,8 @@ const [firstWalk, secondWalk, thirdWalk] = walks;
 
 /** Sam is signed in, and the server has a backup that holds `firstWalk`. */
 async function createBackedUpFixture() {
-  const fixture = await createAccountFixture();
+  const fixture = await createSignedInFixture();
   const {phone, sam} = fixture;
-  await phone.signIn();
   await phone.record([firstWalk]);
   const backup = {
     workouts: new Map(sam.workouts),

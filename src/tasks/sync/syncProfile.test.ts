@@ -1,8 +1,10 @@
-import {createAccountFixture} from '../../../test/support/AccountPhone';
+import {
+  createAccountFixture,
+  createSignedInFixture,
+} from '../../../test/support/AccountPhone';
 
 test('an edit reaches a second phone', async () => {
-  const {phone, launchPhone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, launchPhone} = await createSignedInFixture();
   const secondPhone = await (await launchPhone()).signIn();
   const changes = {
     displayName: 'Sam',
@@ -20,8 +22,7 @@ test('an edit reaches a second phone', async () => {
 });
 
 test('an offline edit applies at once, survives a relaunch and syncs later', async () => {
-  const {phone, sam} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, sam} = await createSignedInFixture();
   await phone.setOnline(false);
   await phone.account.updateProfile({weightKg: 82.5});
 
@@ -33,8 +34,7 @@ test('an offline edit applies at once, survives a relaunch and syncs later', asy
 });
 
 test('edits of different fields on two phones both survive', async () => {
-  const {phone, launchPhone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, launchPhone} = await createSignedInFixture();
   const secondPhone = await (await launchPhone()).signIn();
   phone.services.network.setOnline(false);
   await phone.account.updateProfile({weightKg: 80});
@@ -47,8 +47,7 @@ test('edits of different fields on two phones both survive', async () => {
 });
 
 test('the response to an earlier edit does not undo a later one', async () => {
-  const {phone, server, sam, clock} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, server, sam, clock} = await createSignedInFixture();
   server.delayMs = 1000;
   await phone.account.updateProfile({weightKg: 80});
   await phone.settle();
@@ -73,8 +72,7 @@ test('the empty string removes the avatar', async () => {
 });
 
 test('a refused field is undone with a message, and the others stay', async () => {
-  const {phone, server, clock, sam} = await createAccountFixture();
-  await phone.signIn();
+  const {phone, server, clock, sam} = await createSignedInFixture();
   server.delayMs = 1000;
   server.refusal = {
     status: 400,
@@ -97,8 +95,7 @@ test('a refused field is undone with a message, and the others stay', async () =
 });
 
 test('an out-of-range value is refused and the previous one stays', async () => {
-  const {phone} = await createAccountFixture();
-  await phone.signIn();
+  const {phone} = await createSignedInFixture();
   await expect(phone.account.updateProfile({weightKg: 301})).rejects.toThrow(
     /weightKg/,
   );

@@ -17,7 +17,7 @@ export const START_MS = 9000;
 export const SETTLE_MS = 6000;
 
 /** The real connector with one powered simulated device. */
-export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
+export function createFixture(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
   const clock = createTestClock();
   const appClock = new SuspendableClock(clock);
   const transport = new SimulatedBleTransport(clock, [id]);
@@ -46,25 +46,25 @@ export function createRig(id: DeviceModelId, quirks: Partial<Quirks> = {}) {
   return {clock, transport, device, connector, connect, suspendApp};
 }
 
-export async function createConnectedRig(
+export async function createConnectedFixture(
   id: DeviceModelId,
   quirks: Partial<Quirks> = {},
   target: Partial<ConnectionTarget> = {},
 ) {
-  const rig = createRig(id, quirks);
-  const link = await rig.connect(target);
+  const fixture = createFixture(id, quirks);
+  const link = await fixture.connect(target);
   const statuses: DeviceStatus[] = [];
   link.onStatus(status => statuses.push(status));
-  await rig.clock.advance(0);
+  await fixture.clock.advance(0);
 
   return {
-    ...rig,
+    ...fixture,
     link,
     statuses,
     getStatus: () => statuses.at(-1),
-    getCommandNames: () => rig.device.commandLog.map(({cmd}) => cmd),
+    getCommandNames: () => fixture.device.commandLog.map(({cmd}) => cmd),
     getSpeedTargets: () =>
-      rig.device.commandLog.flatMap(command =>
+      fixture.device.commandLog.flatMap(command =>
         command.cmd === 'setSpeed' ? [command.value] : [],
       ),
     /** Repeats Stop once a second until a status confirms it, as callers do. */
@@ -72,29 +72,29 @@ export async function createConnectedRig(
       for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++) {
         const statusCount = statuses.length;
         link.send({cmd: 'stop'});
-        await rig.clock.advance(1000);
+        await fixture.clock.advance(1000);
         if (statuses.length > statusCount && isStationary(statuses.at(-1))) {
           break;
         }
       }
-      await rig.clock.advance(SETTLE_MS);
+      await fixture.clock.advance(SETTLE_MS);
     },
   };
 }
 
 /** A belt that runs at about `speedKmh`, with an empty command log. */
-export async function createRunningRig(
+export async function createRunningFixture(
   id: DeviceModelId,
   quirks: Partial<Quirks> = {},
   speedKmh = 3.22,
 ) {
-  const rig = await createConnectedRig(id, quirks);
-  rig.link.send({cmd: 'start'});
-  await rig.clock.advance(START_MS);
-  rig.link.send({cmd: 'setSpeed', value: speedKmh});
-  await rig.clock.advance(SETTLE_MS);
-  rig.device.commandLog.length = 0;
-  return rig;
+  const fixture = await createConnectedFixture(id, quirks);
+  fixture.link.send({cmd: 'start'});
+  await fixture.clock.advance(START_MS);
+  fixture.link.send({cmd: 'setSpeed', value: speedKmh});
+  await fixture.clock.advance(SETTLE_MS);
+  fixture.device.commandLog.length = 0;
+  return fixture;
 }
 
 /** One pad of each protocol. */

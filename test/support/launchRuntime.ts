@@ -1,27 +1,11 @@
-import {createStandIns} from '../../dev/standIns/createStandIns';
 import {createRuntime} from '../../src/runtime';
-import {FakeServer} from '../fakeServer/FakeServer';
-import {createTestClock} from '../support/createTestClock';
-import {
-  FakeDeviceConnector,
-  toDiscoveredDevice,
-} from '../support/FakeDeviceConnector';
+import {createFakeServices} from './createFakeServices';
+import {toDiscoveredDevice} from './FakeDeviceConnector';
 
 export const MINUTE_MS = 60_000;
 
-export function createPhone() {
-  const clock = createTestClock();
-  return {
-    ...createStandIns(),
-    clock,
-    connector: new FakeDeviceConnector(clock),
-    httpAdapter: new FakeServer(clock).adapter,
-    serverUrl: 'https://treadle.test',
-  };
-}
-
 /** Runs the app's tasks on `phone` as a guest, with no screen mounted. */
-export async function launchRuntime(phone = createPhone()) {
+export async function launchRuntime(phone = createFakeServices()) {
   const runtime = createRuntime(phone);
   const {account, devices, workout} = runtime.tasks;
   const advance = durationMs => phone.clock.advance(durationMs);
