@@ -79,3 +79,7 @@ test('every whole number of pounds is displayed as it was typed', () => {
   );
   expect(actual).toEqual(typed.map(text => `${text} lb`));
 });
+
+test('in miles the stride is in inches', () => {
+  expect(formatMeasure(76.2, getMeasure('strideCm', 'mi'))).toBe('30 in');
+});

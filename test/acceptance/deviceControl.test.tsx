@@ -10,7 +10,7 @@ import {
 import {FAKE_PLATE} from '../support/FakeDevice';
 import {renderGuestApp} from '../support/renderApp';
 
-test('with Bluetooth off, Add Device prompts to enable it and no scan runs', async () => {
+test('2. with Bluetooth off, Add Device prompts to enable it and no scan runs', async () => {
   const app = await renderGuestApp();
   app.phone.connector.setBluetoothState('off');
 
@@ -23,7 +23,7 @@ test('with Bluetooth off, Add Device prompts to enable it and no scan runs', asy
   expect(app.phone.connector.scanCount).toBe(0);
 });
 
-test('tapping + at maxSpeedKmh keeps the speed at maxSpeedKmh', async () => {
+test('3. tapping + at maxSpeedKmh keeps the speed at maxSpeedKmh', async () => {
   const {app, device} = await renderControlScreen({maxSpeedKmh: 6});
   await startSession(app);
   await reachSpeed(app, 6);
@@ -35,14 +35,14 @@ test('tapping + at maxSpeedKmh keeps the speed at maxSpeedKmh', async () => {
   expect(device.speedKmh).toBe(6);
 });
 
-test('a pad without the pet capability shows no Pet chip', async () => {
+test('4. a pad without the pet capability shows no Pet chip', async () => {
   await renderControlScreen({capabilities: ['speed', 'auto']});
 
   expect(screen.getByRole('tab', {name: 'Auto'})).toBeOnTheScreen();
   expect(screen.queryByRole('tab', {name: 'Pet'})).not.toBeOnTheScreen();
 });
 
-test('in Pet Mode at 2.9 km/h, tapping + twice shows 3.0 and no higher', async () => {
+test('5. in Pet Mode at 2.9 km/h, tapping + twice shows 3.0 and no higher', async () => {
   const {app, device} = await renderControlScreen();
   await selectPetMode(app);
   await startSession(app);
@@ -56,7 +56,7 @@ test('in Pet Mode at 2.9 km/h, tapping + twice shows 3.0 and no higher', async (
   expect(device.speedKmh).toBe(3);
 });
 
-test('Stop after 5 min shows 5:00 and 5 points, and History lists the workout', async () => {
+test('6. Stop after 5 min shows 5:00 and 5 points, and History lists the workout', async () => {
   const {app} = await renderControlScreen();
   await startSession(app, 5 * 60);
 
@@ -69,7 +69,7 @@ test('Stop after 5 min shows 5:00 and 5 points, and History lists the workout', 
   expect(screen.getByText('Walk · 5:00')).toBeOnTheScreen();
 });
 
-test('10 s after the device is switched off at 3 min, a partial workout is saved and a toast shows', async () => {
+test('7. 10 s after the device is switched off at 3 min, a partial workout is saved and a toast shows', async () => {
   const {app, device} = await renderControlScreen();
   await startSession(app, 3 * 60);
 
@@ -84,7 +84,7 @@ test('10 s after the device is switched off at 3 min, a partial workout is saved
   expect(screen.getByText(/^Connection lost.*was saved/)).toBeOnTheScreen();
 });
 
-test('Burn at intensity 7 for 2 min ends at 2:00 and is saved with mode burn', async () => {
+test('8. Burn at intensity 7 for 2 min ends at 2:00 and is saved with mode burn', async () => {
   const {app, device} = await renderControlScreen(FAKE_PLATE);
   await app.tap('Burn');
   await tapRepeatedly(app, 'Increase intensity', 6);
