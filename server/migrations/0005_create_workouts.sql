@@ -21,6 +21,8 @@ CREATE TABLE workouts (
   is_partial BOOLEAN NOT NULL,
   is_overlapping BOOLEAN NOT NULL,
   points_awarded INT NOT NULL,
+  goal_points INT NOT NULL DEFAULT 0,
+  streak_points INT NOT NULL DEFAULT 0,
   PRIMARY KEY (user_id, revision),
   UNIQUE KEY workouts_id (user_id, id),
   KEY workouts_local_date (user_id, local_date),

@@ -1,3 +1,0 @@
-ALTER TABLE workouts
-  ADD COLUMN goal_points INT NOT NULL DEFAULT 0,
-  ADD COLUMN streak_points INT NOT NULL DEFAULT 0

@@ -1,1 +1,0 @@
-ALTER TABLE outbox_jobs ADD COLUMN expires_at DATETIME(3) NULL
