@@ -24,6 +24,9 @@ const PALETTES = {
   dangerText: {content: 'error'},
 } satisfies Record<string, Palette>;
 
+/** A belt control keeps its height and position at any text size. */
+const SINGLE_LINE = {numberOfLines: 1, adjustsFontSizeToFit: true};
+
 function getPalette(
   variant: keyof typeof PALETTES,
   isDisabled: boolean,
@@ -82,6 +85,7 @@ export function Button({
         isCentered
         variant={size === 'belt' ? 'heading' : 'bodyStrong'}
         color={content}
+        {...(size === 'belt' && SINGLE_LINE)}
         style={styles.label}>
         {label}
       </AppText>

@@ -11,7 +11,7 @@ interface Props {
 export function RouteIcon({size, color}: Props): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Svg width={size} height={size} viewBox="-1 -1 26 26">
         <Circle cx={5} cy={20} r={3} fill={color} />
         <Path
           d="M5 20h12.5a3 3 0 0 0 0-6H7a3 3 0 0 1 0-6h3"

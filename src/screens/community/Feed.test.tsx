@@ -238,7 +238,7 @@ test('a slow server leaves the cached feed under a banner', async () => {
   app.server.delayMs = REQUEST_TIMEOUT_MS;
   await pullToRefresh(app);
   await app.advance(REQUEST_TIMEOUT_MS);
-  expect(screen.getByText('We couldn’t refresh this')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t refresh this')).toBeOnTheScreen();
   expect(listTexts()).toEqual(['Post 1']);
 });
 

@@ -121,7 +121,7 @@ function Column({
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.sm, paddingBottom: 0},
+  card: {gap: spacing.sm},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: spacing.sm,
+    borderRadius: spacing.xs,
     borderTopLeftRadius: radius.button,
     borderTopRightRadius: radius.button,
   },

@@ -32,7 +32,7 @@ function usePostOptions(
     return [
       {
         label: 'Delete post',
-        icon: 'delete-outline',
+        icon: 'trash-can-outline',
         confirmation: {
           title: 'Delete this post?',
           message: 'It will be removed for everyone. This can’t be undone.',

@@ -79,7 +79,7 @@ export function StandingCard({leaderboard, profile}: Props): ReactElement {
       {isJoining && (
         <ConsentDialog
           title="Join the leaderboard?"
-          message="Other walkers will see your name, your picture and your steps for the week. You can leave at any time."
+          message="Other walkers will see your name, your photo and your steps for the week. You can leave at any time."
           confirmLabel="Join"
           changes={{leaderboardOptIn: true}}
           onAccepted={() => setIsJoining(false)}

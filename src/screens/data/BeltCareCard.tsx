@@ -44,7 +44,7 @@ export function BeltCareCard({device}: {device: Device}): ReactElement | null {
     return (
       <Banner
         tone="error"
-        message="We couldn’t load belt care."
+        message="Couldn’t load belt care."
         action={{label: 'Retry', onPress: () => beltCare.refresh()}}
       />
     );

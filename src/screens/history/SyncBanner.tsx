@@ -16,6 +16,7 @@ export function SyncBanner(): ReactElement | null {
   if (!isOnline) {
     return (
       <Banner
+        tone="warning"
         icon="cloud-off-outline"
         title="You’re offline"
         message={`${changes} will be backed up when you’re back online.`}

@@ -16,7 +16,7 @@ export function getSyncAppearance({
   if (syncState === 'synced') {
     return {label: 'Backed up', icon: 'cloud-check-outline', color: 'success'};
   }
-  return syncNotice
+  return syncNotice?.kind === 'rejected'
     ? {label: 'Not backed up', icon: 'cloud-alert', color: 'error'}
     : {label: 'Waiting to back up', icon: 'cloud-upload', color: 'warning'};
 }

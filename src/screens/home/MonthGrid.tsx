@@ -24,7 +24,7 @@ import {useColors} from '../../theme/useColors';
 /** Slightly under a seventh, so that rounding never wraps Sunday to the next row. */
 const COLUMN_WIDTH_PERCENT = 14.28;
 /** Five rows fit above the tab bar in a 390 x 844 window. */
-const ROW_HEIGHT = 33;
+const ROW_HEIGHT = 34;
 /** Downwards only: the next row has priority, so no cell takes another's tap. */
 const CELL_HIT_SLOP = {bottom: sizes.touchTarget - ROW_HEIGHT};
 

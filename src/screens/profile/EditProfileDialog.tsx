@@ -60,7 +60,7 @@ export function EditProfileDialog({profile, onClose}: Props): ReactElement {
         label="Display name"
         hint={
           profile.isGuest
-            ? 'Your name and photo stay on this phone.'
+            ? 'Saved on this phone only.'
             : 'Other walkers see only your name and photo.'
         }
         autoCapitalize="words"

@@ -80,7 +80,7 @@ function StorageNotice(): ReactElement | null {
     return (
       <Banner
         tone="error"
-        message="We couldn’t load your own programs."
+        message="Couldn’t load your own programs."
         action={{label: 'Retry', onPress: () => programs.load()}}
       />
     );

@@ -32,7 +32,7 @@ export function BadgeList({
   if (isError) {
     return (
       <ErrorState
-        title="We couldn’t show your badges"
+        title="Couldn’t show your badges"
         message="Your workouts are safe. Please try again."
         onRetry={refetch}
       />

@@ -15,7 +15,7 @@ export function PagingFooter({paging}: {paging: Paging}): ReactElement {
   return paging.isFetchNextPageError ? (
     <Banner
       tone="warning"
-      message="We couldn’t load any more."
+      message="Couldn’t load any more."
       action={{label: 'Retry', onPress: paging.fetchNextPage}}
     />
   ) : (

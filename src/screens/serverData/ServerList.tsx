@@ -147,7 +147,7 @@ function Placeholder({
   }
   return error ? (
     <ErrorState
-      title={`We couldn’t load ${subject}`}
+      title={`Couldn’t load ${subject}`}
       message={toQueryFailure(error).message}
       onRetry={onRetry}
     />

@@ -11,7 +11,7 @@ export function StaleDataBanner({isOnline, onRetry}: Props): ReactElement {
   return isOnline ? (
     <Banner
       tone="warning"
-      title="We couldn’t refresh this"
+      title="Couldn’t refresh this"
       message="You’re seeing what was last loaded."
       action={{label: 'Retry', onPress: onRetry}}
     />
