@@ -10,7 +10,7 @@ export const DEMO_GOALS = {goalSteps: 8000, goalMinutes: 60};
 const DAY_COUNT = 30;
 const UUID_NAMESPACE = '0b8f6f0e-5c1d-4c57-9a44-2f6d1b7a9e31';
 
-/** A day's workouts. Each takes place on about `share` of the days. */
+/** A day's workouts. Each occurs on about `share` of the days. */
 const DAILY_PLAN = [
   {mode: 'manual', hours: 7, minutes: [30, 55], share: 0.95},
   {mode: 'burn', hours: 12, minutes: [8, 15], share: 0.3},

@@ -1,4 +1,5 @@
 import {crc32, deflateSync} from 'node:zlib';
+import {clamp} from '../../src/domain/clamp';
 
 type Rgb = readonly [number, number, number];
 
@@ -19,7 +20,7 @@ const HILLS = [
 function mixColors(from: Rgb, to: Rgb, fraction: number): Rgb {
   const mix = (channel: 0 | 1 | 2): number =>
     from[channel] +
-    (to[channel] - from[channel]) * Math.min(1, Math.max(0, fraction));
+    (to[channel] - from[channel]) * clamp(fraction, {min: 0, max: 1});
   return [mix(0), mix(1), mix(2)];
 }
 

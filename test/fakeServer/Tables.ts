@@ -11,7 +11,7 @@ import type {
 } from '../../src/api/generated';
 import type {Clock} from '../../src/services/Clock';
 
-export interface WorkoutRow {
+interface WorkoutRow {
   revision: number;
   isDeleted: boolean;
   /** Absent in the tombstone of an id that was never uploaded. */

@@ -2,12 +2,13 @@ import type {AccessToken} from '../../api/AccessToken';
 import {getUser} from '../../api/accountRequests';
 import type {LiveEvent} from '../../api/generated';
 import {zLiveEvent} from '../../api/generated/zod.gen';
+import {calculateBackoffMs} from '../../domain/backoff';
+import {parseJson} from '../../domain/parseJson';
 import type {CancelTimer} from '../../services/Clock';
 import type {Socket} from '../../services/SocketConnector';
 import type {TaskContext} from '../TaskContext';
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_RANGE_MS = {min: 1000, max: 60_000};
 const INVALID_TOKEN_CLOSE_CODE = 4401;
 
 /** The server's live events. It reconnects with backoff until `close` is called. */
@@ -53,7 +54,8 @@ export class EventStream {
   }
 
   private handleMessage(text: string): void {
-    const event = parseEvent(text);
+    // The event types of a newer server are ignored.
+    const event = parseJson(zLiveEvent, text);
     if (event && !this.isClosed) {
       this.failureCount = 0;
       this.onEvent(event);
@@ -65,23 +67,14 @@ export class EventStream {
     if (this.isClosed) {
       return;
     }
-    const maxDelayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
+    const maxDelayMs = calculateBackoffMs(
+      this.failureCount,
+      RETRY_DELAY_RANGE_MS,
     );
     this.failureCount += 1;
     this.cancelRetry = this.context.services.clock.setTimeout(
       () => this.connect(),
       Math.round(maxDelayMs * (1 - Math.random() / 4)),
     );
-  }
-}
-
-/** Undefined for malformed text and for the event types of a newer server. */
-function parseEvent(text: string): LiveEvent | undefined {
-  try {
-    return zLiveEvent.parse(JSON.parse(text));
-  } catch {
-    return undefined;
   }
 }
