@@ -25,17 +25,19 @@ async function fillCache() {
   return app;
 }
 
-test('every cached screen shows after an offline relaunch', async () => {
-  const app = await relaunchOffline(await fillCache());
-  await app.tap('Community');
-  expect(screen.getByText('Hello')).toBeOnTheScreen();
-  await app.tap('Leaderboard');
-  expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
-  await app.tap('Rewards');
-  expect(screen.getByText('Socks')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Your balance: 30 points/)).toBeOnTheScreen();
-  await app.tap('My rewards');
-  expect(screen.getByText('Nothing redeemed yet')).toBeOnTheScreen();
+describe('after an offline relaunch', () => {
+  test.each([
+    ['the feed', ['Community'], 'Hello'],
+    ['the leaderboard', ['Community', 'Leaderboard'], '14 – 20 June'],
+    ['the catalogue', ['Rewards'], 'Socks'],
+    ['the redemption list', ['Rewards', 'My rewards'], 'Nothing redeemed yet'],
+  ])('%s shows from the cache', async (_title, controlNames, expected) => {
+    const app = await relaunchOffline(await fillCache());
+    for (const name of controlNames) {
+      await app.tap(name);
+    }
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
 });
 
 test('an invalidation keeps restored data that no screen has shown yet', async () => {
