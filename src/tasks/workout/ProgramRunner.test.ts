@@ -42,6 +42,18 @@ test('one cue precedes a rise, and none a fall', async () => {
   expect(calls).toEqual(['cue']);
 });
 
+test("a segment has no cue when the belt is already at the device's maximum", async () => {
+  const segments = [8, 9].map(speedKmh => ({durationSec: 30, speedKmh}));
+  const program = {...PROGRAM_PLAN.program, segments};
+  const {phone} = await startPlan({...PROGRAM_PLAN, program}, 20);
+  const {calls} = phone.standIns.haptics;
+  calls.length = 0;
+
+  await phone.advanceSec(20);
+
+  expect(calls).toEqual([]);
+});
+
 test('a manual change holds until the next segment', async () => {
   const {phone, device} = await startPlan(PROGRAM_PLAN, 10);
   phone.workout.setSpeed(1);

@@ -43,7 +43,7 @@ export class ProgramRunner {
   }
 
   private cueRise(segmentIndex: number, segment: Segment): void {
-    const isRise = toCentiKmh(segment.speedKmh) > (this.speed.target ?? 0);
+    const isRise = this.speed.isIncrease(toCentiKmh(segment.speedKmh));
     if (isRise && segmentIndex !== this.cuedIndex) {
       this.cuedIndex = segmentIndex;
       this.haptics.cue();

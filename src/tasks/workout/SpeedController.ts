@@ -90,6 +90,15 @@ export class SpeedController {
     });
   }
 
+  /** True when choosing `speed` would raise the target, within the device's range. */
+  isIncrease(speed: CentiKmh): boolean {
+    const {device} = this.monitor;
+    return (
+      !!device &&
+      snapSpeed(speed, getSpeedRange(device, 'manual')) > (this.target ?? 0)
+    );
+  }
+
   /** Call with each reading of a running session. */
   handleReading(reading: Reading): void {
     const reported = toCentiKmh(reading.speedKmh);
