@@ -11,7 +11,7 @@ test('Add Device while it scans and connects', async ({phone}) => {
   await phone.capture('add-device-scanning');
   await phone.skip(SCAN_MS);
   await phone.capture('add-device-results');
-  await phone.tap("Can't see your device?");
+  await phone.tap('Can’t see your device?');
   await phone.capture('add-device-help');
   await phone.tap('Got it');
   await setPowered(phone, 'ftmsPad', false);
@@ -37,7 +37,7 @@ test('Add Device with no device and with an unsupported one', async ({
   await setPowered(phone, 'unsupportedDevice', true);
   await phone.tap('Retry');
   await phone.tap(/YESOUL/);
-  await phone.getText(/isn't supported/).waitFor();
+  await phone.getText(/isn’t supported/).waitFor();
   await phone.capture('add-device-unsupported');
 });
 

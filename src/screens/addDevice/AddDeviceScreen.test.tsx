@@ -93,7 +93,7 @@ describe('scanning', () => {
   test('the help lists what to check', async () => {
     const app = await renderAddDevice();
 
-    await app.tap("Can't see your device?");
+    await app.tap('Can’t see your device?');
 
     expect(screen.getByText('Close other fitness apps')).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('without Bluetooth', () => {
 
     await renderAddDevice(phone);
 
-    expect(screen.getByText("This phone can't connect")).toBeOnTheScreen();
+    expect(screen.getByText('This phone can’t connect')).toBeOnTheScreen();
   });
 });
 
@@ -199,6 +199,6 @@ describe('pairing', () => {
 
     await app.tap(/Fake Pad/);
 
-    expect(screen.getByText("Fake Pad isn't supported")).toBeOnTheScreen();
+    expect(screen.getByText('Fake Pad isn’t supported')).toBeOnTheScreen();
   });
 });

@@ -44,7 +44,7 @@ export function AddDeviceScreen({
       header={<ScreenHeader title="Add a device" />}
       footer={
         <Button
-          label="Can't see your device?"
+          label="Can’t see your device?"
           variant="text"
           onPress={() => setIsHelpVisible(true)}
         />

@@ -33,7 +33,7 @@ export function PairingHelpDialog({
   onClose: () => void;
 }): ReactElement {
   return (
-    <Dialog title="Can't see your device?" onDismiss={onClose}>
+    <Dialog title="Can’t see your device?" onDismiss={onClose}>
       <View>
         {TIPS.map(tip => (
           <ListRow key={tip.title} {...tip} />

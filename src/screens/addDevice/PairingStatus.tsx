@@ -29,7 +29,7 @@ export function PairingStatus({
     case 'failed':
       return (
         <ErrorState
-          title={`Couldn't connect to ${name}`}
+          title={`Couldn’t connect to ${name}`}
           message="Check that it is still switched on and that no other app or phone is connected to it."
           onRetry={() => onPair(device)}
         />
@@ -38,8 +38,8 @@ export function PairingStatus({
       return (
         <EmptyState
           icon="link-variant-off"
-          title={`${name} isn't supported`}
-          message="Treadle can't control this model, so it has sent nothing to it. Its own remote works as before.">
+          title={`${name} isn’t supported`}
+          message="Treadle can’t control this model, so it has sent nothing to it. Its own remote works as before.">
           <Button label="Search again" icon="refresh" onPress={onScan} />
         </EmptyState>
       );

@@ -80,14 +80,14 @@ export function ScanStatus({onPair}: Props): ReactElement {
       return (
         <EmptyState
           icon="cellphone-remove"
-          title="This phone can't connect"
-          message="Walking pads and vibration plates need a kind of Bluetooth that this phone doesn't have. Try Treadle on another phone."
+          title="This phone can’t connect"
+          message="Walking pads and vibration plates need a kind of Bluetooth that this phone doesn’t have. Try Treadle on another phone."
         />
       );
     case 'failed':
       return (
         <ErrorState
-          title="The search didn't work"
+          title="The search didn’t work"
           message="Turn Bluetooth off and on again, then retry."
           onRetry={startScan}
         />

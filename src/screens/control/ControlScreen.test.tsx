@@ -72,7 +72,7 @@ test('with no device, the screen leads to Add Device', async () => {
 
   await app.tap('Add a device');
 
-  expect(screen.getByText("Can't see your device?")).toBeOnTheScreen();
+  expect(screen.getByText('Can’t see your device?')).toBeOnTheScreen();
 });
 
 describe('Pet Mode', () => {

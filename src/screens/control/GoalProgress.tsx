@@ -22,17 +22,17 @@ export function GoalProgress({
   return (
     <View style={styles.goal}>
       <ProgressBar
-        label="Today's goal"
+        label="Today’s goal"
         progress={progress}
         color={activity.goalMet ? 'success' : 'primary'}
       />
       {activity.goalMet ? (
         <AppText isCentered variant="captionStrong" color="success">
-          Today's goal reached
+          Today’s goal reached
         </AppText>
       ) : (
         <AppText isCentered variant="caption" color="textSecondary">
-          {`${remainder} to today's goal`}
+          {`${remainder} to today’s goal`}
         </AppText>
       )}
     </View>

@@ -81,7 +81,7 @@ function PetFigures(): ReactElement {
         label="time"
       />
       <FigureTile
-        icon="map-marker-distance"
+        icon="route"
         value={formatDistance(distanceM, units)}
         label={units}
       />

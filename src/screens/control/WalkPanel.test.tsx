@@ -203,8 +203,8 @@ describe('figures', () => {
   });
 
   test.each([
-    {speedKmh: 5.04, expected: "5,880 steps to today's goal"},
-    {speedKmh: 1, expected: "59 minutes to today's goal"},
+    {speedKmh: 5.04, expected: '5,880 steps to today’s goal'},
+    {speedKmh: 1, expected: '59 minutes to today’s goal'},
   ])(
     'at $speedKmh km/h the nearer goal reads "$expected"',
     async ({speedKmh, expected}) => {

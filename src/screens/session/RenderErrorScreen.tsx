@@ -27,7 +27,7 @@ export function RenderErrorScreen({
           <SessionAlerts />
           <ErrorState
             title="Something went wrong"
-            message="This screen couldn't be shown. Your workouts are safe, and one in progress is still being recorded."
+            message="This screen couldn’t be shown. Your workouts are safe, and one in progress is still being recorded."
             onRetry={resetErrorBoundary}
           />
         </View>

@@ -27,7 +27,7 @@ export function SessionAlerts(): ReactElement {
           title="Your device may still be moving"
           message="Use the remote or the power switch."
           action={{
-            label: "It's stopped",
+            label: 'It’s stopped',
             onPress: () => workout.dismissStopWarning(),
           }}
         />
@@ -35,7 +35,7 @@ export function SessionAlerts(): ReactElement {
       {hasSaveFailed && (
         <Banner
           tone="error"
-          title="Your workout isn't saved yet"
+          title="Your workout isn’t saved yet"
           message="Free up some space on your phone, then retry."
           action={{label: 'Retry', onPress: () => workout.retrySave()}}
         />

@@ -46,7 +46,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
   if (workout === undefined) {
     return isError ? (
       <ErrorState
-        title="We couldn't show this workout"
+        title="We couldn’t show this workout"
         message="It has been saved. Please try again."
         onRetry={refetch}
       />
@@ -57,7 +57,7 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
   if (workout === null) {
     return (
       <EmptyState
-        icon="delete-outline"
+        icon="trash-can-outline"
         title="This workout was deleted"
         message="Your other workouts are in History."
       />
