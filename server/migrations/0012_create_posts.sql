@@ -2,6 +2,8 @@ CREATE TABLE posts (
   sequence_number BIGINT NOT NULL AUTO_INCREMENT,
   id CHAR(36) NOT NULL,
   author_id CHAR(36) NOT NULL,
+  author_name VARCHAR(40) NOT NULL,
+  author_avatar_id VARCHAR(36) NOT NULL,
   text VARCHAR(500) NOT NULL,
   image_id VARCHAR(36) NOT NULL,
   like_count INT NOT NULL,

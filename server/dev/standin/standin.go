@@ -22,14 +22,14 @@ const DefaultDatabaseURL = "mysql://root@127.0.0.1:3306/treadle"
 type Services struct {
 	// Environment is valid input for config.Load.
 	Environment map[string]string
-	// Redis is nil when REDIS_URL is set.
-	Redis *miniredis.Miniredis
 	// Mailbox is nil when SMTP_URL is set.
 	Mailbox *Mailbox
 	// S3Server is nil when S3_ENDPOINT is set.
 	S3Server *httptest.Server
-	// S3 is a client of S3Server or of S3_ENDPOINT.
+	// S3 is a client of S3_ENDPOINT.
 	S3 *s3.Client
+
+	redisServer *miniredis.Miniredis
 }
 
 // ReadEnvironment returns the process's non-empty variables over the development defaults.
@@ -45,6 +45,7 @@ func ReadEnvironment() map[string]string {
 		"BCRYPT_COST":       "4",
 		"RATE_LIMIT_FACTOR": "100",
 		"JOB_POLL_INTERVAL": "200ms",
+		"REDIS_TIMEOUT":     "30s",
 	}
 	for name, value := range env.ToMap(os.Environ()) {
 		if value != "" {
@@ -67,8 +68,8 @@ func Start(ctx context.Context, environment map[string]string, mediaDirectory st
 
 // Close stops the stand-ins.
 func (s *Services) Close() {
-	if s.Redis != nil {
-		s.Redis.Close()
+	if s.redisServer != nil {
+		s.redisServer.Close()
 	}
 	if s.Mailbox != nil {
 		s.Mailbox.Close()
@@ -82,10 +83,10 @@ func (s *Services) startRedis() (err error) {
 	if s.Environment["REDIS_URL"] != "" {
 		return nil
 	}
-	if s.Redis, err = miniredis.Run(); err != nil {
+	if s.redisServer, err = miniredis.Run(); err != nil {
 		return fmt.Errorf("start the Redis stand-in: %w", err)
 	}
-	s.Environment["REDIS_URL"] = "redis://" + s.Redis.Addr()
+	s.Environment["REDIS_URL"] = "redis://" + s.redisServer.Addr()
 	return nil
 }
 

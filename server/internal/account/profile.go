@@ -44,13 +44,8 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, update Profi
 		}
 		previous := user
 		update.applyTo(&user)
-		if err := replaceAvatar(tx, userID, previous.AvatarID, user.AvatarID); err != nil {
+		if err := s.propagateProfileChange(tx, previous, user); err != nil {
 			return err
-		}
-		if user.LeaderboardOptIn != previous.LeaderboardOptIn {
-			if err := activity.SetWeeksListed(tx, userID, user.LeaderboardOptIn); err != nil {
-				return err
-			}
 		}
 		if err := tx.Select("*").Updates(&user).Error; err != nil {
 			return fmt.Errorf("update user %s: %w", userID, err)
@@ -58,6 +53,22 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, update Profi
 		return nil
 	})
 	return user, err
+}
+
+// propagateProfileChange updates the rows of other tables that depend on a changed field.
+func (s *Service) propagateProfileChange(tx *gorm.DB, previous, user User) error {
+	if err := replaceAvatar(tx, user.ID, previous.AvatarID, user.AvatarID); err != nil {
+		return err
+	}
+	if user.DisplayName != previous.DisplayName || user.AvatarID != previous.AvatarID {
+		if err := s.AfterPublicProfileChange(tx, user); err != nil {
+			return err
+		}
+	}
+	if user.LeaderboardOptIn != previous.LeaderboardOptIn {
+		return activity.SetWeeksListed(tx, user.ID, user.LeaderboardOptIn)
+	}
+	return nil
 }
 
 // normalizeDisplayName returns name on one line, without the control characters that would hide or

@@ -63,10 +63,10 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email string) error 
 }
 
 // SendResetCode replaces the user's reset code and e-mails the new one. The code is generated here
-// so that neither MySQL nor Redis ever holds it in plain text.
+// so that neither MySQL nor Redis stores it in plain text.
 func (s *Service) SendResetCode(ctx context.Context, userID string) error {
 	db := s.DB.WithContext(ctx)
-	user, err := FindUser(db, userID)
+	user, err := findUser(db, userID)
 	if err != nil {
 		return err
 	}

@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
@@ -36,6 +35,8 @@ type Service struct {
 	Mail       *mail.Sender
 	Secret     []byte
 	BcryptCost int
+	// AfterPublicProfileChange runs in the transaction that changes a display name or an avatar.
+	AfterPublicProfileChange func(tx *gorm.DB, user User) error
 	// BeforeDelete runs in the transaction that deletes an account, for cleanup that the foreign
 	// keys' ON DELETE CASCADE cannot do.
 	BeforeDelete []func(tx *gorm.DB, userID string) error
@@ -67,12 +68,12 @@ func (s *Service) Register(ctx context.Context, email, password string) (Session
 		GoalSteps:    defaultGoalSteps,
 		GoalMinutes:  defaultGoalMinutes,
 	}
-	err = s.DB.WithContext(ctx).Create(&user).Error
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return Session{}, errEmailTaken
-	}
+	isInserted, err := database.InsertIfAbsent(s.DB.WithContext(ctx), &user)
 	if err != nil {
-		return Session{}, fmt.Errorf("insert user: %w", err)
+		return Session{}, err
+	}
+	if !isInserted {
+		return Session{}, errEmailTaken
 	}
 	return s.createSession(user)
 }
@@ -114,18 +115,4 @@ func (s *Service) Delete(ctx context.Context, user User, password string) error 
 		s.Events.Publish(ctx, events.Event{Type: events.TokensRevoked, UserID: user.ID})
 	}
 	return err
-}
-
-// findUserByEmail returns InvalidRequest for a malformed address and gorm.ErrRecordNotFound for an
-// unknown one.
-func findUserByEmail(db *gorm.DB, email string) (User, error) {
-	email, err := parseEmail(email)
-	if err != nil {
-		return User{}, err
-	}
-	var user User
-	if err := db.Take(&user, "email = ?", email).Error; err != nil {
-		return User{}, fmt.Errorf("select user by e-mail address: %w", err)
-	}
-	return user, nil
 }

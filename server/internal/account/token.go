@@ -18,7 +18,7 @@ type tokenClaims struct {
 	Version int `json:"ver"`
 }
 
-// Authenticate returns the session of token, ErrUnauthorized or ErrAccountDeleted. Once token is
+// Authenticate returns the session of token, Unauthorized or AccountDeleted. Once token is
 // older than tokenRenewalAge, the session holds a new token.
 func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
 	var claims tokenClaims
@@ -29,7 +29,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	if err != nil {
 		return Session{}, ErrUnauthorized
 	}
-	user, err := FindUser(s.DB.WithContext(ctx), claims.Subject)
+	user, err := findUser(s.DB.WithContext(ctx), claims.Subject)
 	if err != nil {
 		return Session{}, err
 	}

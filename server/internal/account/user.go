@@ -2,21 +2,17 @@
 package account
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"treadle/server/internal/apperror"
+	"treadle/server/internal/database"
 )
 
 // ErrUnauthorized reports a token that is missing, expired or revoked.
 var ErrUnauthorized = apperror.New(apperror.Unauthorized, "Please sign in again.")
-
-// ErrAccountDeleted reports a user ID that has no row.
-var ErrAccountDeleted = apperror.New(apperror.AccountDeleted, "This account has been deleted.")
 
 // User is an account and its profile.
 type User struct {
@@ -44,21 +40,26 @@ type User struct {
 	UpdatedAt time.Time
 }
 
-// LockUser reads and locks the user's row. It is the first statement of every transaction that
-// changes a user's data, which serializes those transactions. A deleted user gives ErrAccountDeleted.
+// LockUser reads and locks the user's row. A transaction that changes a user's data calls it before
+// any other lock, which serializes those transactions. A deleted user gives AccountDeleted.
 func LockUser(tx *gorm.DB, userID string) (User, error) {
-	return FindUser(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), userID)
+	return database.LockByID[User](tx, userID, apperror.ErrAccountDeleted)
 }
 
-// FindUser reads a user. A deleted user gives ErrAccountDeleted.
-func FindUser(db *gorm.DB, userID string) (User, error) {
-	var user User
-	err := db.Take(&user, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, ErrAccountDeleted
-	}
+func findUser(db *gorm.DB, userID string) (User, error) {
+	return database.FindByID[User](db, userID, apperror.ErrAccountDeleted)
+}
+
+// findUserByEmail returns InvalidRequest for a malformed address and gorm.ErrRecordNotFound for an
+// unknown one.
+func findUserByEmail(db *gorm.DB, email string) (User, error) {
+	email, err := parseEmail(email)
 	if err != nil {
-		return User{}, fmt.Errorf("select user %s: %w", userID, err)
+		return User{}, err
+	}
+	var user User
+	if err := db.Take(&user, "email = ?", email).Error; err != nil {
+		return User{}, fmt.Errorf("select user by e-mail address: %w", err)
 	}
 	return user, nil
 }

@@ -23,11 +23,11 @@ func listRedemptions(ctx context.Context, db *gorm.DB, args []string, output io.
 	if !slices.Contains([]reward.State{reward.Pending, reward.Fulfilled, reward.Rejected}, state) {
 		return newUsageError(fmt.Sprintf("-state %q is not pending, fulfilled or rejected", *stateName))
 	}
-	orders, err := reward.ListOrders(ctx, db, state)
+	redemptions, err := reward.ListRedemptionsByState(ctx, db, state)
 	if err != nil {
 		return err
 	}
-	return writeTable(output, "ID\tCREATED (UTC)\tCOST\tREWARD\tE-MAIL", orders, func(order reward.Order) string {
-		return fmt.Sprintf("%s\t%s\t%d\t%q\t%q", order.ID, order.CreatedAt.Format(time.DateTime), order.Cost, order.RewardTitle, order.Email)
+	return writeTable(output, "ID\tCREATED (UTC)\tCOST\tREWARD\tE-MAIL", redemptions, func(redemption reward.RedemptionWithEmail) string {
+		return fmt.Sprintf("%s\t%s\t%d\t%q\t%q", redemption.ID, redemption.CreatedAt.Format(time.DateTime), redemption.Cost, redemption.RewardTitle, redemption.Email)
 	})
 }

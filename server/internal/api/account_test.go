@@ -5,26 +5,12 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"treadle/server/internal/account"
 	"treadle/server/internal/api/contract"
 	"treadle/server/internal/apitest"
 	"treadle/server/internal/apperror"
 )
-
-func sendCredentials(server *apitest.Server, path, email, password string) apitest.Response {
-	return server.NewClient().Send(http.MethodPost, path, contract.Credentials{Email: email, Password: password})
-}
-
-func signInAgain(server *apitest.Server, user *apitest.Client) *apitest.Client {
-	response := sendCredentials(server, "/auth/login", user.User.Email, apitest.Password)
-	client := server.NewClient()
-	client.Token = apitest.Decode[contract.AuthSession](response, http.StatusOK).Token
-	return client
-}
 
 func TestRegistrationReturnsTheDefaultProfile(t *testing.T) {
 	t.Parallel()
@@ -95,45 +81,4 @@ func TestLoginRefusesAPasswordThatMatchesOnlyInItsFirst72Bytes(t *testing.T) {
 	sendCredentials(server, "/auth/register", "ada@treadle.test", password).RequireStatus(http.StatusCreated)
 
 	sendCredentials(server, "/auth/login", "ada@treadle.test", password+"b").RequireError(http.StatusForbidden, apperror.InvalidCredentials)
-}
-
-func TestAccountDeletionWithAWrongPasswordKeepsTheUserSignedIn(t *testing.T) {
-	t.Parallel()
-	user := apitest.NewServer(t).RegisterUser()
-
-	user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: "wrong password"}).RequireError(http.StatusForbidden, apperror.InvalidCredentials)
-
-	user.Send(http.MethodGet, "/me", nil).RequireStatus(http.StatusOK)
-}
-
-func TestAccountDeletionLeavesNoRowInAnyTable(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	user := server.RegisterUser()
-	user.UploadWorkouts(newGoalWorkouts(1, 7)...)
-	deleteWorkout(user, uuid.NewString())
-	require.NoError(t, server.App.Worker.Handlers[account.SendResetCodeJob](t.Context(), user.User.ID))
-	requestPasswordReset(server, user.User.Email).RequireStatus(http.StatusNoContent)
-
-	user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: apitest.Password}).RequireStatus(http.StatusNoContent)
-
-	tables, err := server.DB.Migrator().GetTables()
-	require.NoError(t, err)
-	require.Contains(t, tables, "workouts")
-	for _, table := range tables {
-		if table != "migrations" {
-			assert.Zero(t, server.CountRows(table), table)
-		}
-	}
-}
-
-func TestAccountDeletionKeepsOtherUsersData(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	user, other := server.RegisterUser(), server.RegisterUser()
-	other.UploadWorkouts(newShortWorkout(1))
-
-	user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: apitest.Password}).RequireStatus(http.StatusNoContent)
-
-	assert.Len(t, listChanges(other, "").Workouts, 1)
 }

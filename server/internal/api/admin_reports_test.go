@@ -11,15 +11,6 @@ import (
 	"treadle/server/internal/apitest"
 )
 
-// splitTable returns the words of each row of a command's output, without the header.
-func splitTable(output string) [][]string {
-	var rows [][]string
-	for line := range strings.Lines(output) {
-		rows = append(rows, strings.Fields(line))
-	}
-	return rows[1:]
-}
-
 func TestReportedPostsAreListedWithHiddenOnesFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -80,5 +71,5 @@ func TestARemovedPostIsDeletedWithItsPhoto(t *testing.T) {
 	server.RequireAdmin("reports", "remove", strings.ToUpper(post.ID))
 
 	assert.Empty(t, listPosts(author))
-	runJobsUntilObjectIsDeleted(t, server, *post.ImageURL)
+	runJobsUntilObjectsAreDeleted(t, server, *post.ImageURL)
 }

@@ -97,7 +97,7 @@ func TestTheTokenOfADeletedAccountIsRefused(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()
 
-	user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: apitest.Password}).RequireStatus(http.StatusNoContent)
+	deleteAccount(user)
 
 	user.Send(http.MethodGet, "/me", nil).RequireError(http.StatusUnauthorized, apperror.AccountDeleted)
 }

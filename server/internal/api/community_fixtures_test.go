@@ -65,31 +65,6 @@ func addReports(server *apitest.Server, post contract.Post, reporterCount int) [
 	return reporters
 }
 
-func registerUsers(server *apitest.Server, userCount int) []*apitest.Client {
-	users := make([]*apitest.Client, userCount)
-	for i := range users {
-		users[i] = server.RegisterUser()
-	}
-	return users
-}
-
 func blockUser(user, blocked *apitest.Client) {
 	user.Send(http.MethodPut, "/blocks/"+blocked.User.ID, nil).RequireStatus(http.StatusNoContent)
-}
-
-func sendAccountDeletion(user *apitest.Client) apitest.Response {
-	return user.Send(http.MethodDelete, "/account", contract.AccountDeletion{Password: apitest.Password})
-}
-
-func deleteAccount(user *apitest.Client) {
-	sendAccountDeletion(user).RequireStatus(http.StatusNoContent)
-}
-
-// countStatuses maps each HTTP status to the number of responses that have it.
-func countStatuses(responses []apitest.Response) map[int]int {
-	counts := map[int]int{}
-	for _, response := range responses {
-		counts[response.Status]++
-	}
-	return counts
 }

@@ -106,15 +106,15 @@ func TestTheWorkerSendsTheEventsOfAnOperatorsDecision(t *testing.T) {
 	assert.ElementsMatch(t, expected, []events.Event{socket.ReadEvent(), socket.ReadEvent()})
 }
 
-func TestAClientIsToldToRefetchAfterARedisOutageAndReceivesEventsAgain(t *testing.T) {
+func TestEventsResumeWithReadyAfterARedisOutage(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t, apitest.Env{"REDIS_URL": ""})
+	server, redisProxy := apitest.NewServerWithProxy(t, "REDIS_URL")
 	author := registerAuthor(server)
 	socket := server.ConnectEvents(author)
-	server.Services.Redis.Close()
+	redisProxy.StartOutage()
 	createPost(author, "During the outage")
 
-	require.NoError(t, server.Services.Redis.Restart())
+	redisProxy.EndOutage()
 
 	require.Equal(t, events.Ready, socket.ReadEvent().Type)
 	assert.Equal(t, createPost(author, "After the outage").ID, socket.ReadEvent().PostID)

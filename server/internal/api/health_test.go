@@ -13,21 +13,29 @@ import (
 	"treadle/server/internal/database"
 )
 
-func TestWithoutMySQLTheServerIsLiveButNotReady(t *testing.T) {
+func TestWithoutMySQLTheServerIsLive(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
 	require.NoError(t, database.Close(server.DB))
 
 	server.NewClient().Send(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusNoContent)
+}
+
+func TestWithoutMySQLTheServerIsNotReady(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	require.NoError(t, database.Close(server.DB))
+
 	server.NewClient().Send(http.MethodGet, "/readyz", nil).RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
 }
 
 func TestWithoutRedisTheServerIsReadyAndReportsTheOutage(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t, apitest.Env{"REDIS_URL": ""})
+	server, redisProxy := apitest.NewServerWithProxy(t, "REDIS_URL")
 
-	server.Services.Redis.Close()
+	redisProxy.StartOutage()
 
 	assert.False(t, apitest.Decode[contract.Readiness](server.NewClient().Send(http.MethodGet, "/readyz", nil), http.StatusOK).IsRedisReachable)
 }

@@ -54,7 +54,7 @@ func TestConcurrentLikesCountEachUserOnce(t *testing.T) {
 		return users[i%15].Send(http.MethodPost, "/posts/"+post.ID+"/like", nil)
 	})
 
-	assert.Equal(t, map[int]int{http.StatusOK: 30}, countStatuses(responses))
+	assert.Equal(t, map[int]int{http.StatusOK: 30}, apitest.CountStatuses(responses))
 	assert.Equal(t, 15, listPosts(users[0])[0].LikeCount)
 }
 

@@ -3,6 +3,10 @@ package api_test
 import (
 	"net/http"
 	"path"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/require"
 
 	"treadle/server/internal/api/contract"
 	"treadle/server/internal/apitest"
@@ -28,4 +32,13 @@ func downloadPhoto(server *apitest.Server, mediaURL string) apitest.Response {
 
 func setNewAvatar(user *apitest.Client) string {
 	return *patchProfile(user, map[string]any{"avatarUrl": uploadPhoto(user)}).AvatarURL
+}
+
+func runJobsUntilObjectsAreDeleted(t *testing.T, server *apitest.Server, mediaURLs ...string) {
+	t.Helper()
+	for _, mediaURL := range mediaURLs {
+		require.True(t, server.HasObject(mediaURL), "the object of %s does not exist before the jobs run", mediaURL)
+	}
+	server.StartWorker()
+	apitest.WaitUntil(t, "the objects are deleted", func() bool { return !slices.ContainsFunc(mediaURLs, server.HasObject) })
 }

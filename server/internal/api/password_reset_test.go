@@ -6,7 +6,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"treadle/server/internal/api/contract"
@@ -22,10 +21,6 @@ type passwordReset struct {
 	server *apitest.Server
 	user   *apitest.Client
 	code   string
-}
-
-func requestPasswordReset(server *apitest.Server, email string) apitest.Response {
-	return server.NewClient().Send(http.MethodPost, "/auth/password-reset", contract.PasswordResetRequest{Email: email})
 }
 
 // startPasswordReset registers a user, requests a reset and reads the code from the e-mail.
@@ -146,13 +141,4 @@ func TestAResetCodeDoesNotWorkForAnotherAddress(t *testing.T) {
 
 		reset.sendConfirmation(reset.code, newPassword).RequireError(http.StatusForbidden, apperror.InvalidResetCode)
 	}
-}
-
-func TestAResetRequestForAnUnknownAddressSucceedsAndSchedulesNoMail(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-
-	requestPasswordReset(server, "nobody@treadle.test").RequireStatus(http.StatusNoContent)
-
-	assert.Zero(t, server.CountRows("outbox_jobs"))
 }

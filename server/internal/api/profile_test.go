@@ -12,10 +12,6 @@ import (
 	"treadle/server/internal/apperror"
 )
 
-func patchProfile(user *apitest.Client, fields map[string]any) contract.User {
-	return apitest.Decode[contract.User](user.Send(http.MethodPatch, "/me", fields), http.StatusOK)
-}
-
 func TestAProfileUpdateReachesASecondPhone(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -31,7 +27,7 @@ func TestAProfileUpdateReachesASecondPhone(t *testing.T) {
 		DisplayName: "Ada", WeightKg: 79.832257, StrideCm: 65.5, Units: contract.UnitsMi, GoalSteps: 8000,
 		GoalMinutes: 45, LeaderboardOptIn: true, CommunityRulesAccepted: true,
 	}
-	assert.Equal(t, expected, apitest.Decode[contract.User](signInAgain(server, user).Send(http.MethodGet, "/me", nil), http.StatusOK))
+	assert.Equal(t, expected, getProfile(signInAgain(server, user)))
 }
 
 func TestAProfileUpdateKeepsTheAbsentFields(t *testing.T) {
@@ -49,7 +45,7 @@ func TestAProfileUpdateStoresEmptyAndFalseValues(t *testing.T) {
 
 	patchProfile(user, map[string]any{"displayName": "", "leaderboardOptIn": false})
 
-	actual := apitest.Decode[contract.User](user.Send(http.MethodGet, "/me", nil), http.StatusOK)
+	actual := getProfile(user)
 	assert.Empty(t, actual.DisplayName)
 	assert.False(t, actual.LeaderboardOptIn)
 }
@@ -70,7 +66,7 @@ func TestADisplayNameIsTrimmedToOneLine(t *testing.T) {
 	assert.Equal(t, "Ada King", patchProfile(user, map[string]any{"displayName": " Ada \n King "}).DisplayName)
 }
 
-func TestADisplayNameLosesItsControlCharacters(t *testing.T) {
+func TestControlCharactersAreRemovedFromADisplayName(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()
 

@@ -6,9 +6,9 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
-	"treadle/server/internal/api/contract"
 	"treadle/server/internal/apitest"
 	"treadle/server/internal/apperror"
 )
@@ -30,17 +30,26 @@ func countAllowedLogins(server *apitest.Server) int {
 	return allowedCount
 }
 
-func TestSignInIsRateLimitedByEmailAddressWithRetryAfter(t *testing.T) {
-	t.Parallel()
+// exceedLoginLimit returns the response to the 11th sign-in attempt for one e-mail address.
+func exceedLoginLimit(t *testing.T) apitest.Response {
+	t.Helper()
 	server := apitest.NewServer(t, productionRateLimits)
 	for range 10 {
 		sendCredentials(server, "/auth/login", "ada@treadle.test", "wrong password").RequireStatus(http.StatusForbidden)
 	}
+	return sendCredentials(server, "/auth/login", "ADA@treadle.test", "wrong password")
+}
 
-	response := sendCredentials(server, "/auth/login", "ADA@treadle.test", "wrong password")
+func TestSignInIsRateLimitedByEmailAddress(t *testing.T) {
+	t.Parallel()
 
-	response.RequireError(http.StatusTooManyRequests, apperror.RateLimited)
-	assert.Regexp(t, `^[1-9]\d*$`, response.Header.Get("Retry-After"))
+	exceedLoginLimit(t).RequireError(http.StatusTooManyRequests, apperror.RateLimited)
+}
+
+func TestARateLimitedResponseHasRetryAfterInSeconds(t *testing.T) {
+	t.Parallel()
+
+	assert.Regexp(t, `^[1-9]\d*$`, exceedLoginLimit(t).Header.Get("Retry-After"))
 }
 
 func TestResetRequestsAreRateLimitedByEmailAddress(t *testing.T) {
@@ -87,7 +96,20 @@ func TestWorkoutUploadsAreRateLimitedByUser(t *testing.T) {
 		user.UploadWorkouts(workout)
 	}
 
-	batch := contract.WorkoutBatch{Workouts: []contract.WorkoutUpload{workout}}
-	user.Send(http.MethodPost, "/workouts/batch", batch).RequireError(http.StatusTooManyRequests, apperror.RateLimited)
-	server.RegisterUser().Send(http.MethodPost, "/workouts/batch", batch).RequireStatus(http.StatusOK)
+	user.SendWorkouts(workout).RequireError(http.StatusTooManyRequests, apperror.RateLimited)
+	server.RegisterUser().SendWorkouts(workout).RequireStatus(http.StatusOK)
+}
+
+func TestPostsReportsAndUploadsAreRateLimitedByUser(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, productionRateLimits)
+	user, other := server.RegisterUser(), server.RegisterUser()
+	allowedCounts := map[string]int{"/posts": 20, "/posts/" + uuid.NewString() + "/report": 20, "/media": 30}
+
+	for path, allowedCount := range allowedCounts {
+		responses := apitest.SendConcurrently(allowedCount+1, func(int) apitest.Response { return user.Send(http.MethodPost, path, nil) })
+
+		assert.Equal(t, 1, apitest.CountStatuses(responses)[http.StatusTooManyRequests], path)
+		assert.NotEqual(t, http.StatusTooManyRequests, other.Send(http.MethodPost, path, nil).Status, path)
+	}
 }

@@ -91,7 +91,7 @@ func TestConcurrentRetriesOfTheLastItemAllSucceedAndSpendOnce(t *testing.T) {
 
 	responses := apitest.SendConcurrently(20, func(int) apitest.Response { return sendRedemption(user, redemptionID, rewardID) })
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 20}, countStatuses(responses))
+	assert.Equal(t, map[int]int{http.StatusCreated: 20}, apitest.CountStatuses(responses))
 	assert.Equal(t, 10, user.GetBalance())
 }
 
@@ -106,7 +106,7 @@ func TestFiftyConcurrentRedemptionsOfTheLastItemGiveOneSuccess(t *testing.T) {
 
 	responses := apitest.SendConcurrently(50, func(i int) apitest.Response { return sendRedemption(users[i], uuid.NewString(), rewardID) })
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 49}, countStatuses(responses))
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 49}, apitest.CountStatuses(responses))
 	assert.Zero(t, listRewards(users[0])[0].Stock)
 	for i, user := range users {
 		assert.Equal(t, map[int]int{http.StatusCreated: 0, http.StatusConflict: 10}[responses[i].Status], user.GetBalance())
@@ -120,7 +120,7 @@ func TestConcurrentRedemptionsByOneUserNeverOverspend(t *testing.T) {
 
 	responses := apitest.SendConcurrently(50, func(i int) apitest.Response { return sendRedemption(user, uuid.NewString(), rewardIDs[i%2]) })
 
-	assert.Equal(t, map[int]int{http.StatusCreated: 3, http.StatusConflict: 47}, countStatuses(responses))
+	assert.Equal(t, map[int]int{http.StatusCreated: 3, http.StatusConflict: 47}, apitest.CountStatuses(responses))
 	assert.Equal(t, 5, user.GetBalance())
 }
 
@@ -158,20 +158,39 @@ func TestAUserPagesThroughOnlyTheirOwnRedemptionsNewestFirst(t *testing.T) {
 	assert.Equal(t, contract.RedemptionPage{Redemptions: []contract.Redemption{first}}, lastPage)
 }
 
-func TestARedemptionWithoutRedisSucceedsAndItsNoticesAreSentAfterRedisReturns(t *testing.T) {
+func TestARedemptionSucceedsWithoutRedis(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t, apitest.Env{"REDIS_URL": ""})
-	server.Services.Redis.Close()
+	server, redisProxy := apitest.NewServerWithProxy(t, "REDIS_URL")
+	user, rewardID := registerUserWithPoints(server, 10), addReward(server, 5, 1)
+
+	redisProxy.StartOutage()
+
+	sendRedemption(user, uuid.NewString(), rewardID).RequireStatus(http.StatusCreated)
+}
+
+func TestARedemptionSendsItsUserAReceipt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
 	server.StartWorker()
 	user := registerUserWithPoints(server, 10)
-	redemption := redeemReward(user, addReward(server, 5, 1))
 
-	require.NoError(t, server.Services.Redis.Restart())
+	redeemReward(user, addReward(server, 5, 1))
 	server.WaitForJobs()
 
-	userMail, operatorMail := server.ListMail(user.User.Email), server.ListOperatorMail()
-	require.Len(t, userMail, 1)
-	require.Len(t, operatorMail, 1)
-	assert.Contains(t, userMail[0].Text, `"Socks" for 5 points`)
-	assert.Contains(t, operatorMail[0].Text, "treadle admin redemptions fulfil "+redemption.ID)
+	actual := server.ListMail(user.User.Email)
+	require.Len(t, actual, 1)
+	assert.Contains(t, actual[0].Text, `"Socks" for 5 points`)
+}
+
+func TestARedemptionSendsTheOperatorANotice(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.StartWorker()
+
+	redemption := redeemReward(registerUserWithPoints(server, 10), addReward(server, 5, 1))
+	server.WaitForJobs()
+
+	actual := server.ListOperatorMail()
+	require.Len(t, actual, 1)
+	assert.Contains(t, actual[0].Text, "treadle admin redemptions fulfil "+redemption.ID)
 }

@@ -2,11 +2,13 @@ package api_test
 
 import (
 	"encoding/json"
+	"fmt"
 	"net/http"
 	"net/http/httptest"
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -17,7 +19,7 @@ import (
 
 func TestAMalformedRequestIsRefusedWithItsCause(t *testing.T) {
 	t.Parallel()
-	user := apitest.NewServer(t).RegisterUser()
+	user, id := registerAuthor(apitest.NewServer(t)), uuid.NewString()
 	valid, err := json.Marshal(contract.WorkoutBatch{Workouts: []contract.WorkoutUpload{newShortWorkout(1)}})
 	require.NoError(t, err)
 	cases := []struct{ method, path, body, expectedCause string }{
@@ -36,6 +38,20 @@ func TestAMalformedRequestIsRefusedWithItsCause(t *testing.T) {
 		{http.MethodGet, "/workouts?limit=501", ``, "limit"},
 		{http.MethodGet, "/points?cursor=99999999999999999999", ``, "cursor"},
 		{http.MethodGet, "/points?limit=0", ``, "limit"},
+		{http.MethodGet, "/posts?cursor=x", ``, "cursor"},
+		{http.MethodGet, "/posts?limit=101", ``, "limit"},
+		{http.MethodPost, "/posts", `{"text": "Hello"}`, "id"},
+		{http.MethodPost, "/posts", `{"id": "1", "text": "Hello"}`, "UUID"},
+		{http.MethodPost, "/posts", `{"id": "` + id + `", "text": "Hello", "imageUrl": "photo.jpg"}`, "imageUrl"},
+		{http.MethodPost, "/posts", `{"id": "` + id + `", "text": "Hello", "imageUrl": "/media/urn:uuid:` + id + `"}`, "imageUrl"},
+		{http.MethodPatch, "/me", `{"avatarUrl": "/media/1"}`, "avatarUrl"},
+		{http.MethodPost, "/posts/1/like", ``, "id"},
+		{http.MethodGet, "/leaderboard?date=2025-02-30", ``, "date"},
+		{http.MethodGet, "/leaderboard?date=0000-01-01", ``, "date"},
+		{http.MethodGet, "/redemptions?cursor=x", ``, "cursor"},
+		{http.MethodPost, "/redemptions", `{"id": "` + id + `"}`, "rewardId"},
+		{http.MethodPost, "/media", `{}`, "multipart/form-data"},
+		{http.MethodGet, "/events", ``, "websocket"},
 	}
 	for _, c := range cases {
 		response := user.Do(user.NewRequest(c.method, c.path, strings.NewReader(c.body)))
@@ -74,32 +90,37 @@ func TestABodyOverOneMegabyteIsRefusedWithOrWithoutALength(t *testing.T) {
 	}
 }
 
-func TestAnUnknownRouteHasAnErrorBody(t *testing.T) {
+func TestAnUnknownPathHasAnErrorBody(t *testing.T) {
 	t.Parallel()
 	guest := apitest.NewServer(t).NewClient()
 
 	guest.Send(http.MethodGet, "/unknown", nil).RequireError(http.StatusNotFound, apperror.NotFound)
+}
+
+func TestAnUnsupportedMethodHasAnErrorBody(t *testing.T) {
+	t.Parallel()
+	guest := apitest.NewServer(t).NewClient()
+
 	guest.Send(http.MethodPut, "/me", nil).RequireError(http.StatusMethodNotAllowed, apperror.MethodNotAllowed)
 }
 
-func sendFromOrigin(t *testing.T, origin string) http.Header {
-	t.Helper()
-	guest := apitest.NewServer(t, apitest.Env{"ALLOWED_ORIGINS": "https://preview.treadle.test"}).NewClient()
-	request := guest.NewRequest(http.MethodGet, "/me", nil)
-	request.Header.Set("Origin", origin)
-	return guest.Do(request).Header
+func TestAnActionOnAnUnknownIDIsNotFound(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).RegisterUser()
+	routes := []string{"POST /posts/%s/like", "DELETE /posts/%s/like", "POST /posts/%s/report", "PUT /blocks/%s", "GET /media/%s"}
+
+	for _, route := range routes {
+		method, path, _ := strings.Cut(fmt.Sprintf(route, uuid.New()), " ")
+
+		user.Send(method, path, nil).RequireError(http.StatusNotFound, apperror.NotFound)
+	}
 }
 
-func TestAnAllowedOriginCanReadTheRenewalAndRetryHeaders(t *testing.T) {
+func TestTheListsOfANewUserAreEmptyArrays(t *testing.T) {
 	t.Parallel()
-	header := sendFromOrigin(t, "https://preview.treadle.test")
+	user := apitest.NewServer(t).RegisterUser()
 
-	assert.Equal(t, "https://preview.treadle.test", header.Get("Access-Control-Allow-Origin"))
-	assert.Equal(t, "X-Renewed-Token,Retry-After", header.Get("Access-Control-Expose-Headers"))
-}
-
-func TestAnotherOriginCannotReadResponses(t *testing.T) {
-	t.Parallel()
-
-	assert.Empty(t, sendFromOrigin(t, "https://other.test").Get("Access-Control-Allow-Origin"))
+	for _, path := range []string{"/posts", "/blocks", "/leaderboard", "/rewards", "/redemptions"} {
+		assert.Contains(t, string(user.Send(http.MethodGet, path, nil).Body), `":[]`, path)
+	}
 }

@@ -3,6 +3,7 @@ package api_test
 import (
 	"net/http"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,4 +39,13 @@ func listRewards(user *apitest.Client) []contract.Reward {
 
 func getRedemptionPage(user *apitest.Client, query string) contract.RedemptionPage {
 	return apitest.Decode[contract.RedemptionPage](user.Send(http.MethodGet, "/redemptions?"+query, nil), http.StatusOK)
+}
+
+// splitTable returns the words of each row of a command's output, without the header.
+func splitTable(output string) [][]string {
+	var rows [][]string
+	for line := range strings.Lines(output) {
+		rows = append(rows, strings.Fields(line))
+	}
+	return rows[1:]
 }

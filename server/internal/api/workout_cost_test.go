@@ -10,10 +10,14 @@ import (
 	"treadle/server/internal/apitest"
 )
 
-// countRowReads returns the number of rows that MySQL reads during operation. The pool must have
+// countRowReads returns the number of rows that MySQL reads during operation. It limits the pool to
 // one connection, because the counters belong to a session.
 func countRowReads(t *testing.T, server *apitest.Server, operation func()) int {
 	t.Helper()
+	pool, err := server.DB.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(1)
+	pool.SetConnMaxLifetime(0)
 	readCounter := func() int {
 		var counters []struct{ Value int }
 		require.NoError(t, server.DB.Raw("SHOW SESSION STATUS LIKE 'Handler_read%'").Scan(&counters).Error)
@@ -33,14 +37,13 @@ func TestRequestsDoNotReadTheWholeHistoryOrStreak(t *testing.T) {
 	// 139 weeks less one day, ending the day before day 1, which therefore earns a streak bonus.
 	const historyDayCount = 139*7 - 1
 	server := apitest.NewServer(t)
-	pool, err := server.DB.DB()
-	require.NoError(t, err)
-	pool.SetMaxOpenConns(1)
-	pool.SetConnMaxLifetime(0)
 	user := server.RegisterUser()
 	for batch := range slices.Chunk(newGoalWorkouts(1-historyDayCount, 0), 100) {
 		user.UploadWorkouts(batch...)
 	}
+	// A reused database continues its AUTO_INCREMENT values, so the cursor cannot be a constant.
+	var oldPointsCursor string
+	require.NoError(t, server.DB.Raw("SELECT MIN(id) + 100 FROM points_entries").Scan(&oldPointsCursor).Error)
 	operations := []struct {
 		name string
 		run  func()
@@ -50,7 +53,7 @@ func TestRequestsDoNotReadTheWholeHistoryOrStreak(t *testing.T) {
 		{"deletion", func() { deleteWorkout(user, user.UploadWorkouts(newShortWorkout(3))[0].ID) }},
 		{"download", func() { listChanges(user, "cursor=500&limit=20") }},
 		{"first points page", func() { getPointsPage(user, "") }},
-		{"old points page", func() { getPointsPage(user, "cursor=100") }},
+		{"old points page", func() { getPointsPage(user, "cursor="+oldPointsCursor) }},
 	}
 	for _, operation := range operations {
 		assert.Less(t, countRowReads(t, server, operation.run), 100, operation.name)

@@ -22,7 +22,7 @@ func TestDeletingAWorkoutTwiceRecordsOneChange(t *testing.T) {
 	assert.Equal(t, []string{workoutID}, changes.DeletedIds)
 }
 
-func TestADeletionWinsOverARepeatedUpload(t *testing.T) {
+func TestADeletionTakesPrecedenceOverARepeatedUpload(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()
 	workout := newShortWorkout(1)
@@ -34,7 +34,7 @@ func TestADeletionWinsOverARepeatedUpload(t *testing.T) {
 	assert.Empty(t, listChanges(user, "").Workouts)
 }
 
-func TestADeletionWinsOverAFirstUploadThatArrivesLater(t *testing.T) {
+func TestADeletionTakesPrecedenceOverAFirstUploadThatArrivesLater(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()
 	workout := newShortWorkout(1)

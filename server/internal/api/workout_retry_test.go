@@ -13,21 +13,18 @@ import (
 
 	"treadle/server/internal/api/contract"
 	"treadle/server/internal/apitest"
+	"treadle/server/internal/points"
 )
 
 // weekOfGoalsPoints is what newGoalWorkouts(1, 7) earns: 7 x 30 minutes, 7 goals and one streak.
 const weekOfGoalsPoints = 7*30 + 7*20 + 10
-
-func sendBatch(user *apitest.Client, workouts ...contract.WorkoutUpload) apitest.Response {
-	return user.Send(http.MethodPost, "/workouts/batch", contract.WorkoutBatch{Workouts: workouts})
-}
 
 func TestTheSameBatchSent20TimesConcurrentlyIsStoredAndPaidOnce(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).RegisterUser()
 	workouts := newGoalWorkouts(1, 7)
 
-	responses := apitest.SendConcurrently(20, func(int) apitest.Response { return sendBatch(user, workouts...) })
+	responses := apitest.SendConcurrently(20, func(int) apitest.Response { return user.SendWorkouts(workouts...) })
 
 	for _, response := range responses {
 		response.RequireStatus(http.StatusOK)
@@ -43,7 +40,7 @@ func TestConcurrentUploadsOfDifferentWorkoutsAndUsersAreAllPaid(t *testing.T) {
 	users := []*apitest.Client{server.RegisterUser(), server.RegisterUser(), server.RegisterUser()}
 	workouts := newGoalWorkouts(1, 7)
 
-	responses := apitest.SendConcurrently(21, func(i int) apitest.Response { return sendBatch(users[i%3], workouts[i/3]) })
+	responses := apitest.SendConcurrently(21, func(i int) apitest.Response { return users[i%3].SendWorkouts(workouts[i/3]) })
 
 	for _, response := range responses {
 		response.RequireStatus(http.StatusOK)
@@ -79,18 +76,18 @@ func TestARetryAfterTheServerIsKilledMidBatchIsPaidOnce(t *testing.T) {
 	user := server.RegisterUser()
 	workouts := newGoalWorkouts(1, 7)
 	processURL, killProcess := startServerProcess(t, server)
-	blocker := blockWeeklyRollup(t, server, user)
+	blockingTx := lockPointsEntry(t, server, user, workouts[0].ID)
 	uploadErr := startUpload(t, processURL, user, workouts)
-	apitest.WaitUntil(t, "the batch has inserted its workouts and waits for the weekly rollup", func() bool {
+	apitest.WaitUntil(t, "the batch has inserted its workouts and waits to insert its points entries", func() bool {
 		var statementCount int
 		require.NoError(t, server.DB.Raw(`SELECT COUNT(*) FROM information_schema.processlist
-			WHERE db = DATABASE() AND info LIKE 'INSERT INTO%weekly_activities%'`).Scan(&statementCount).Error)
+			WHERE db = DATABASE() AND info LIKE 'INSERT INTO%points_entries%'`).Scan(&statementCount).Error)
 		return statementCount > 0
 	})
 
 	killProcess()
 	require.Error(t, <-uploadErr)
-	require.NoError(t, blocker.Rollback().Error)
+	require.NoError(t, blockingTx.Rollback().Error)
 	require.Zero(t, server.CountRows("workouts"))
 	user.UploadWorkouts(workouts...)
 
@@ -109,7 +106,7 @@ func startUpload(t *testing.T, serverURL string, user *apitest.Client, workouts 
 	request := client.NewRequest(http.MethodPost, "/workouts/batch", bytes.NewReader(body))
 	uploadErr := make(chan error, 1)
 	go func() {
-		response, err := http.DefaultClient.Do(request)
+		response, err := client.HTTP.Do(request)
 		if err == nil {
 			err = response.Body.Close()
 		}
@@ -118,13 +115,13 @@ func startUpload(t *testing.T, serverURL string, user *apitest.Client, workouts 
 	return uploadErr
 }
 
-// blockWeeklyRollup returns an open transaction that holds the user's rollup row of the first week.
+// lockPointsEntry returns an open transaction that locks the unique key of a workout's points entry.
 // Foreign key checks are off for its insert, because they would lock the user's row too.
-func blockWeeklyRollup(t *testing.T, server *apitest.Server, user *apitest.Client) *gorm.DB {
+func lockPointsEntry(t *testing.T, server *apitest.Server, user *apitest.Client, workoutID string) *gorm.DB {
 	t.Helper()
 	tx := server.DB.WithContext(t.Context()).Begin()
 	require.NoError(t, tx.Exec("SET foreign_key_checks = 0").Error)
-	require.NoError(t, tx.Exec("INSERT INTO weekly_activities (user_id, week_start, steps) VALUES (?, '2024-04-01', 0)", user.User.ID).Error)
+	require.NoError(t, tx.Create(&points.Entry{UserID: user.User.ID, Reason: points.ReasonWorkout, RefID: workoutID}).Error)
 	require.NoError(t, tx.Exec("SET foreign_key_checks = 1").Error)
 	return tx
 }

@@ -37,7 +37,7 @@ func TestABatchHoldsAtMost100Workouts(t *testing.T) {
 	user := apitest.NewServer(t).RegisterUser()
 
 	assert.Len(t, user.UploadWorkouts(newGoalWorkouts(1, 100)...), 100)
-	user.Send(http.MethodPost, "/workouts/batch", contract.WorkoutBatch{Workouts: newGoalWorkouts(1, 101)}).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
+	user.SendWorkouts(newGoalWorkouts(1, 101)...).RequireError(http.StatusBadRequest, apperror.InvalidRequest)
 }
 
 func TestAnInvalidWorkoutIsRejectedWithItsFieldAndBlocksNoOther(t *testing.T) {

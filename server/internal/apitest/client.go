@@ -8,15 +8,10 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
-	"github.com/getkin/kin-openapi/routers/gorillamux"
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"treadle/server/internal/api/contract"
-	"treadle/server/internal/apperror"
 )
 
 // Password is the password of every user that RegisterUser creates.
@@ -27,22 +22,15 @@ type Client struct {
 	URL   string
 	Token string
 	User  contract.User
-
-	t *testing.T
-}
-
-// Response is a completely read HTTP response.
-type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
+	// HTTP is never http.DefaultClient, whose connections every httptest.Server.Close interrupts.
+	HTTP *http.Client
 
 	t *testing.T
 }
 
 // NewClient returns a client without a token.
 func (s *Server) NewClient() *Client {
-	return &Client{URL: s.URL, t: s.t}
+	return &Client{URL: s.URL, HTTP: s.httpClient, t: s.t}
 }
 
 // RegisterUser creates an account with a unique address and returns a signed-in client.
@@ -83,7 +71,7 @@ func (c *Client) NewRequest(method, path string, body io.Reader) *http.Request {
 // Do sends request. A JSON response that does not match openapi.yaml fails the test.
 func (c *Client) Do(request *http.Request) Response {
 	c.t.Helper()
-	httpResponse, err := http.DefaultClient.Do(request)
+	httpResponse, err := c.HTTP.Do(request)
 	require.NoError(c.t, err)
 	body, err := io.ReadAll(httpResponse.Body)
 	require.NoError(c.t, err)
@@ -91,29 +79,6 @@ func (c *Client) Do(request *http.Request) Response {
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, t: c.t}
 	response.assertMatchesContract(request)
 	return response
-}
-
-// RequireStatus stops the test unless the response has expectedStatus.
-func (r Response) RequireStatus(expectedStatus int) {
-	r.t.Helper()
-	require.Equal(r.t, expectedStatus, r.Status, "response body: %s", r.Body)
-}
-
-// RequireError stops the test unless the response is the expected refusal, and returns its body.
-func (r Response) RequireError(expectedStatus int, expectedCode apperror.Code) contract.APIError {
-	r.t.Helper()
-	actual := Decode[contract.APIError](r, expectedStatus)
-	require.Equal(r.t, string(expectedCode), actual.Code, "response body: %s", r.Body)
-	return actual
-}
-
-// Decode requires expectedStatus and returns the JSON body.
-func Decode[Body any](response Response, expectedStatus int) Body {
-	response.t.Helper()
-	response.RequireStatus(expectedStatus)
-	var body Body
-	require.NoError(response.t, json.Unmarshal(response.Body, &body))
-	return body
 }
 
 // SendConcurrently calls send requestCount times in parallel and returns the responses by index.
@@ -125,28 +90,4 @@ func SendConcurrently(requestCount int, send func(index int) Response) []Respons
 	}
 	group.Wait()
 	return responses
-}
-
-var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
-	spec, err := contract.GetSpec()
-	if err != nil {
-		return nil, err
-	}
-	return gorillamux.NewRouter(spec)
-})
-
-func (r Response) assertMatchesContract(request *http.Request) {
-	r.t.Helper()
-	router, err := loadContractRouter()
-	require.NoError(r.t, err)
-	route, _, err := router.FindRoute(request)
-	if err != nil || r.Header.Get("Content-Type") != "application/json" {
-		return
-	}
-	assert.NoError(r.t, openapi3filter.ValidateResponse(r.t.Context(), &openapi3filter.ResponseValidationInput{
-		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
-		Status:                 r.Status,
-		Header:                 r.Header,
-		Body:                   io.NopCloser(bytes.NewReader(r.Body)),
-	}))
 }

@@ -16,7 +16,8 @@ func (s *Server) ListMail(recipient string) []standin.Message {
 	if s.Services.Mailbox != nil {
 		return s.Services.Mailbox.ListMessages(recipient)
 	}
-	mailpit := &Client{URL: s.Services.Environment["MAILPIT_URL"], t: s.t}
+	mailpit := s.NewClient()
+	mailpit.URL = s.Services.Environment["MAILPIT_URL"]
 	require.NotEmpty(s.t, mailpit.URL, "SMTP_URL is set, so MAILPIT_URL must be the address of that Mailpit server's API")
 
 	type searchResult struct{ Messages []struct{ ID string } }

@@ -5,7 +5,9 @@ import (
 	"context"
 	"log/slog"
 	"maps"
+	"net/http"
 	"net/http/httptest"
+	"strings"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -35,16 +37,34 @@ type Server struct {
 	DB       *gorm.DB
 	Services *standin.Services
 
-	t       *testing.T
-	elapsed *atomic.Int64
+	t          *testing.T
+	elapsed    *atomic.Int64
+	httpClient *http.Client
 }
 
 // Env overrides environment variables. An empty REDIS_URL, SMTP_URL or S3_ENDPOINT selects the
-// stand-in even if the real service is configured, so that a test can stop it.
+// stand-in even if the real service is configured, so that a test can control it.
 type Env map[string]string
 
 // NewServer starts a server on an empty database. It stops when the test ends.
 func NewServer(t *testing.T, overrides ...Env) *Server {
+	t.Helper()
+	return startServices(t, overrides...).StartInstance()
+}
+
+// NewServerWithProxy is NewServer with a Proxy in front of one stand-in. variableName is REDIS_URL or
+// S3_ENDPOINT.
+func NewServerWithProxy(t *testing.T, variableName string) (*Server, *Proxy) {
+	t.Helper()
+	server := startServices(t, Env{variableName: ""})
+	scheme, address, _ := strings.Cut(server.Services.Environment[variableName], "://")
+	proxy := startProxy(t, address)
+	server.Services.Environment[variableName] = scheme + "://" + proxy.listener.Addr().String()
+	return server.StartInstance(), proxy
+}
+
+// startServices returns a Server that has a database and services, and no API instance yet.
+func startServices(t *testing.T, overrides ...Env) *Server {
 	t.Helper()
 	environment := standin.ReadEnvironment()
 	environment["JOB_POLL_INTERVAL"] = "20ms"
@@ -57,10 +77,10 @@ func NewServer(t *testing.T, overrides ...Env) *Server {
 	services, err := standin.Start(t.Context(), environment, t.TempDir())
 	require.NoError(t, err)
 	t.Cleanup(services.Close)
-	return (&Server{Services: services, t: t, elapsed: new(atomic.Int64)}).StartInstance()
+	return &Server{Services: services, t: t, elapsed: new(atomic.Int64)}
 }
 
-// StartInstance starts another API instance with the same services and clock.
+// StartInstance starts an API instance with the services and the clock of s.
 func (s *Server) StartInstance() *Server {
 	s.t.Helper()
 	settings, err := config.Load(s.Services.Environment)
@@ -74,7 +94,7 @@ func (s *Server) StartInstance() *Server {
 		httpServer.Close()
 		assert.NoError(s.t, instance.App.Close())
 	})
-	instance.URL, instance.DB = httpServer.URL, instance.App.DB
+	instance.URL, instance.DB, instance.httpClient = httpServer.URL, instance.App.DB, httpServer.Client()
 	return &instance
 }
 

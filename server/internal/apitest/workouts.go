@@ -30,11 +30,16 @@ func NewWorkout(startedAt time.Time, duration time.Duration, steps int) contract
 	}
 }
 
+// SendWorkouts sends one batch.
+func (c *Client) SendWorkouts(workouts ...contract.WorkoutUpload) Response {
+	c.t.Helper()
+	return c.Send(http.MethodPost, "/workouts/batch", contract.WorkoutBatch{Workouts: workouts})
+}
+
 // UploadWorkouts sends one batch and returns its results.
 func (c *Client) UploadWorkouts(workouts ...contract.WorkoutUpload) []contract.WorkoutResult {
 	c.t.Helper()
-	response := c.Send(http.MethodPost, "/workouts/batch", contract.WorkoutBatch{Workouts: workouts})
-	return Decode[contract.WorkoutBatchResult](response, http.StatusOK).Results
+	return Decode[contract.WorkoutBatchResult](c.SendWorkouts(workouts...), http.StatusOK).Results
 }
 
 // GetBalance returns the user's points.

@@ -18,9 +18,6 @@ import (
 	"treadle/server/migrations"
 )
 
-// redisTimeout keeps a Redis outage well below the phone's 10 s request timeout.
-const redisTimeout = time.Second
-
 // App is a wired server. Nothing runs until Handler is served or Worker is run.
 type App struct {
 	Handler http.Handler
@@ -39,7 +36,7 @@ func New(settings config.Config, logger *slog.Logger, now func() time.Time) (*Ap
 	if err != nil {
 		return nil, err
 	}
-	redisOptions, err := parseRedisURL(settings.RedisURL)
+	redisOptions, err := parseRedisURL(settings.RedisURL, settings.RedisTimeout)
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +47,7 @@ func New(settings config.Config, logger *slog.Logger, now func() time.Time) (*Ap
 	app := &App{DB: db, redis: redis.NewClient(redisOptions), limiter: ratelimit.New(settings.RateLimitFactor)}
 	// The database name separates the Redis keys of deployments that share a Redis server.
 	redisNamespace := databaseSettings.DBName
-	app.publisher = &events.Publisher{Redis: app.redis, Channel: redisNamespace + ":events", Logger: logger}
+	app.publisher = &events.Publisher{Redis: app.redis, Channel: redisNamespace + ":events", Timeout: settings.RedisTimeout, Logger: logger}
 	app.hub = events.NewHub(app.publisher)
 	if err := migrations.CheckApplied(db); err != nil {
 		return nil, errors.Join(err, app.Close())
@@ -68,14 +65,14 @@ func (a *App) Close() error {
 	return errors.Join(a.limiter.Close(), a.redis.Close(), database.Close(a.DB))
 }
 
-func parseRedisURL(redisURL string) (*redis.Options, error) {
+func parseRedisURL(redisURL string, timeout time.Duration) (*redis.Options, error) {
 	// The parser's error is dropped because it can quote the password.
 	options, err := redis.ParseURL(redisURL)
 	if err != nil {
 		return nil, errors.New("REDIS_URL must have the form redis://user:password@host:port/number, or rediss:// for TLS")
 	}
-	options.DialTimeout = redisTimeout
-	options.ReadTimeout = redisTimeout
+	options.DialTimeout = timeout
+	options.ReadTimeout = timeout
 	options.DialerRetries = 1
 	options.MaxRetries = 1
 	options.ContextTimeoutEnabled = true

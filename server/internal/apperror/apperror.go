@@ -39,6 +39,9 @@ type Error struct {
 	RetryAfter time.Duration
 }
 
+// ErrAccountDeleted reports a user ID that has no row.
+var ErrAccountDeleted = New(AccountDeleted, "This account has been deleted.")
+
 // New returns a refusal that concerns the request as a whole.
 func New(code Code, message string) *Error {
 	return &Error{Code: code, Message: message}

@@ -1,22 +1,17 @@
 package community
 
 import (
-	"cmp"
 	"context"
 	"fmt"
-	"math"
 
 	"gorm.io/gorm"
 
 	"treadle/server/internal/database"
 )
 
-// selectFeedItems takes the viewer's ID. STRAIGHT_JOIN keeps posts as the driving table, so that a
-// page reads only its own rows.
-const selectFeedItems = `SELECT STRAIGHT_JOIN posts.*,
-		users.display_name AS author_name, users.avatar_id AS author_avatar_id, likes.user_id IS NOT NULL AS is_liked
+// selectFeedItems takes the viewer's ID.
+const selectFeedItems = `SELECT posts.*, likes.user_id IS NOT NULL AS is_liked
 	FROM posts
-	JOIN users ON users.id = posts.author_id
 	LEFT JOIN likes ON likes.user_id = ? AND likes.post_id = posts.id`
 
 // selectFeedPage uses joins rather than NOT EXISTS, which MariaDB can materialize in full.
@@ -31,20 +26,18 @@ const selectFeedPage = selectFeedItems + `
 // FeedItem is a post as one user sees it.
 type FeedItem struct {
 	Post
-	AuthorName     string
-	AuthorAvatarID string
-	IsLiked        bool
+	IsLiked bool
 }
 
 // ListFeed returns up to limit posts after cursor, newest first, and the next page's cursor. It
 // omits posts that the viewer reported, blocked authors, and other authors' hidden posts.
 func (s *Service) ListFeed(ctx context.Context, viewerID, cursor string, limit int) ([]FeedItem, string, error) {
-	position, err := database.ParseCursor(cursor)
+	upperBound, err := database.ParseDescendingCursor(cursor)
 	if err != nil {
 		return nil, "", err
 	}
 	var items []FeedItem
-	err = s.DB.WithContext(ctx).Raw(selectFeedPage, viewerID, viewerID, viewerID, cmp.Or(position, math.MaxInt64), viewerID, limit+1).Scan(&items).Error
+	err = s.DB.WithContext(ctx).Raw(selectFeedPage, viewerID, viewerID, viewerID, upperBound, viewerID, limit+1).Scan(&items).Error
 	if err != nil {
 		return nil, "", fmt.Errorf("select the feed: %w", err)
 	}

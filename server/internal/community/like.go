@@ -2,7 +2,6 @@ package community
 
 import (
 	"context"
-	"fmt"
 
 	"gorm.io/gorm"
 
@@ -52,14 +51,4 @@ func (s *Service) changeLike(ctx context.Context, userID, postID string, delta i
 		s.Events.Publish(ctx, events.Event{Type: events.PostChanged, PostID: postID})
 	}
 	return likeCount, nil
-}
-
-// SubtractUserLikes corrects the like counts before the deletion of a locked user removes the likes.
-func SubtractUserLikes(tx *gorm.DB, userID string) error {
-	err := tx.Exec(`UPDATE likes STRAIGHT_JOIN posts ON posts.id = likes.post_id
-		SET posts.like_count = posts.like_count - 1 WHERE likes.user_id = ?`, userID).Error
-	if err != nil {
-		return fmt.Errorf("subtract the likes of user %s: %w", userID, err)
-	}
-	return nil
 }

@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"treadle/server/internal/account"
 	"treadle/server/internal/apperror"
@@ -20,9 +19,6 @@ import (
 	"treadle/server/internal/media"
 	"treadle/server/internal/validation"
 )
-
-// maxAnnouncedRemovals keeps the events of an account deletion from filling a connection's queue.
-const maxAnnouncedRemovals = 50
 
 var (
 	errPostNotFound     = apperror.New(apperror.NotFound, "This post is no longer available.")
@@ -45,6 +41,10 @@ type Post struct {
 	SequenceNumber int64 `gorm:"primaryKey"`
 	ID             string
 	AuthorID       string
+	// AuthorName and AuthorAvatarID copy the author's profile. A join would read one more InnoDB page
+	// for each author in a feed page.
+	AuthorName     string
+	AuthorAvatarID string
 	Text           string
 	// ImageID is an upload ID, or empty.
 	ImageID   string
@@ -105,29 +105,13 @@ func (s *Service) DeletePost(ctx context.Context, userID, postID string) error {
 	return err
 }
 
-// AnnounceUserPostRemovals schedules a PostRemoved event for each of a locked user's newest posts,
-// before the deletion of that user removes the posts.
-func AnnounceUserPostRemovals(tx *gorm.DB, userID string) error {
-	var postIDs []string
-	err := tx.Model(&Post{}).Where("author_id = ?", userID).Order("sequence_number DESC").Limit(maxAnnouncedRemovals).Pluck("id", &postIDs).Error
-	if err != nil {
-		return fmt.Errorf("select the posts of user %s: %w", userID, err)
-	}
-	for _, postID := range postIDs {
-		if err := events.AddToOutbox(tx, events.Event{Type: events.PostRemoved, PostID: postID}); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
 // changePost runs change in a transaction that holds the locks of the user and the post.
 func (s *Service) changePost(ctx context.Context, userID, postID string, change func(tx *gorm.DB, post Post) error) error {
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
 		if _, err := account.LockUser(tx, userID); err != nil {
 			return err
 		}
-		post, err := lockPost(tx, postID)
+		post, err := database.LockByID[Post](tx, postID, errPostNotFound)
 		if err != nil {
 			return err
 		}
@@ -144,7 +128,10 @@ func insertPost(tx *gorm.DB, authorID string, input NewPost) (bool, error) {
 	if !author.CommunityRulesAccepted {
 		return false, errRulesNotAccepted
 	}
-	isInserted, err := database.InsertIfAbsent(tx, &Post{ID: input.ID, AuthorID: authorID, Text: input.Text, ImageID: input.ImageID})
+	isInserted, err := database.InsertIfAbsent(tx, &Post{
+		ID: input.ID, Text: input.Text, ImageID: input.ImageID,
+		AuthorID: authorID, AuthorName: author.DisplayName, AuthorAvatarID: author.AvatarID,
+	})
 	if err != nil || !isInserted {
 		return false, err
 	}
@@ -156,20 +143,4 @@ func deletePost(tx *gorm.DB, post Post) error {
 		return fmt.Errorf("delete post %s: %w", post.ID, err)
 	}
 	return media.Delete(tx, post.ImageID)
-}
-
-func lockPost(tx *gorm.DB, postID string) (Post, error) {
-	return findPost(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), postID)
-}
-
-func findPost(db *gorm.DB, postID string) (Post, error) {
-	var post Post
-	err := db.Take(&post, "id = ?", postID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Post{}, errPostNotFound
-	}
-	if err != nil {
-		return Post{}, fmt.Errorf("select post %s: %w", postID, err)
-	}
-	return post, nil
 }

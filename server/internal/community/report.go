@@ -58,7 +58,7 @@ func (s *Service) ReportPost(ctx context.Context, userID, postID string) error {
 // SendReportNotice e-mails the operator. The message omits the post's text, which would otherwise
 // outlive the deletion of the post.
 func (s *Service) SendReportNotice(ctx context.Context, postID string) error {
-	post, err := findPost(s.DB.WithContext(ctx), postID)
+	post, err := database.FindByID[Post](s.DB.WithContext(ctx), postID, errPostNotFound)
 	if errors.Is(err, errPostNotFound) {
 		return nil
 	}

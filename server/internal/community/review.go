@@ -2,7 +2,6 @@ package community
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -14,7 +13,6 @@ import (
 // ReportedPost is a post that awaits an operator's decision.
 type ReportedPost struct {
 	Post
-	AuthorName      string
 	OpenReportCount int
 }
 
@@ -22,11 +20,10 @@ type ReportedPost struct {
 // A hidden post stays listed after its reporters delete their accounts.
 func ListReportedPosts(ctx context.Context, db *gorm.DB) ([]ReportedPost, error) {
 	var posts []ReportedPost
-	err := db.WithContext(ctx).Raw(`SELECT posts.*, users.display_name AS author_name,
+	err := db.WithContext(ctx).Raw(`SELECT posts.*,
 			(SELECT COUNT(*) FROM reports WHERE is_open = TRUE AND post_id = posts.id) AS open_report_count
 		FROM (SELECT post_id FROM reports WHERE is_open = TRUE UNION SELECT id FROM posts WHERE is_hidden = TRUE) AS reported
 		JOIN posts ON posts.id = reported.post_id
-		JOIN users ON users.id = posts.author_id
 		ORDER BY posts.is_hidden DESC, posts.sequence_number`).Scan(&posts).Error
 	if err != nil {
 		return nil, fmt.Errorf("select reported posts: %w", err)
@@ -59,10 +56,7 @@ func RemovePost(ctx context.Context, db *gorm.DB, postID string) error {
 
 func reviewPost(ctx context.Context, db *gorm.DB, postID string, decide func(tx *gorm.DB, post Post) error) error {
 	return database.Transact(ctx, db, func(tx *gorm.DB) error {
-		post, err := lockPost(tx, postID)
-		if errors.Is(err, errPostNotFound) {
-			return fmt.Errorf("no post has the ID %s", postID)
-		}
+		post, err := database.LockByID[Post](tx, postID, fmt.Errorf("no post has the ID %s", postID))
 		if err != nil {
 			return err
 		}

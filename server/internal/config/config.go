@@ -40,6 +40,8 @@ type Config struct {
 	JWTSecret       string        `env:"JWT_SECRET,notEmpty" json:"JWT_SECRET" validate:"min=32"`
 	BcryptCost      int           `env:"BCRYPT_COST" envDefault:"12" json:"BCRYPT_COST" validate:"min=4,max=16"`
 	JobPollInterval time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"1s" json:"JOB_POLL_INTERVAL" validate:"min=10ms"`
+	// RedisTimeout keeps a request during a Redis outage below the app's 10 s request timeout.
+	RedisTimeout time.Duration `env:"REDIS_TIMEOUT" envDefault:"1s" json:"REDIS_TIMEOUT" validate:"min=10ms"`
 }
 
 // S3 locates the private media bucket.

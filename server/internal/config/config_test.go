@@ -54,6 +54,7 @@ func TestAnInvalidSettingIsNamed(t *testing.T) {
 		{"PORT", "70000", "PORT"},
 		{"TRUSTED_PROXIES", "proxy", "TRUSTED_PROXIES"},
 		{"LOG_LEVEL", "loud", "LOG_LEVEL"},
+		{"REDIS_TIMEOUT", "0s", "REDIS_TIMEOUT"},
 		{"JOB_POLL_INTERVAL", "5", "JOB_POLL_INTERVAL"},
 	}
 	for _, c := range cases {

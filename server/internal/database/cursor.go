@@ -1,7 +1,9 @@
 package database
 
 import (
+	"cmp"
 	"fmt"
+	"math"
 	"strconv"
 
 	"treadle/server/internal/apperror"
@@ -17,6 +19,13 @@ func ParseCursor(cursor string) (int64, error) {
 		return 0, apperror.NewInvalidField("cursor", fmt.Sprintf("cursor %q was not issued by this server", cursor))
 	}
 	return position, nil
+}
+
+// ParseDescendingCursor returns the exclusive upper bound of a page in descending order. The first
+// page's bound is math.MaxInt64.
+func ParseDescendingCursor(cursor string) (int64, error) {
+	position, err := ParseCursor(cursor)
+	return cmp.Or(position, math.MaxInt64), err
 }
 
 // FormatCursor encodes a position in an ordered list.

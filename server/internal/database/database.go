@@ -6,7 +6,6 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"math/rand/v2"
 	"net/url"
 	"strings"
 	"time"
@@ -21,13 +20,7 @@ const (
 	maxConnections        = 20
 	maxConnectionLifetime = 5 * time.Minute
 	dialTimeout           = 3 * time.Second
-
-	maxTransactionAttempts = 10
-	deadlockRetryDelay     = 20 * time.Millisecond
 )
-
-// errDeadlock is ER_LOCK_DEADLOCK. errors.Is compares MySQL errors by number.
-var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // ParseURL converts mysql://user:password@host:port/name?options to a driver configuration.
 // The options are those of go-sql-driver/mysql, such as tls=true.
@@ -95,30 +88,4 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-// Transact runs work in a READ COMMITTED transaction, which takes no gap locks, so that the
-// transactions of different users do not deadlock on adjacent index ranges.
-// An account deletion locks other users' rows and can still deadlock. MySQL then rolls back one
-// transaction, whose work runs again, so work must have no effect outside tx.
-func Transact(ctx context.Context, db *gorm.DB, work func(tx *gorm.DB) error) error {
-	for attempt := 1; ; attempt++ {
-		err := db.WithContext(ctx).Transaction(work, &sql.TxOptions{Isolation: sql.LevelReadCommitted})
-		if attempt == maxTransactionAttempts || !errors.Is(err, errDeadlock) {
-			return err
-		}
-		time.Sleep(rand.N(time.Duration(attempt) * deadlockRetryDelay)) //nolint:gosec // Jitter needs no secrecy.
-	}
-}
-
-// InsertIfAbsent inserts row, and returns false if one of its unique keys exists already.
-func InsertIfAbsent(tx *gorm.DB, row any) (bool, error) {
-	err := tx.Create(row).Error
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return false, nil
-	}
-	if err != nil {
-		return false, fmt.Errorf("insert %T: %w", row, err)
-	}
-	return true, nil
 }

@@ -43,7 +43,7 @@ func (h *Hub) ServeSocket(socket *websocket.Conn, authenticate Authenticator) {
 	}
 	defer h.running.Done()
 	defer closeSocket()
-	ctx, cancel := context.WithCancel(h.lifetime)
+	ctx, cancel := context.WithCancel(h.ctx)
 	defer cancel()
 	// Closing the socket interrupts a blocked read or write.
 	context.AfterFunc(ctx, closeSocket)

@@ -18,9 +18,6 @@ import (
 // PublishEventJob is handled by Publisher.PublishEncoded. Its subject is an encoded Event.
 const PublishEventJob outbox.Kind = "publish_event"
 
-// publishTimeout bounds the time that an unresponsive Redis adds to a request.
-const publishTimeout = 250 * time.Millisecond
-
 // Type says what changed.
 type Type string
 
@@ -52,13 +49,15 @@ type Event struct {
 type Publisher struct {
 	Redis   redis.UniversalClient
 	Channel string
+	// Timeout bounds the time that an unresponsive Redis adds to a call of Publish.
+	Timeout time.Duration
 	Logger  *slog.Logger
 }
 
 // Publish sends event, whose change is already committed. A failure is only logged, because clients
 // refetch after a Redis outage.
 func (p *Publisher) Publish(ctx context.Context, event Event) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), p.Timeout)
 	defer cancel()
 	if err := p.PublishEncoded(ctx, event.encode()); err != nil {
 		p.Logger.WarnContext(ctx, "event not published", "type", event.Type, "error", err)

@@ -17,23 +17,23 @@ type Hub struct {
 	logger *slog.Logger
 	// subscribe runs with the first connection, so that a worker process does not subscribe.
 	subscribe func()
-	// lifetime ends with Close.
-	lifetime context.Context
-	cancel   context.CancelFunc
-	running  sync.WaitGroup
+	// ctx is cancelled by Close.
+	ctx     context.Context
+	cancel  context.CancelFunc
+	running sync.WaitGroup
 
 	mutex         sync.Mutex
 	hasSubscribed bool
-	// userIDs holds the event queue of each connection and its user.
-	userIDs map[chan Event]string
+	// userIDsByQueue maps the event queue of each connection to its user's ID.
+	userIDsByQueue map[chan Event]string
 }
 
 // NewHub returns a hub for the events that publisher's channel carries.
 func NewHub(publisher *Publisher) *Hub {
-	hub := &Hub{logger: publisher.Logger, userIDs: map[chan Event]string{}}
-	hub.lifetime, hub.cancel = context.WithCancel(context.Background())
+	hub := &Hub{logger: publisher.Logger, userIDsByQueue: map[chan Event]string{}}
+	hub.ctx, hub.cancel = context.WithCancel(context.Background())
 	hub.subscribe = sync.OnceFunc(func() {
-		hub.running.Go(func() { hub.receiveEvents(publisher.Redis.Subscribe(hub.lifetime, publisher.Channel)) })
+		hub.running.Go(func() { hub.receiveEvents(publisher.Redis.Subscribe(hub.ctx, publisher.Channel)) })
 	})
 	return hub
 }
@@ -51,7 +51,7 @@ func (h *Hub) Close() {
 func (h *Hub) trackConnection() bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	isOpen := h.lifetime.Err() == nil
+	isOpen := h.ctx.Err() == nil
 	if isOpen {
 		h.running.Add(1)
 	}
@@ -61,7 +61,7 @@ func (h *Hub) trackConnection() bool {
 // receiveEvents runs until Close. go-redis subscribes again after an outage, and each subscription
 // sends Ready, because events may have been missed.
 func (h *Hub) receiveEvents(subscription *redis.PubSub) {
-	context.AfterFunc(h.lifetime, func() { _ = subscription.Close() })
+	context.AfterFunc(h.ctx, func() { _ = subscription.Close() })
 	for received := range subscription.ChannelWithSubscriptions() {
 		event := Event{Type: Ready}
 		if message, isMessage := received.(*redis.Message); isMessage {
@@ -81,14 +81,14 @@ func (h *Hub) dispatchEvent(event Event) {
 	h.hasSubscribed = true
 	excludedUserID := event.ExcludedUserID
 	event.ExcludedUserID = ""
-	for queue, userID := range h.userIDs {
+	for queue, userID := range h.userIDsByQueue {
 		if userID == excludedUserID || (event.UserID != "" && event.UserID != userID) {
 			continue
 		}
 		select {
 		case queue <- event:
 		default:
-			delete(h.userIDs, queue)
+			delete(h.userIDsByQueue, queue)
 			close(queue)
 		}
 	}
@@ -100,7 +100,7 @@ func (h *Hub) addQueue(userID string) chan Event {
 	queue := make(chan Event, queueCapacity)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	h.userIDs[queue] = userID
+	h.userIDsByQueue[queue] = userID
 	if h.hasSubscribed {
 		queue <- Event{Type: Ready}
 	}
@@ -110,5 +110,5 @@ func (h *Hub) addQueue(userID string) chan Event {
 func (h *Hub) removeQueue(queue chan Event) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	delete(h.userIDs, queue)
+	delete(h.userIDsByQueue, queue)
 }

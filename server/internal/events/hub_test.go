@@ -14,7 +14,7 @@ import (
 
 func TestAFullQueueIsClosedWithoutBlockingOtherConnections(t *testing.T) {
 	fullQueue, otherQueue := make(chan Event), make(chan Event, 1)
-	hub := &Hub{userIDs: map[chan Event]string{fullQueue: "slow user", otherQueue: "other user"}}
+	hub := &Hub{userIDsByQueue: map[chan Event]string{fullQueue: "slow user", otherQueue: "other user"}}
 
 	hub.dispatchEvent(Event{Type: RewardsChanged})
 

@@ -64,7 +64,7 @@ func (s *Service) Upload(ctx context.Context, userID string, file io.Reader) (st
 		return outbox.Add(tx, outbox.Job{Kind: DeleteUploadJob, SubjectID: row.ID, EnqueueAt: tx.NowFunc().Add(unattachedLifetime)})
 	})
 	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return "", apperror.New(apperror.AccountDeleted, "This account has been deleted.")
+		return "", apperror.ErrAccountDeleted
 	}
 	if err != nil {
 		return "", err

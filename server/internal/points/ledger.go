@@ -11,7 +11,7 @@ import (
 	"treadle/server/internal/database"
 )
 
-// What each achievement pays.
+// The points for each full minute, each date whose goal is met, and each full week of a streak.
 const (
 	PerMinute   = 1
 	GoalBonus   = 20
@@ -103,15 +103,12 @@ func GetBalance(db *gorm.DB, userID string) (int, error) {
 
 // ListEntries returns up to limit entries after cursor, newest first, and the next page's cursor.
 func ListEntries(db *gorm.DB, userID, cursor string, limit int) ([]Entry, string, error) {
-	beforeID, err := database.ParseCursor(cursor)
+	beforeID, err := database.ParseDescendingCursor(cursor)
 	if err != nil {
 		return nil, "", err
 	}
 	// With stale statistics MySQL would read all of the user's entries by another index and sort them.
-	query := db.Table("points_entries FORCE INDEX (PRIMARY)").Where("user_id = ?", userID)
-	if beforeID > 0 {
-		query = query.Where("id < ?", beforeID)
-	}
+	query := db.Table("points_entries FORCE INDEX (PRIMARY)").Where("user_id = ? AND id < ?", userID, beforeID)
 	var entries []Entry
 	if err := query.Order("id DESC").Limit(limit + 1).Find(&entries).Error; err != nil {
 		return nil, "", fmt.Errorf("select points entries: %w", err)

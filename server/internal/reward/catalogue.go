@@ -4,7 +4,6 @@ package reward
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -12,13 +11,10 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"treadle/server/internal/apperror"
 	"treadle/server/internal/database"
 	"treadle/server/internal/events"
 	"treadle/server/internal/validation"
 )
-
-var errRewardNotFound = apperror.New(apperror.NotFound, "This reward is no longer available.")
 
 // Reward is an item of the catalogue. The `json` tags name the fields in validation errors.
 type Reward struct {
@@ -57,15 +53,12 @@ func AddReward(ctx context.Context, db *gorm.DB, reward Reward) (Reward, error) 
 func EditReward(ctx context.Context, db *gorm.DB, rewardID string, edit func(*Reward)) (Reward, error) {
 	var reward Reward
 	err := database.Transact(ctx, db, func(tx *gorm.DB) (err error) {
-		if reward, err = lockReward(tx, rewardID); err != nil {
+		if reward, err = database.LockByID[Reward](tx, rewardID, fmt.Errorf("no reward has the ID %s", rewardID)); err != nil {
 			return err
 		}
 		edit(&reward)
 		return saveReward(tx, &reward)
 	})
-	if errors.Is(err, errRewardNotFound) {
-		return Reward{}, fmt.Errorf("no reward has the ID %s", rewardID)
-	}
 	return reward, err
 }
 
@@ -79,18 +72,6 @@ func saveReward(tx *gorm.DB, reward *Reward) error {
 		return fmt.Errorf("store reward %s: %w", reward.ID, err)
 	}
 	return events.AddToOutbox(tx, events.Event{Type: events.RewardsChanged})
-}
-
-func lockReward(tx *gorm.DB, rewardID string) (Reward, error) {
-	var reward Reward
-	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&reward, "id = ?", rewardID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Reward{}, errRewardNotFound
-	}
-	if err != nil {
-		return Reward{}, fmt.Errorf("select reward %s: %w", rewardID, err)
-	}
-	return reward, nil
 }
 
 func addStock(tx *gorm.DB, rewardID string, delta int) error {

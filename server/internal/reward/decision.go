@@ -2,7 +2,6 @@ package reward
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -13,19 +12,19 @@ import (
 	"treadle/server/internal/points"
 )
 
-// Order is a redemption with the address at which the operator reaches its user.
-type Order struct {
+// RedemptionWithEmail is a redemption and its user's e-mail address.
+type RedemptionWithEmail struct {
 	Redemption
 	Email string
 }
 
-// ListOrders returns every user's redemptions in state, oldest first.
-func ListOrders(ctx context.Context, db *gorm.DB, state State) ([]Order, error) {
-	var orders []Order
-	if err := selectOrders(db.WithContext(ctx)).Where("state = ?", state).Order("sequence_number").Scan(&orders).Error; err != nil {
+// ListRedemptionsByState returns every user's redemptions in state, oldest first.
+func ListRedemptionsByState(ctx context.Context, db *gorm.DB, state State) ([]RedemptionWithEmail, error) {
+	var redemptions []RedemptionWithEmail
+	if err := selectRedemptionsWithEmail(db.WithContext(ctx)).Where("state = ?", state).Order("sequence_number").Scan(&redemptions).Error; err != nil {
 		return nil, fmt.Errorf("select %s redemptions: %w", state, err)
 	}
-	return orders, nil
+	return redemptions, nil
 }
 
 // FulfilRedemption marks a pending redemption as fulfilled and notifies its user.
@@ -69,9 +68,6 @@ func RestorePendingStock(tx *gorm.DB, userID string) error {
 
 func decideRedemption(tx *gorm.DB, redemptionID string, state State) (Redemption, error) {
 	redemption, err := lockRedemption(tx, redemptionID)
-	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, account.ErrAccountDeleted) {
-		return Redemption{}, fmt.Errorf("no redemption has the ID %s", redemptionID)
-	}
 	if err != nil {
 		return Redemption{}, err
 	}
@@ -89,14 +85,15 @@ func decideRedemption(tx *gorm.DB, redemptionID string, state State) (Redemption
 
 // lockRedemption locks the redemption's user, then reads the redemption again under that lock.
 func lockRedemption(tx *gorm.DB, redemptionID string) (Redemption, error) {
-	redemption, err := findRedemption(tx, redemptionID)
+	errNotFound := fmt.Errorf("no redemption has the ID %s", redemptionID)
+	redemption, err := database.FindByID[Redemption](tx, redemptionID, errNotFound)
 	if err != nil {
 		return Redemption{}, err
 	}
 	if _, err := account.LockUser(tx, redemption.UserID); err != nil {
 		return Redemption{}, err
 	}
-	return findRedemption(tx, redemptionID)
+	return database.FindByID[Redemption](tx, redemptionID, errNotFound)
 }
 
 func restoreStock(tx *gorm.DB, rewardID string) error {
@@ -106,6 +103,6 @@ func restoreStock(tx *gorm.DB, rewardID string) error {
 	return events.AddToOutbox(tx, events.Event{Type: events.RewardsChanged})
 }
 
-func selectOrders(db *gorm.DB) *gorm.DB {
+func selectRedemptionsWithEmail(db *gorm.DB) *gorm.DB {
 	return db.Table("redemptions").Select("redemptions.*, users.email").Joins("JOIN users ON users.id = redemptions.user_id")
 }

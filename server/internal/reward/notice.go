@@ -31,33 +31,33 @@ Reject it:      treadle admin redemptions reject %[1]s
 
 // SendReceipt e-mails the user that the redemption was received.
 func (s *Service) SendReceipt(ctx context.Context, redemptionID string) error {
-	order, err := s.findOrder(ctx, redemptionID)
+	redemption, err := s.findRedemptionWithEmail(ctx, redemptionID)
 	if err != nil {
 		return err
 	}
-	return s.Mail.Send(order.Email, "We received your Treadle redemption", fmt.Sprintf(receiptFormat, order.RewardTitle, formatPoints(order.Cost)))
+	return s.Mail.Send(redemption.Email, "We received your Treadle redemption", fmt.Sprintf(receiptFormat, redemption.RewardTitle, formatPoints(redemption.Cost)))
 }
 
 // SendOperatorNotice e-mails the operator that a redemption awaits a decision.
 func (s *Service) SendOperatorNotice(ctx context.Context, redemptionID string) error {
-	order, err := s.findOrder(ctx, redemptionID)
+	redemption, err := s.findRedemptionWithEmail(ctx, redemptionID)
 	if err != nil {
 		return err
 	}
-	text := fmt.Sprintf(operatorNoticeFormat, order.ID, order.RewardTitle, formatPoints(order.Cost))
+	text := fmt.Sprintf(operatorNoticeFormat, redemption.ID, redemption.RewardTitle, formatPoints(redemption.Cost))
 	return s.Mail.Send(s.OperatorEmail, "A reward was redeemed", text)
 }
 
 // SendDecision e-mails the user that the redemption was fulfilled or rejected.
 func (s *Service) SendDecision(ctx context.Context, redemptionID string) error {
-	order, err := s.findOrder(ctx, redemptionID)
+	redemption, err := s.findRedemptionWithEmail(ctx, redemptionID)
 	if err != nil {
 		return err
 	}
-	if order.State == Rejected {
-		return s.Mail.Send(order.Email, "Your Treadle points were returned", fmt.Sprintf(rejectedFormat, order.RewardTitle, formatPoints(order.Cost)))
+	if redemption.State == Rejected {
+		return s.Mail.Send(redemption.Email, "Your Treadle points were returned", fmt.Sprintf(rejectedFormat, redemption.RewardTitle, formatPoints(redemption.Cost)))
 	}
-	return s.Mail.Send(order.Email, "Your Treadle reward has been fulfilled", fmt.Sprintf(fulfilledFormat, order.RewardTitle))
+	return s.Mail.Send(redemption.Email, "Your Treadle reward has been fulfilled", fmt.Sprintf(fulfilledFormat, redemption.RewardTitle))
 }
 
 // scheduleNotices adds jobs that are deleted together with the redemption's user.
@@ -70,12 +70,12 @@ func scheduleNotices(tx *gorm.DB, redemption Redemption, kinds ...outbox.Kind) e
 	return nil
 }
 
-func (s *Service) findOrder(ctx context.Context, redemptionID string) (Order, error) {
-	var order Order
-	if err := selectOrders(s.DB.WithContext(ctx)).Take(&order, "redemptions.id = ?", redemptionID).Error; err != nil {
-		return Order{}, fmt.Errorf("select redemption %s: %w", redemptionID, err)
+func (s *Service) findRedemptionWithEmail(ctx context.Context, redemptionID string) (RedemptionWithEmail, error) {
+	var redemption RedemptionWithEmail
+	if err := selectRedemptionsWithEmail(s.DB.WithContext(ctx)).Take(&redemption, "redemptions.id = ?", redemptionID).Error; err != nil {
+		return RedemptionWithEmail{}, fmt.Errorf("select redemption %s: %w", redemptionID, err)
 	}
-	return order, nil
+	return redemption, nil
 }
 
 func formatPoints(amount int) string {

@@ -1,11 +1,9 @@
 package reward
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
-	"math"
 	"time"
 
 	"gorm.io/gorm"
@@ -29,6 +27,7 @@ const (
 )
 
 var (
+	errRewardNotFound       = apperror.New(apperror.NotFound, "This reward is no longer available.")
 	errOutOfStock           = apperror.New(apperror.OutOfStock, "Out of stock")
 	errRedemptionIDConflict = &apperror.Error{Code: apperror.IDConflict, Field: "id", Message: "id belongs to a different redemption"}
 )
@@ -70,7 +69,7 @@ func (s *Service) Redeem(ctx context.Context, userID string, input NewRedemption
 		if _, err = account.LockUser(tx, userID); err != nil {
 			return err
 		}
-		redemption, err = findRedemption(tx, input.ID)
+		redemption, err = database.FindByID[Redemption](tx, input.ID, gorm.ErrRecordNotFound)
 		if isNew = errors.Is(err, gorm.ErrRecordNotFound); isNew {
 			redemption, err = insertRedemption(tx, userID, input)
 		}
@@ -96,14 +95,14 @@ func (s *Service) Redeem(ctx context.Context, userID string, input NewRedemption
 // ListRedemptions returns up to limit of the user's redemptions after cursor, newest first, and the
 // next page's cursor.
 func (s *Service) ListRedemptions(ctx context.Context, userID, cursor string, limit int) ([]Redemption, string, error) {
-	position, err := database.ParseCursor(cursor)
+	upperBound, err := database.ParseDescendingCursor(cursor)
 	if err != nil {
 		return nil, "", err
 	}
 	var redemptions []Redemption
 	err = s.DB.WithContext(ctx).Raw(`SELECT * FROM redemptions FORCE INDEX (redemptions_user)
 		WHERE user_id = ? AND sequence_number < ? ORDER BY sequence_number DESC LIMIT ?`,
-		userID, cmp.Or(position, math.MaxInt64), limit+1).Scan(&redemptions).Error
+		userID, upperBound, limit+1).Scan(&redemptions).Error
 	if err != nil {
 		return nil, "", fmt.Errorf("select redemptions: %w", err)
 	}
@@ -112,7 +111,7 @@ func (s *Service) ListRedemptions(ctx context.Context, userID, cursor string, li
 }
 
 func insertRedemption(tx *gorm.DB, userID string, input NewRedemption) (Redemption, error) {
-	reward, err := lockReward(tx, input.RewardID)
+	reward, err := database.LockByID[Reward](tx, input.RewardID, errRewardNotFound)
 	if err != nil {
 		return Redemption{}, err
 	}
@@ -140,13 +139,4 @@ func insertRedemption(tx *gorm.DB, userID string, input NewRedemption) (Redempti
 		return Redemption{}, errRedemptionIDConflict
 	}
 	return redemption, scheduleNotices(tx, redemption, SendReceiptJob, SendOperatorNoticeJob)
-}
-
-// findRedemption returns gorm.ErrRecordNotFound for an unknown ID.
-func findRedemption(db *gorm.DB, redemptionID string) (Redemption, error) {
-	var redemption Redemption
-	if err := db.Take(&redemption, "id = ?", redemptionID).Error; err != nil {
-		return Redemption{}, fmt.Errorf("select redemption %s: %w", redemptionID, err)
-	}
-	return redemption, nil
 }

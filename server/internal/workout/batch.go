@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"treadle/server/internal/account"
-	"treadle/server/internal/activity"
 	"treadle/server/internal/database"
 	"treadle/server/internal/points"
 )
@@ -69,7 +68,7 @@ func storeBatch(tx *gorm.DB, userID string, workouts []Workout) (map[string]Resu
 	var added []Workout
 	for _, workout := range workouts {
 		if _, isKnown := resultsByID[workout.ID]; !isKnown {
-			// The placeholder makes a repetition within the batch known.
+			// The empty result makes the loop skip a duplicate ID in the same batch.
 			resultsByID[workout.ID] = Result{}
 			workout.UserID = userID
 			workout.Revision = user.WorkoutRevision + int64(len(added)) + 1
@@ -130,30 +129,4 @@ func insertWorkouts(tx *gorm.DB, userID string, workouts []Workout) error {
 		return err
 	}
 	return points.Record(tx, userID, append(entries, bonuses...)...)
-}
-
-// creditBonuses adds workouts, which are not stored yet, to the rollups, and sets GoalPoints and
-// StreakPoints on those that earn a bonus. It returns the ledger entries for the caller to record.
-func creditBonuses(tx *gorm.DB, userID string, workouts []Workout) ([]points.Entry, error) {
-	dates := listDates(workouts)
-	counted, err := findCountedWorkouts(tx, userID, dates)
-	if err != nil {
-		return nil, err
-	}
-	counted = append(counted, filterCounted(workouts)...)
-	bonuses, err := activity.UpdateRollups(tx, userID, dates, counted)
-	if err != nil {
-		return nil, err
-	}
-	goalWorkoutIDs := activity.FindGoalWorkoutIDs(counted)
-	amountsByID := map[points.Reason]map[string]int{points.ReasonGoal: {}, points.ReasonStreak: {}}
-	for _, bonus := range bonuses {
-		amountsByID[bonus.Reason][goalWorkoutIDs[bonus.RefID]] = bonus.Amount
-	}
-	for i := range workouts {
-		workout := &workouts[i]
-		workout.GoalPoints = amountsByID[points.ReasonGoal][workout.ID]
-		workout.StreakPoints = amountsByID[points.ReasonStreak][workout.ID]
-	}
-	return bonuses, nil
 }

@@ -3,6 +3,9 @@ package workout
 import (
 	"context"
 	"fmt"
+	"strconv"
+
+	"gorm.io/gorm"
 
 	"treadle/server/internal/account"
 	"treadle/server/internal/database"
@@ -18,7 +21,7 @@ type Changes struct {
 	Checksum uint32
 }
 
-// ListChanges returns the changes with the limit revisions after cursor. Revisions are assigned
+// ListChanges returns the changes of the next limit revisions after cursor. Revisions are assigned
 // under the user's row lock, so every one up to user.WorkoutRevision is already committed.
 func (s *Service) ListChanges(ctx context.Context, user account.User, cursor string, limit int) (Changes, error) {
 	afterRevision, err := database.ParseCursor(cursor)
@@ -47,4 +50,23 @@ func (s *Service) ListChanges(ctx context.Context, user account.User, cursor str
 		return Changes{}, fmt.Errorf("select tombstones: %w", err)
 	}
 	return changes, nil
+}
+
+// recordChange sets the user's revision, and toggles the inserted or deleted workouts in the checksum.
+func recordChange(tx *gorm.DB, userID string, revision int64, changed []Workout) error {
+	var checksumChange uint64
+	for _, workout := range changed {
+		checksumChange ^= workout.getChecksumTerm()
+	}
+	err := tx.Exec("UPDATE users SET workout_revision = ?, workout_checksum = workout_checksum ^ ? WHERE id = ?", revision, checksumChange, userID).Error
+	if err != nil {
+		return fmt.Errorf("update the workout revision: %w", err)
+	}
+	return nil
+}
+
+// getChecksumTerm returns the first 32 bits of the workout's ID, which is a validated UUID.
+func (w Workout) getChecksumTerm() uint64 {
+	term, _ := strconv.ParseUint(w.ID[:8], 16, 32)
+	return term
 }

@@ -13,7 +13,7 @@ import (
 	"treadle/server/internal/database"
 )
 
-func TestATransactionThatLosesADeadlockRunsAgain(t *testing.T) {
+func TestADeadlockedTransactionIsRetried(t *testing.T) {
 	server := apitest.NewServer(t)
 	userIDs := []string{server.RegisterUser().User.ID, server.RegisterUser().User.ID}
 	var firstLocks sync.WaitGroup
