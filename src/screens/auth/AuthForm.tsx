@@ -8,7 +8,7 @@ import type {IconName} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {spacing} from '../../theme/tokens';
-import type {Submission} from './useAuthForm';
+import type {Submission} from '../forms/useSubmission';
 
 interface Props {
   icon: IconName;

@@ -7,7 +7,7 @@ import {formatCount} from '../../domain/format';
 import {selectMergeOffer, type MergeOffer} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSessionActive} from '../../store/sessionSlice';
-import {useAction} from './useAction';
+import {useAction} from '../forms/useAction';
 
 /** Offers the guest's workouts after a sign-in, once no session is active. */
 export function GuestMergeDialog(): ReactElement | null {

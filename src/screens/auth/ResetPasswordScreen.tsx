@@ -9,10 +9,10 @@ import {
 import type {RootScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
+import {useAction} from '../forms/useAction';
 import {AuthForm} from './AuthForm';
 import {AuthLink} from './AuthLink';
 import {NEW_PASSWORD_FIELD, NEXT_FIELD} from './fieldProps';
-import {useAction} from './useAction';
 import {useAuthForm} from './useAuthForm';
 
 export function ResetPasswordScreen({

@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {useTasks} from '../../contexts/RuntimeContext';
 import type {RootScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
-import {useAction} from './useAction';
+import {useAction} from '../forms/useAction';
 
 const CONTENT_WIDTH = 296;
 

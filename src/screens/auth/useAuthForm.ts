@@ -9,15 +9,7 @@ import type {z} from 'zod';
 import {describeError, toRequestFailure} from '../../api/RequestError';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSessionActive} from '../../store/sessionSlice';
-
-export interface Submission {
-  submit: () => void;
-  isSubmitting: boolean;
-  /** True during a workout session, when the account cannot change. */
-  isBlocked: boolean;
-  /** A failure that belongs to no field. */
-  errorMessage?: string;
-}
+import type {Submission} from '../forms/useSubmission';
 
 /** A form that shows the server's refusal beside the field at fault. */
 export function useAuthForm<Values extends Record<string, string>>(

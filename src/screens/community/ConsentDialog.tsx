@@ -8,7 +8,7 @@ import {TextField} from '../../components/TextField';
 import {profileChangesSchema, type ProfileChanges} from '../../domain/profile';
 import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 import {useConfirmedProfileUpdate} from './useConfirmedProfileUpdate';
 
 const nameFormSchema = z.object({

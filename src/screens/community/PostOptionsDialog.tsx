@@ -11,7 +11,7 @@ import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/toastSlice';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 
 interface PostOption {
   label: string;

@@ -11,7 +11,7 @@ import type {UserProfile} from '../../domain/profile';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsOnline} from '../../store/syncSlice';
 import {spacing} from '../../theme/tokens';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 import {ConsentDialog} from './ConsentDialog';
 import {useConfirmedProfileUpdate} from './useConfirmedProfileUpdate';
 

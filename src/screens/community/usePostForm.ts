@@ -5,7 +5,7 @@ import {useRuntime} from '../../contexts/RuntimeContext';
 import {postFormSchema} from '../../domain/post';
 import type {PickedImage} from '../../services/ImagePicker';
 import {PostPublisher} from '../../tasks/community/PostPublisher';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 
 interface PostForm {
   form: UseFormReturn<{text: string}>;

@@ -4,8 +4,9 @@ import {TextField} from '../../components/TextField';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {intervalHoursSchema} from '../../domain/beltCare';
 import type {Device} from '../../domain/device';
-import {SubmitDialog} from '../profile/SubmitDialog';
-import {useSaveForm, useSubmission} from '../profile/useSaveForm';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSaveForm} from '../forms/useSaveForm';
+import {useSubmission} from '../forms/useSubmission';
 
 const intervalFormSchema = z.object({hours: intervalHoursSchema});
 

@@ -4,7 +4,7 @@ import {ListRow} from '../../components/ListRow';
 import {DEVICE_TYPE_APPEARANCE} from '../../components/modeAppearance';
 import {useTasks} from '../../contexts/RuntimeContext';
 import type {Device} from '../../domain/device';
-import {useFailureToast} from '../profile/useFailureToast';
+import {useFailureToast} from '../forms/useFailureToast';
 
 /** A saved device that the app is not connecting to. */
 export function OtherDeviceRow({device}: {device: Device}): ReactElement {

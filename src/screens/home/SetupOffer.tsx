@@ -10,7 +10,7 @@ import {hasSetupDefaults, type UserProfile} from '../../domain/profile';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settingsSlice';
 import {spacing} from '../../theme/tokens';
-import {useFailureToast} from '../profile/useFailureToast';
+import {useFailureToast} from '../forms/useFailureToast';
 
 /** Shows until it is answered, and only for a profile that still has its defaults. */
 export function SetupOffer({

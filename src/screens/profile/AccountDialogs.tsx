@@ -10,8 +10,8 @@ import {selectSyncStatus} from '../../store/syncSlice';
 import {showToast} from '../../store/toastSlice';
 import {PASSWORD_FIELD} from '../auth/fieldProps';
 import {useAuthForm} from '../auth/useAuthForm';
-import {SubmitDialog} from './SubmitDialog';
-import {useSubmission} from './useSaveForm';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSubmission} from '../forms/useSubmission';
 
 const deletionSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),

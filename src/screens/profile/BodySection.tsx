@@ -6,6 +6,8 @@ import {SectionTitle} from '../../components/SectionTitle';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {formatMeasure, getMeasure} from '../../domain/measures';
 import type {Units, UserProfile} from '../../domain/profile';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSubmission} from '../forms/useSubmission';
 import {MeasureDialog} from './MeasureDialog';
 import {
   GOAL_GROUP,
@@ -15,8 +17,6 @@ import {
   WEIGHT_GROUP,
   type MeasureGroup,
 } from './profileText';
-import {SubmitDialog} from './SubmitDialog';
-import {useSubmission} from './useSaveForm';
 
 export function BodySection({profile}: {profile: UserProfile}): ReactElement {
   const [editedGroup, setEditedGroup] = useState<MeasureGroup>();

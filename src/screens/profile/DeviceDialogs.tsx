@@ -6,8 +6,9 @@ import {useTasks} from '../../contexts/RuntimeContext';
 import {deviceNameSchema, type Device} from '../../domain/device';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsLinkBusy} from '../../tasks/workout/waitUntilSessionEnds';
-import {SubmitDialog} from './SubmitDialog';
-import {useSaveForm, useSubmission} from './useSaveForm';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSaveForm} from '../forms/useSaveForm';
+import {useSubmission} from '../forms/useSubmission';
 
 const renameSchema = z.object({name: deviceNameSchema});
 

@@ -10,7 +10,7 @@ import {PadIllustration} from '../../components/PadIllustration';
 import {useTasks} from '../../contexts/RuntimeContext';
 import type {Device} from '../../domain/device';
 import {spacing} from '../../theme/tokens';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 import {useDeviceStatus, useIsActiveDevice} from './deviceState';
 
 interface Props {

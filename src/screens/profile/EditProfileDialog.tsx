@@ -3,9 +3,9 @@ import {z} from 'zod';
 import {TextField} from '../../components/TextField';
 import {useTasks} from '../../contexts/RuntimeContext';
 import {displayNameSchema, type UserProfile} from '../../domain/profile';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSaveForm} from '../forms/useSaveForm';
 import {AvatarPicker, type AvatarEdit} from './AvatarPicker';
-import {SubmitDialog} from './SubmitDialog';
-import {useSaveForm} from './useSaveForm';
 
 const formSchema = z.object({displayName: displayNameSchema});
 

@@ -7,9 +7,9 @@ import {
   toDisplayValue,
 } from '../../domain/measures';
 import type {UserProfile} from '../../domain/profile';
+import {SubmitDialog} from '../forms/SubmitDialog';
+import {useSaveForm} from '../forms/useSaveForm';
 import type {MeasureGroup} from './profileText';
-import {SubmitDialog} from './SubmitDialog';
-import {useSaveForm} from './useSaveForm';
 
 interface Props {
   group: MeasureGroup;

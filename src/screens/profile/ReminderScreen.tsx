@@ -15,11 +15,11 @@ import {
   type Reminder,
 } from '../../domain/reminder';
 import type {RootScreenProps} from '../../navigation/routes';
+import {DeleteButton} from '../forms/DeleteButton';
+import {useSaveForm} from '../forms/useSaveForm';
 import {DayPicker} from './DayPicker';
-import {DeleteButton} from './DeleteButton';
 import {REMINDER_APPEARANCE} from './reminderText';
 import {TimeField} from './TimeField';
-import {useSaveForm} from './useSaveForm';
 
 const KIND_CHOICES = REMINDER_KINDS.map(value => ({
   value,

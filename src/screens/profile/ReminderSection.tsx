@@ -15,13 +15,13 @@ import {
   selectReminders,
 } from '../../store/remindersSlice';
 import {spacing} from '../../theme/tokens';
+import {useFailureToast} from '../forms/useFailureToast';
 import {AddRow} from './AddRow';
 import {
   formatDays,
   formatReminderTime,
   REMINDER_APPEARANCE,
 } from './reminderText';
-import {useFailureToast} from './useFailureToast';
 
 export function ReminderSection(): ReactElement {
   const navigation = useNavigation();

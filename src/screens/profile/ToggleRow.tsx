@@ -6,7 +6,7 @@ import type {Settings} from '../../domain/settings';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/settingsSlice';
 import type {ColorName} from '../../theme/colors';
-import {useFailureToast} from './useFailureToast';
+import {useFailureToast} from '../forms/useFailureToast';
 
 interface RowText {
   title: string;

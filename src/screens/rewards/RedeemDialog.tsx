@@ -10,7 +10,7 @@ import {
   RewardRedeemer,
   type RedemptionOutcome,
 } from '../../tasks/community/RewardRedeemer';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 
 interface Props {
   reward: Reward;

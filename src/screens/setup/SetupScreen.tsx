@@ -19,7 +19,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {selectProfile} from '../../store/accountSlice';
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme/tokens';
-import {useAction} from '../auth/useAction';
+import {useAction} from '../forms/useAction';
 import {UNIT_CHOICES} from '../profile/profileText';
 import {MeasureSlider} from './MeasureSlider';
 import {SETUP_PAGES, type SetupPage} from './setupPages';

@@ -6,8 +6,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {z} from 'zod';
-import {useAction} from '../auth/useAction';
-import type {Submission} from '../auth/useAuthForm';
+import {useSubmission, type Submission} from './useSubmission';
 
 /** A form of settings, which can be saved during a session too. */
 export function useSaveForm<Values extends FieldValues, Output>(
@@ -21,21 +20,4 @@ export function useSaveForm<Values extends FieldValues, Output>(
   });
   const submission = useSubmission(() => form.handleSubmit(onSave)());
   return {form, submission};
-}
-
-/** The progress and the failure of a dialog's action. */
-export function useSubmission(
-  perform: () => Promise<void>,
-  isBlocked = false,
-): Submission {
-  const {run, isRunning, errorMessage} = useAction(perform);
-
-  function submit(): void {
-    // The keyboard's Done key submits even while the button is disabled.
-    if (!isRunning) {
-      void run();
-    }
-  }
-
-  return {submit, isSubmitting: isRunning, isBlocked, errorMessage};
 }

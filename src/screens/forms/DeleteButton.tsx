@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {IconButton} from '../../components/IconButton';
 import {SubmitDialog} from './SubmitDialog';
-import {useSubmission} from './useSaveForm';
+import {useSubmission} from './useSubmission';
 
 interface Props {
   /** What is deleted, in lower case: "program". */

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
-import type {Submission} from '../auth/useAuthForm';
+import type {Submission} from './useSubmission';
 
 interface Props {
   title: string;
