@@ -12,10 +12,10 @@ import {getProfile, renderGuestProfile} from '../support/profileSteps';
 import {renderApp} from '../support/renderApp';
 import {storeWorkouts} from '../support/storeWorkouts';
 
-/** 10 min at 4.2 km/h are 700 m, 1,000 steps and 51 kcal. */
-async function renderTenMinuteWalk() {
+/** 1 min at 4.2 km/h is 70 m, 100 steps and 5 kcal. */
+async function renderOneMinuteWalk() {
   const {app} = await renderControlScreen({minSpeedKmh: 4.2});
-  await startSession(app, 600);
+  await startSession(app, 60);
   return app;
 }
 
@@ -29,9 +29,9 @@ test('Welcome offers Sign in, Create account and Continue as guest', async () =>
 
 describe('Control', () => {
   test('shows the live calories', async () => {
-    await renderTenMinuteWalk();
+    await renderOneMinuteWalk();
 
-    expect(screen.getByLabelText('51 kcal')).toBeOnTheScreen();
+    expect(screen.getByLabelText('5 kcal')).toBeOnTheScreen();
   });
 
   test('lowers the speed by 0.1 km/h on a tap on −', async () => {
@@ -62,13 +62,27 @@ describe('Control', () => {
   });
 });
 
+test('Home and Control show the steps from before and after a counter reset', async () => {
+  const {app, device} = await renderControlScreen({minSpeedKmh: 4.2});
+  await startSession(app, 18);
+  device.pressRemote({cmd: 'pause'});
+  device.resetCounters();
+  await app.advance(2000);
+  device.pressRemote({cmd: 'start'});
+  await app.advance(12_000);
+
+  expect(screen.getByLabelText('50 steps')).toBeOnTheScreen();
+  await app.tap('Back');
+  expect(screen.getByLabelText('50 of 6,000 steps')).toBeOnTheScreen();
+});
+
 describe('the Summary', () => {
   test('shows the distance, steps and calories', async () => {
-    const app = await renderTenMinuteWalk();
+    const app = await renderOneMinuteWalk();
 
     await app.tap('Stop');
 
-    for (const label of ['0.70 km', '1,000 steps', '51 kcal']) {
+    for (const label of ['0.07 km', '100 steps', '5 kcal']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
   });
