@@ -1,17 +1,16 @@
 import {MemoryTokenStore} from '../../dev/standIns/MemoryTokenStore';
 import {FakeServer} from '../../test/fakeServer/FakeServer';
+import {SAM} from '../../test/support/AccountPhone';
 import {createTestClock} from '../../test/support/createTestClock';
 import {noOpCrashReporter} from '../services/CrashReporter';
 import {AccessToken} from './AccessToken';
 import {getUser, postRegistration} from './accountRequests';
 import {createHttpClient} from './createHttpClient';
 
-const CREDENTIALS = {email: 'sam@example.com', password: 'sam-password'};
-
 async function createSignedInClient() {
   const clock = createTestClock();
   const server = new FakeServer(clock);
-  const account = server.tables.addAccount(CREDENTIALS);
+  const account = server.tables.addAccount(SAM);
   const {token} = server.tables.createSession(account);
   const tokenStore = new MemoryTokenStore();
   const accessToken = new AccessToken(tokenStore);
@@ -64,7 +63,7 @@ test('a request fails as unreachable after 10 s', async () => {
 
 test('a refusal keeps the code, message and field of the server', async () => {
   const {http} = await createSignedInClient();
-  await expect(postRegistration(http, CREDENTIALS)).rejects.toMatchObject({
+  await expect(postRegistration(http, SAM)).rejects.toMatchObject({
     failure: {
       kind: 'refused',
       status: 409,
@@ -87,10 +86,10 @@ test.each([
 
 test('an error holds neither the token nor the request body', async () => {
   const {http, token} = await createSignedInClient();
-  const error = await postRegistration(http, CREDENTIALS).catch(cause => cause);
+  const error = await postRegistration(http, SAM).catch(cause => cause);
   const actual = JSON.stringify([error, error.stack, error.cause]);
   expect(actual).not.toContain(token);
-  expect(actual).not.toContain(CREDENTIALS.password);
+  expect(actual).not.toContain(SAM.password);
 });
 
 test('a renewed token replaces the stored one', async () => {

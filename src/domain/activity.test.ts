@@ -16,13 +16,13 @@ function createWalk(hour: number, minute: number, durationSec: number) {
   });
 }
 
-it('leaves the distance and time of a pet workout out of the rollup', () => {
+test('leaves the distance and time of a pet workout out of the rollup', () => {
   expect(calculateActivity(date, [createSampleWorkout({mode: 'pet'})])).toEqual(
     createEmptyActivity(date),
   );
 });
 
-it('orders workouts by instant when their UTC offsets differ', () => {
+test('orders workouts by instant when their UTC offsets differ', () => {
   const first = createSampleWorkout({
     startedAt: '2027-06-17T10:00:00+02:00',
     goalSteps: 1000,
@@ -34,17 +34,17 @@ it('orders workouts by instant when their UTC offsets differ', () => {
   expect(calculateActivity(date, [second, first]).goals?.goalSteps).toBe(1000);
 });
 
-it('splits the steps of a workout between the hours that it spans', () => {
+test('splits the steps of a workout between the hours that it spans', () => {
   expect(calculateHourlySteps([createWalk(9, 50, 2400)]).slice(8, 12)).toEqual([
     0, 1000, 3000, 0,
   ]);
 });
 
-it('counts steps after midnight in the last hour', () => {
+test('counts steps after midnight in the last hour', () => {
   expect(calculateHourlySteps([createWalk(23, 40, 2400)])[23]).toBe(4000);
 });
 
-it.each([
+test.each([
   [1999, 1],
   [2000, 2],
   [5999, 3],

@@ -13,7 +13,7 @@ const parseWith = changes =>
 const parseWithWorkout = changes =>
   parseWith({workouts: [{...backup.workouts[0], ...changes}]});
 
-it('accepts a file that an editor saved with a BOM, CRLF and indentation', () => {
+test('accepts a file that an editor saved with a BOM, CRLF and indentation', () => {
   const edited = `\uFEFF${JSON.stringify(backup, null, 2)}\n`;
   expect(parseBackup(edited.replace(/\n/g, '\r\n'))).toEqual({
     profile: backup.profile,
@@ -22,7 +22,7 @@ it('accepts a file that an editor saved with a BOM, CRLF and indentation', () =>
   });
 });
 
-it.each([
+test.each([
   ['an empty file', ''],
   ['a CSV file', 'Date,Steps\r\n2027-06-17,4500'],
   ['a truncated backup', text.slice(0, -20)],
@@ -32,20 +32,20 @@ it.each([
   expect(parseBackup(content)).toEqual({reason: 'notBackup'});
 });
 
-it('refuses a newer version whatever its content', () => {
+test('refuses a newer version whatever its content', () => {
   expect(parseWith({version: 2, workouts: 'changed'})).toEqual({
     reason: 'newerVersion',
   });
 });
 
-it('refuses a profile outside the limits', () => {
+test('refuses a profile outside the limits', () => {
   expect(parseWith({profile: {...backup.profile, weightKg: 5}})).toEqual({
     reason: 'invalidSection',
     section: 'profile',
   });
 });
 
-it.each([
+test.each([
   ['id', 'not-a-uuid'],
   ['mode', 'burn'],
   ['durationSec', 59],
@@ -67,18 +67,18 @@ it.each([
   });
 });
 
-it('accepts a workout at the step and speed limits', () => {
+test('accepts a workout at the step and speed limits', () => {
   const limits = {steps: 13_500, distanceM: 18_750};
   expect(parseWithWorkout(limits).workouts).toMatchObject([limits]);
 });
 
-it("leaves out the server's rejection of a workout", () => {
+test("leaves out the server's rejection of a workout", () => {
   const syncNotice = {kind: 'rejected', message: 'Its date looks wrong.'};
   const workouts = [{...walk, syncNotice}];
   expect(serializeBackup({profile, programs: [], workouts}, NOW_MS)).toBe(text);
 });
 
-it('lowercases an id, as the server does', () => {
+test('lowercases an id, as the server does', () => {
   const {workouts} = parseWithWorkout({id: walk.id.toUpperCase()});
   expect(workouts[0].id).toBe(walk.id);
 });

@@ -1,14 +1,14 @@
 import {calculateBadges} from './badges';
 import {EMPTY_SUMMARY} from './records';
 
-it('earns a badge exactly at its target', () => {
+test('earns a badge exactly at its target', () => {
   const actual = calculateBadges({...EMPTY_SUMMARY, totalSteps: 50_000}, 'km');
   expect(actual.filter(badge => badge.isEarned)).toMatchObject([
     {kind: 'steps', tier: 'bronze'},
   ]);
 });
 
-it('reports the progress of each tier, up to 1', () => {
+test('reports the progress of each tier, up to 1', () => {
   const longestStreak = {from: '2027-06-01', to: '2027-06-15', dayCount: 15};
   const actual = calculateBadges({...EMPTY_SUMMARY, longestStreak}, 'km');
   expect(
@@ -18,7 +18,7 @@ it('reports the progress of each tier, up to 1', () => {
   ).toEqual([1, 0.5, 0.15]);
 });
 
-it('converts a distance badge to miles without changing whether it is earned', () => {
+test('converts a distance badge to miles without changing whether it is earned', () => {
   const actual = calculateBadges(
     {...EMPTY_SUMMARY, totalDistanceM: 50_000},
     'mi',

@@ -17,21 +17,21 @@ function calculateTotals(stepsByDate: Record<string, number>) {
   return calculatePeriodTotals(days, today);
 }
 
-it('puts a Sunday in the week that started on Monday', () => {
+test('puts a Sunday in the week that started on Monday', () => {
   expect(getPeriod('week', '2027-06-13')).toMatchObject({
     from: '2027-06-07',
     to: '2027-06-13',
   });
 });
 
-it('shifts from a long month to the whole of a leap February', () => {
+test('shifts from a long month to the whole of a leap February', () => {
   expect(shiftPeriod(getPeriod('month', '2028-03-31'), -1)).toMatchObject({
     from: '2028-02-01',
     to: '2028-02-29',
   });
 });
 
-it.each([
+test.each([
   ['day', today, 'Today'],
   ['day', '2027-06-13', 'Sunday, 13 June'],
   ['day', '2026-06-13', 'Saturday, 13 June 2026'],
@@ -43,20 +43,20 @@ it.each([
   expect(formatPeriod(getPeriod(kind, date), today)).toBe(expected);
 });
 
-it('averages steps over the dates up to today', () => {
+test('averages steps over the dates up to today', () => {
   expect(
     calculateTotals({'2027-06-14': 4000, '2027-06-15': 0, '2027-06-16': 0})
       .averageSteps,
   ).toBe(2000);
 });
 
-it('compares periods of different lengths by their daily average', () => {
+test('compares periods of different lengths by their daily average', () => {
   const current = calculateTotals({'2027-06-14': 6000});
   const previous = calculateTotals({'2027-06-07': 5000, '2027-06-08': 5000});
   expect(calculateStepsChangePercent(current, previous)).toBe(20);
 });
 
-it('makes no comparison with a period without steps', () => {
+test('makes no comparison with a period without steps', () => {
   expect(
     calculateStepsChangePercent(
       calculateTotals({[today]: 6000}),

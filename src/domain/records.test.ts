@@ -8,7 +8,7 @@ function summarise(days: Record<string, Partial<DailyActivity>>) {
     .reduce(appendToSummary, EMPTY_SUMMARY);
 }
 
-it('keeps each record with its own date', () => {
+test('keeps each record with its own date', () => {
   const actual = summarise({
     '2027-06-01': {steps: 9000, distanceM: 5000, activeMin: 70},
     '2027-06-02': {steps: 8000, distanceM: 6000, activeMin: 60},
@@ -20,7 +20,7 @@ it('keeps each record with its own date', () => {
   });
 });
 
-it('keeps the earlier record on a tie', () => {
+test('keeps the earlier record on a tie', () => {
   const actual = summarise({
     '2027-06-01': {steps: 9000},
     '2027-06-02': {steps: 9000},
@@ -28,11 +28,11 @@ it('keeps the earlier record on a tie', () => {
   expect(actual.mostSteps?.date).toBe('2027-06-01');
 });
 
-it('sets no step record for a day of vibration', () => {
+test('sets no step record for a day of vibration', () => {
   expect(summarise({'2027-06-01': {activeMin: 10}}).mostSteps).toBeUndefined();
 });
 
-it.each(['2027-03-13', '2027-03-27', '2027-04-03'])(
+test.each(['2027-03-13', '2027-03-27', '2027-04-03'])(
   'continues a streak through a daylight saving change after %s',
   saturday => {
     const dates = [0, 1, 2].map(offset => shiftLocalDate(saturday, offset));
@@ -43,7 +43,7 @@ it.each(['2027-03-13', '2027-03-27', '2027-04-03'])(
   },
 );
 
-it.each([
+test.each([
   ['2027-06-02', 2],
   ['2027-06-03', 2],
   ['2027-06-04', 0],

@@ -7,13 +7,13 @@ function createStorage(schemaVersion: string) {
   return storage;
 }
 
-it('marks empty storage with the current version', async () => {
+test('marks empty storage with the current version', async () => {
   const storage = new MemoryKeyValueStore();
   await migrateStorage(storage);
   expect(Object.fromEntries(storage.values)).toEqual({schemaVersion: '1'});
 });
 
-it('runs only the migrations after the stored version', async () => {
+test('runs only the migrations after the stored version', async () => {
   const storage = createStorage('1');
   await migrateStorage(storage, [
     async () => ({first: 'x'}),
@@ -25,7 +25,7 @@ it('runs only the migrations after the stored version', async () => {
   });
 });
 
-it('stays at the last completed version when a migration fails', async () => {
+test('stays at the last completed version when a migration fails', async () => {
   const storage = createStorage('0');
   const migrations = [
     async () => ({}),
@@ -37,7 +37,7 @@ it('stays at the last completed version when a migration fails', async () => {
   expect(storage.values.get('schemaVersion')).toBe('1');
 });
 
-it('refuses data from a newer version without writing', async () => {
+test('refuses data from a newer version without writing', async () => {
   const storage = createStorage('99');
   await expect(migrateStorage(storage)).rejects.toThrow(NewerStorageError);
   expect(Object.fromEntries(storage.values)).toEqual({schemaVersion: '99'});

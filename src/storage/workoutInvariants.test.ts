@@ -68,7 +68,7 @@ describe('after any sequence of operations', () => {
     return fc.assert(property, {seed: 1, numRuns: 60});
   }
 
-  it('the rollups and the summary match the workouts', () =>
+  test('the rollups and the summary match the workouts', () =>
     checkProperty(async (repository, workouts) => {
       const expected = listDates(range).map(date =>
         calculateActivity(
@@ -82,7 +82,7 @@ describe('after any sequence of operations', () => {
       );
     }));
 
-  it('the counts and the queue match the workouts', () =>
+  test('the counts and the queue match the workouts', () =>
     checkProperty(async (repository, workouts) => {
       const expectedUploads = workouts.filter(
         workout => workout.syncState === 'local',
@@ -136,14 +136,14 @@ describe('with a two-year streak of unsynced workouts', () => {
     };
   }
 
-  it('saving and reading access as many keys as with ten workouts', async () => {
+  test('saving and reading access as many keys as with ten workouts', async () => {
     expect(await countAccesses(3000)).toEqual({
       ...(await countAccesses(10)),
       keyScanCount: 0,
     });
   });
 
-  it('no value is larger than a few workouts', async () => {
+  test('no value is larger than a few workouts', async () => {
     const {storage} = await createRepository(3000);
     const largestLength = Math.max(
       ...[...storage.values.values()].map(text => text.length),

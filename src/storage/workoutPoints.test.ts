@@ -38,7 +38,7 @@ function toWorkout({deletedIndex: _deletedIndex, ...input}) {
   return createSampleWorkout(input);
 }
 
-it.each(cases)('shared case: $name', async ({workouts: inputs, expected}) => {
+test.each(cases)('shared case: $name', async ({workouts: inputs, expected}) => {
   const {repository} = createTestRepository();
   const workouts = inputs.map(toWorkout);
   const estimates = [];
@@ -62,7 +62,7 @@ it.each(cases)('shared case: $name', async ({workouts: inputs, expected}) => {
   }).toEqual(expected);
 });
 
-it.each(
+test.each(
   cases.filter(({workouts}) =>
     workouts.every(input => !('deletedIndex' in input)),
   ),
@@ -86,7 +86,7 @@ describe('the points of one workout', () => {
       startedAt: new Date(2027, 5, 17, hour).toISOString(),
     });
 
-  it('include the goal bonus only for the workout that met the goal', async () => {
+  test('include the goal bonus only for the workout that met the goal', async () => {
     const {repository} = createTestRepository();
     const walks = [
       createWalk(8, 3000),
@@ -100,7 +100,7 @@ describe('the points of one workout', () => {
     expect(actual.map(points => points?.totalPoints)).toEqual([10, 30, 10]);
   });
 
-  it('include the goal bonus after the deletion of a workout that was never uploaded', async () => {
+  test('include the goal bonus after the deletion of a workout that was never uploaded', async () => {
     const {repository} = createTestRepository();
     const [first, second] = [createWalk(8, 6000), createWalk(9, 6000)];
     await repository.add(userId, [first]);
@@ -111,7 +111,7 @@ describe('the points of one workout', () => {
     });
   });
 
-  it('are those that the server paid once it is synced', async () => {
+  test('are those that the server paid once it is synced', async () => {
     const {repository} = createTestRepository();
     const walk = {...createWalk(8, 6000), goalPoints: 0, streakPoints: 10};
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
@@ -124,7 +124,7 @@ describe('the points of one workout', () => {
     });
   });
 
-  it('are zero when the server found an overlap', async () => {
+  test('are zero when the server found an overlap', async () => {
     const {repository} = createTestRepository();
     const walk = {
       ...createWalk(8, 6000),

@@ -20,7 +20,7 @@ async function createWithTruncatedDay() {
 }
 
 describe('an invalid stored day', () => {
-  it('does not block a save for its date', async () => {
+  test('does not block a save for its date', async () => {
     const {repository} = await createWithTruncatedDay();
     await repository.add(userId, [autoWalk]);
     expect(await repository.list(userId, JUNE)).toEqual([
@@ -29,45 +29,45 @@ describe('an invalid stored day', () => {
     ]);
   });
 
-  it('does not block the upload of other workouts', async () => {
+  test('does not block the upload of other workouts', async () => {
     const {repository} = await createWithTruncatedDay();
     const {uploads} = await repository.listPending(userId, 100);
     expect(uploads).toEqual([earlierWalk]);
   });
 
-  it('keeps its text, also through a sign-out', async () => {
+  test('keeps its text, also through a sign-out', async () => {
     const {repository, storage, text} = await createWithTruncatedDay();
     await repository.removeSynced(userId);
     expect(JSON.parse(storage.values.get(QUARANTINE_KEY))).toBe(text);
   });
 
-  it('is left as it is when the repair cannot be written', async () => {
+  test('is left as it is when the repair cannot be written', async () => {
     const {repository, storage, text} = await createWithTruncatedDay();
     storage.shouldFailWrites = true;
     await expect(repository.list(userId, JUNE)).rejects.toThrow('write failed');
     expect(storage.values.get(DAY_KEY)).toBe(text);
   });
 
-  it('keeps its valid workouts', async () => {
+  test('keeps its valid workouts', async () => {
     const {repository, storage} = createTestRepository();
     const workouts = [{...walk, steps: 'many'}, autoWalk];
     storage.values.set(DAY_KEY, JSON.stringify({workouts}));
     expect(await repository.list(userId, JUNE)).toEqual([autoWalk]);
   });
 
-  it('leaves the counts and the totals consistent', async () => {
+  test('leaves the counts and the totals consistent', async () => {
     const {repository} = await createWithTruncatedDay();
     await repository.list(userId, JUNE);
     expect((await repository.getCounts(userId)).workoutCount).toBe(1);
     expect((await repository.getSummary(userId)).totalSteps).toBe(4500);
   });
 
-  it('gets its workouts back from a backup', async () => {
+  test('gets its workouts back from a backup', async () => {
     const {repository} = await createWithTruncatedDay();
     expect(await repository.add(userId, [walk], 'restore')).toEqual([walk]);
   });
 
-  it('is reported once', async () => {
+  test('is reported once', async () => {
     const {repository, changes} = await createWithTruncatedDay();
     await repository.list(userId, JUNE);
     await repository.list(userId, JUNE);
@@ -75,7 +75,7 @@ describe('an invalid stored day', () => {
   });
 });
 
-it('an invalid state is rebuilt without changing any other value', async () => {
+test('an invalid state is rebuilt without changing any other value', async () => {
   const {repository, storage} = createTestRepository();
   await repository.add(userId, [earlierWalk, walk, autoWalk]);
   await repository.delete(userId, walk);
@@ -94,7 +94,7 @@ describe('a projection', () => {
     applyChange: (count, {added}) => count + added.length,
   };
 
-  it('is written in the transaction of the change', async () => {
+  test('is written in the transaction of the change', async () => {
     const {repository, storage} = createTestRepository();
     repository.addProjection(definition);
     const setMany = jest.spyOn(storage, 'setMany');
@@ -104,7 +104,7 @@ describe('a projection', () => {
     ]);
   });
 
-  it('with an invalid text is quarantined and does not block a save', async () => {
+  test('with an invalid text is quarantined and does not block a save', async () => {
     const {repository, storage} = createTestRepository();
     const projection = repository.addProjection(definition);
     storage.values.set('addedCount/current', 'truncated');

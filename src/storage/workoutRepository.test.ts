@@ -16,7 +16,7 @@ const laterWalk = createSampleWorkout({
 const walkDay = {from: walk.localDate, to: walk.localDate};
 
 describe('add', () => {
-  it('stores a workout that a later launch reads', async () => {
+  test('stores a workout that a later launch reads', async () => {
     const {repository, storage} = createTestRepository();
     await repository.add(userId, [walk]);
     expect(await createWorkoutRepository(storage).get(userId, walk)).toEqual(
@@ -24,7 +24,7 @@ describe('add', () => {
     );
   });
 
-  it('stores a repeated id once', async () => {
+  test('stores a repeated id once', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk, walk]);
     expect(
@@ -33,7 +33,7 @@ describe('add', () => {
     expect(await repository.list(userId, june)).toEqual([walk]);
   });
 
-  it('assigns a merged workout to the user as unsynced', async () => {
+  test('assigns a merged workout to the user as unsynced', async () => {
     const {repository} = createTestRepository();
     await repository.add('bob', [{...walk, syncState: 'synced'}], 'merge');
     expect(await repository.get('bob', walk)).toMatchObject({
@@ -42,7 +42,7 @@ describe('add', () => {
     });
   });
 
-  it('keeps both of two concurrent workouts of one date', async () => {
+  test('keeps both of two concurrent workouts of one date', async () => {
     const {repository} = createTestRepository();
     await Promise.all([
       repository.add(userId, [laterWalk]),
@@ -51,13 +51,13 @@ describe('add', () => {
     expect(await repository.list(userId, june)).toEqual([walk, laterWalk]);
   });
 
-  it('hides a workout from other users', async () => {
+  test('hides a workout from other users', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk]);
     expect(await repository.list('bob', june)).toEqual([]);
   });
 
-  it('stores nothing when one workout is invalid', async () => {
+  test('stores nothing when one workout is invalid', async () => {
     const {repository, storage} = createTestRepository();
     await expect(
       repository.add(userId, [walk, {...laterWalk, distanceM: NaN}]),
@@ -65,7 +65,7 @@ describe('add', () => {
     expect(storage.values.size).toBe(0);
   });
 
-  it('writes a bulk add in one transaction', async () => {
+  test('writes a bulk add in one transaction', async () => {
     const {repository, storage} = createTestRepository();
     const setMany = jest.spyOn(storage, 'setMany');
     await repository.add(
@@ -77,7 +77,7 @@ describe('add', () => {
 });
 
 describe('storage failures', () => {
-  it('writes nothing after a failed read', async () => {
+  test('writes nothing after a failed read', async () => {
     const {repository, storage} = createTestRepository();
     await repository.add(userId, [walk]);
     const expected = new Map(storage.values);
@@ -88,7 +88,7 @@ describe('storage failures', () => {
     expect(storage.values).toEqual(expected);
   });
 
-  it('stores the workout when a failed write is retried', async () => {
+  test('stores the workout when a failed write is retried', async () => {
     const {repository, storage} = createTestRepository();
     storage.shouldFailWrites = true;
     await expect(repository.add(userId, [walk])).rejects.toThrow(
@@ -100,14 +100,14 @@ describe('storage failures', () => {
 });
 
 describe('delete', () => {
-  it('removes the workout from History', async () => {
+  test('removes the workout from History', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk, laterWalk]);
     await repository.delete(userId, walk);
     expect(await repository.list(userId, june)).toEqual([laterWalk]);
   });
 
-  it('recomputes the rollup', async () => {
+  test('recomputes the rollup', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk, laterWalk]);
     await repository.delete(userId, walk);
@@ -116,14 +116,17 @@ describe('delete', () => {
     ]);
   });
 
-  it.each(['record', 'merge'] as const)('wins over a later %s', async cause => {
-    const {repository} = createTestRepository();
-    await repository.add(userId, [walk]);
-    await repository.delete(userId, walk);
-    expect(await repository.add(userId, [walk], cause)).toEqual([]);
-  });
+  test.each(['record', 'merge'] as const)(
+    'wins over a later %s',
+    async cause => {
+      const {repository} = createTestRepository();
+      await repository.add(userId, [walk]);
+      await repository.delete(userId, walk);
+      expect(await repository.add(userId, [walk], cause)).toEqual([]);
+    },
+  );
 
-  it('is cancelled by a restore until the server confirms it', async () => {
+  test('is cancelled by a restore until the server confirms it', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk]);
     await repository.delete(userId, walk);
@@ -134,7 +137,7 @@ describe('delete', () => {
     });
   });
 
-  it('wins over a restore once the server has confirmed it', async () => {
+  test('wins over a restore once the server has confirmed it', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk]);
     await repository.delete(userId, walk);
@@ -144,7 +147,7 @@ describe('delete', () => {
 });
 
 describe('forEachChunk', () => {
-  it('visits every workout once, oldest first', async () => {
+  test('visits every workout once, oldest first', async () => {
     const {repository} = createTestRepository();
     const history = createSampleHistory({
       workoutCount: 250,
@@ -159,7 +162,7 @@ describe('forEachChunk', () => {
     expect(actualIds).toEqual(history.map(({id}) => id));
   });
 
-  it('lets the visitor write to the repository', async () => {
+  test('lets the visitor write to the repository', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [walk]);
     await repository.forEachChunk(userId, chunk =>
@@ -170,7 +173,7 @@ describe('forEachChunk', () => {
 });
 
 describe('removeUserData', () => {
-  it("removes every key of the user and no other user's", async () => {
+  test("removes every key of the user and no other user's", async () => {
     const {repository, storage} = createTestRepository();
     await repository.add('anna', [walk]);
     const expected = new Map(storage.values);
@@ -182,7 +185,7 @@ describe('removeUserData', () => {
 });
 
 describe('onChange', () => {
-  it('names the cause of each change', async () => {
+  test('names the cause of each change', async () => {
     const {repository, changes} = createTestRepository();
     await repository.add(userId, [walk]);
     await repository.add(userId, [laterWalk], 'restore');
@@ -201,7 +204,7 @@ describe('onChange', () => {
     ]);
   });
 
-  it('is not called when nothing changes', async () => {
+  test('is not called when nothing changes', async () => {
     const {repository, changes} = createTestRepository();
     await repository.add(userId, [walk]);
     await repository.add(userId, [walk]);

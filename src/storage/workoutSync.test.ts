@@ -23,7 +23,7 @@ async function createRepositoryWithWalk() {
 }
 
 describe('uploads', () => {
-  it('lists a long history in full batches until none is pending', async () => {
+  test('lists a long history in full batches until none is pending', async () => {
     const {repository} = createTestRepository();
     await repository.add(
       userId,
@@ -45,13 +45,13 @@ describe('uploads', () => {
     expect(batchSizes).toEqual([100, 100, 50, 0]);
   });
 
-  it('keeps a workout pending until its result is applied', async () => {
+  test('keeps a workout pending until its result is applied', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.listPending(userId, 100);
     expect((await repository.listPending(userId, 100)).uploads).toEqual([walk]);
   });
 
-  it('stores the points and the notice of a result', async () => {
+  test('stores the points and the notice of a result', async () => {
     const {repository} = await createRepositoryWithWalk();
     const result = {
       ...synced,
@@ -62,7 +62,7 @@ describe('uploads', () => {
     expect(await repository.get(userId, walk)).toEqual({...walk, ...result});
   });
 
-  it('keeps a rejected workout in History without a retry', async () => {
+  test('keeps a rejected workout in History without a retry', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.applyUploadResults(userId, [rejected]);
     expect(await repository.listPending(userId, 100)).toEqual(nothingPending);
@@ -75,7 +75,7 @@ describe('uploads', () => {
     });
   });
 
-  it('keeps a deletion that was made during the upload', async () => {
+  test('keeps a deletion that was made during the upload', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.delete(userId, walk);
     await repository.applyUploadResults(userId, [synced]);
@@ -85,7 +85,7 @@ describe('uploads', () => {
     });
   });
 
-  it('removes a workout that the server reports as deleted', async () => {
+  test('removes a workout that the server reports as deleted', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.applyUploadResults(userId, [
       {...synced, syncState: 'deleted'},
@@ -93,7 +93,7 @@ describe('uploads', () => {
     expect(await repository.get(userId, walk)).toBeUndefined();
   });
 
-  it('drops the tombstone of a confirmed deletion', async () => {
+  test('drops the tombstone of a confirmed deletion', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.delete(userId, walk);
     await repository.confirmDeletions(userId, [walk.id]);
@@ -102,7 +102,7 @@ describe('uploads', () => {
 });
 
 describe('downloads', () => {
-  it('adds an unknown workout as synced', async () => {
+  test('adds an unknown workout as synced', async () => {
     const {repository} = createTestRepository();
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
     expect(await repository.get(userId, walk)).toEqual({
@@ -111,20 +111,20 @@ describe('downloads', () => {
     });
   });
 
-  it('marks a workout as synced when its upload response was lost', async () => {
+  test('marks a workout as synced when its upload response was lost', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
     expect(await repository.listPending(userId, 100)).toEqual(nothingPending);
   });
 
-  it('does not bring back a workout that was deleted on this phone', async () => {
+  test('does not bring back a workout that was deleted on this phone', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.delete(userId, walk);
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
     expect(await repository.get(userId, walk)).toBeUndefined();
   });
 
-  it('lets a deletion win over the workout in the same page', async () => {
+  test('lets a deletion win over the workout in the same page', async () => {
     const {repository} = createTestRepository();
     await repository.applyDownload(userId, {
       workouts: [walk],
@@ -135,14 +135,14 @@ describe('downloads', () => {
 });
 
 describe('removeSynced', () => {
-  it('leaves no key when everything is synced', async () => {
+  test('leaves no key when everything is synced', async () => {
     const {repository, storage} = await createRepositoryWithWalk();
     await repository.applyUploadResults(userId, [synced]);
     await repository.removeSynced(userId);
     expect([...storage.values.keys()]).toEqual([]);
   });
 
-  it('keeps pending uploads and deletions', async () => {
+  test('keeps pending uploads and deletions', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.applyDownload(userId, {
       workouts: [earlierWalk],
@@ -156,14 +156,14 @@ describe('removeSynced', () => {
     });
   });
 
-  it('keeps a rejected workout, which exists nowhere else', async () => {
+  test('keeps a rejected workout, which exists nowhere else', async () => {
     const {repository} = await createRepositoryWithWalk();
     await repository.applyUploadResults(userId, [rejected]);
     await repository.removeSynced(userId);
     expect(await repository.get(userId, walk)).toMatchObject(rejected);
   });
 
-  it('lets a removed workout be downloaded again, also if its keys stay behind', async () => {
+  test('lets a removed workout be downloaded again, also if its keys stay behind', async () => {
     const {repository, storage} = createTestRepository();
     await repository.applyDownload(userId, {workouts: [walk], deletedIds: []});
     jest
@@ -181,13 +181,13 @@ describe('a restored overlapping workout', () => {
     syncNotice: {kind: 'overlap', message: 'Overlap'},
   };
 
-  it('stays out of the totals', async () => {
+  test('stays out of the totals', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [overlapping], 'restore');
     expect((await repository.getSummary(userId)).totalSteps).toBe(0);
   });
 
-  it('is uploaded', async () => {
+  test('is uploaded', async () => {
     const {repository} = createTestRepository();
     await repository.add(userId, [overlapping], 'restore');
     expect((await repository.listPending(userId, 100)).uploads).toEqual([

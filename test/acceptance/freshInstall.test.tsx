@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 
-it('1. a guest on a fresh install sees zero totals and "Add a device"', async () => {
+test('1. a guest on a fresh install sees zero totals and "Add a device"', async () => {
   const app = await renderApp();
 
   await app.tap('Continue as guest');

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import type {Workout} from '../../src/domain/workout';
+import {SAM} from '../support/AccountPhone';
 import {
   connectSimulatedDevice,
   PROTOCOL_PAD_IDS,
 } from './connectSimulatedDevice';
-
-const CREDENTIALS = {email: 'lena@example.com', password: 'lena-password'};
 
 function sumWorkouts(workouts: Workout[], name: 'durationSec' | 'steps') {
   return workouts.reduce((sum, workout) => sum + workout[name], 0);
@@ -94,7 +93,7 @@ test('200 random terminations duplicate no workout and lose at most 5 s', async 
           await phone.launch();
         } else if (moment === 'merge') {
           phone.workout.stop();
-          await phone.account.register(CREDENTIALS);
+          await phone.account.register(SAM);
           phone.remainingWriteCount = 1 + writeCount;
           void phone.account.acceptGuestMerge();
         }

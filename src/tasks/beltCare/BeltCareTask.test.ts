@@ -22,7 +22,7 @@ async function launchWithPad() {
 }
 
 describe('the totals', () => {
-  it('include walks and pet walks, but no vibration', async () => {
+  test('include walks and pet walks, but no vibration', async () => {
     const {record, createWalk, getCare} = await launchWithPad();
     await record(createWalk(), createWalk({mode: 'burn'}));
     await record(createWalk({mode: 'pet', durationSec: 600}));
@@ -33,13 +33,13 @@ describe('the totals', () => {
     });
   });
 
-  it("exclude another pad's walks", async () => {
+  test("exclude another pad's walks", async () => {
     const {record, createWalk, getCare} = await launchWithPad();
     await record(createWalk({deviceId: 'other-pad'}));
     expect(getCare().durationSec).toBe(0);
   });
 
-  it('count a walk once through a repeated save, a merge and a deletion', async () => {
+  test('count a walk once through a repeated save, a merge and a deletion', async () => {
     const app = await launchWithPad();
     const walk = app.createWalk();
     await app.record(walk);
@@ -51,7 +51,7 @@ describe('the totals', () => {
     expect(app.getCare().durationSec).toBe(2700);
   });
 
-  it('include a walk that the next launch recovers', async () => {
+  test('include a walk that the next launch recovers', async () => {
     const app = await launchWithPad();
     await app.walk(120_000);
     const relaunched = await launchDataApp(app.copyPhone());
@@ -59,7 +59,7 @@ describe('the totals', () => {
     expect(app.getCare(relaunched).durationSec).toBe(durationSec);
   });
 
-  it('restart from zero when the care is marked as done', async () => {
+  test('restart from zero when the care is marked as done', async () => {
     const {tasks, pad, phone, record, createWalk, getCare} =
       await launchWithPad();
     await tasks.beltCare.setIntervalHours(pad.id, 30);
@@ -73,7 +73,7 @@ describe('the totals', () => {
     });
   });
 
-  it('are removed with the device', async () => {
+  test('are removed with the device', async () => {
     const app = await launchWithPad();
     await app.record(app.createWalk());
     await app.tasks.devices.removeDevice(app.pad.id);
@@ -93,17 +93,17 @@ describe('the device reminder', () => {
     return {...app, scheduled: app.phone.reminders.scheduled};
   }
 
-  it('is not scheduled one second before the interval ends', async () => {
+  test('is not scheduled one second before the interval ends', async () => {
     const {scheduled} = await launchWithUse(5 * 3600 - 1);
     expect(scheduled.size).toBe(0);
   });
 
-  it('names the pad once the interval has ended', async () => {
+  test('names the pad once the interval has ended', async () => {
     const {scheduled, pad} = await launchWithUse(5 * 3600);
     expect(scheduled.get(reminder.id).body).toContain(pad.name);
   });
 
-  it('is cancelled when the care is marked as done', async () => {
+  test('is cancelled when the care is marked as done', async () => {
     const {scheduled, pad, tasks, advance} = await launchWithUse(5 * 3600);
     await tasks.beltCare.markDone(pad.id);
     await advance(0);

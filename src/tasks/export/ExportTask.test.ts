@@ -42,7 +42,7 @@ async function readHistory({workouts, getProfile, listWorkouts}) {
 }
 
 describe('the CSV export', () => {
-  it("gives an offline guest's three workouts as rows whose sums match History", async () => {
+  test("gives an offline guest's three workouts as rows whose sums match History", async () => {
     const app = await launchDataApp();
     app.phone.network.setOnline(false);
     await app.record(
@@ -69,7 +69,7 @@ describe('the CSV export', () => {
 });
 
 describe('a backup', () => {
-  it('reproduces History on an empty phone', async () => {
+  test('reproduces History on an empty phone', async () => {
     const source = await launchWithHistory();
     const target = await launchDataApp();
     const result = await restore(target, await createBackupText(source));
@@ -77,7 +77,7 @@ describe('a backup', () => {
     expect(await readHistory(target)).toEqual(await readHistory(source));
   });
 
-  it('of an account reproduces History for a guest', async () => {
+  test('of an account reproduces History for a guest', async () => {
     const source = await launchDataApp();
     await source.tasks.account.register(ANN);
     await source.record(...history);
@@ -87,7 +87,7 @@ describe('a backup', () => {
     expect(await readHistory(target)).toEqual(await readHistory(source));
   });
 
-  it('keeps an overlapping workout out of the daily totals', async () => {
+  test('keeps an overlapping workout out of the daily totals', async () => {
     const source = await launchWithHistory();
     await source.workouts.applyUploadResults(source.getProfile().id, [
       {
@@ -102,7 +102,7 @@ describe('a backup', () => {
     expect(await readHistory(target)).toEqual(await readHistory(source));
   });
 
-  it.each(['1970-01-02', '2031-01-01'])(
+  test.each(['1970-01-02', '2031-01-01'])(
     'keeps a workout that a wrong clock dated %s',
     async localDate => {
       const source = await launchDataApp();
@@ -113,7 +113,7 @@ describe('a backup', () => {
     },
   );
 
-  it('imports no points and no sync state', async () => {
+  test('imports no points and no sync state', async () => {
     const backup = JSON.parse(
       await createBackupText(await launchWithHistory()),
     );
@@ -132,7 +132,7 @@ describe('a backup', () => {
     });
   });
 
-  it('holds no e-mail address and no user id', async () => {
+  test('holds no e-mail address and no user id', async () => {
     const app = await launchDataApp();
     await app.tasks.account.register(ANN);
     await app.record(history[0]);
@@ -141,7 +141,7 @@ describe('a backup', () => {
     expect(text).not.toContain(app.getProfile().id);
   });
 
-  it('changes nothing when it is restored a second time', async () => {
+  test('changes nothing when it is restored a second time', async () => {
     const source = await launchWithHistory();
     await source.tasks.account.updateProfile({weightKg: 82});
     const text = await createBackupText(source);
@@ -156,7 +156,7 @@ describe('a backup', () => {
     expect(target.phone.storage.values).toEqual(expected);
   });
 
-  it('merges with the workouts on the phone by id', async () => {
+  test('merges with the workouts on the phone by id', async () => {
     const text = await createBackupText(await launchWithHistory());
     const target = await launchDataApp();
     await target.record(history[0], createSampleWorkout());
@@ -164,7 +164,7 @@ describe('a backup', () => {
     expect(await target.listWorkouts()).toHaveLength(41);
   });
 
-  it("replaces default profile values and keeps the user's own", async () => {
+  test("replaces default profile values and keeps the user's own", async () => {
     const source = await launchDataApp();
     await source.tasks.account.updateProfile({weightKg: 82, goalSteps: 9000});
     const target = await launchDataApp();
@@ -173,7 +173,7 @@ describe('a backup', () => {
     expect(target.getProfile()).toMatchObject({weightKg: 78, goalSteps: 9000});
   });
 
-  it("brings back the user's own programs", async () => {
+  test("brings back the user's own programs", async () => {
     const segments = [{durationSec: 60, speedKmh: 3}];
     const program = {id: 'mine', name: 'Mine', segments};
     const source = await launchDataApp();
@@ -183,7 +183,7 @@ describe('a backup', () => {
     expect(await target.tasks.programs.list()).toEqual([program]);
   });
 
-  it('with an invalid last workout changes nothing', async () => {
+  test('with an invalid last workout changes nothing', async () => {
     const source = await launchWithHistory();
     await source.tasks.account.updateProfile({weightKg: 82});
     const backup = JSON.parse(await createBackupText(source));
@@ -198,14 +198,14 @@ describe('a backup', () => {
     expect(target.phone.storage.values).toEqual(expected);
   });
 
-  it('over the size limit is refused before it is read', async () => {
+  test('over the size limit is refused before it is read', async () => {
     const app = await launchDataApp();
     const result = await restore(app, '{}', MAX_BACKUP_BYTES + 1);
     expect(result).toEqual({reason: 'tooLarge'});
     expect(app.phone.files.readCount).toBe(0);
   });
 
-  it('of exactly the size limit is restored', async () => {
+  test('of exactly the size limit is restored', async () => {
     const text = await createBackupText(await launchWithHistory());
     const result = await restore(await launchDataApp(), text, MAX_BACKUP_BYTES);
     expect(result).toMatchObject({addedCount: 40});

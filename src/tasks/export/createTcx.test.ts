@@ -13,13 +13,13 @@ const listDistances = overrides =>
     point => point.DistanceMeters,
   );
 
-it('starts with the XML declaration and the TCX namespace', () => {
+test('starts with the XML declaration and the TCX namespace', () => {
   expect(createTcx(createSampleWorkout())).toMatch(
     /^<\?xml version="1.0" encoding="UTF-8"\?>\n<TrainingCenterDatabase xmlns="http:\/\/www.garmin.com\/xmlschemas\/TrainingCenterDatabase\/v2"/,
   );
 });
 
-it("has the lap's totals in the order of the schema", () => {
+test("has the lap's totals in the order of the schema", () => {
   const {Lap} = exportActivity({calories: 229.6});
   expect(Object.entries(Lap).slice(0, 7)).toEqual([
     ['TotalTimeSeconds', 2700],
@@ -32,7 +32,7 @@ it("has the lap's totals in the order of the schema", () => {
   ]);
 });
 
-it('has UTC trackpoints from the start to the last second', () => {
+test('has UTC trackpoints from the start to the last second', () => {
   const {Trackpoint} = exportActivity({
     startedAt: '2027-06-17T09:00:00+02:00',
     durationSec: 62,
@@ -44,7 +44,7 @@ it('has UTC trackpoints from the start to the last second', () => {
   ]);
 });
 
-it('distributes the distance by the speed samples', () => {
+test('distributes the distance by the speed samples', () => {
   expect(
     listDistances({
       durationSec: 60,
@@ -54,12 +54,12 @@ it('distributes the distance by the speed samples', () => {
   ).toEqual([0, 5, 10, 15, 20, 25, 30, 40, 50, 60, 70, 80, 90]);
 });
 
-it('gives a vibration workout trackpoints without distance', () => {
+test('gives a vibration workout trackpoints without distance', () => {
   expect(listDistances({mode: 'burn', durationSec: 60})).toEqual(
     Array(13).fill(0),
   );
 });
 
-it('omits a step count that exceeds the range of the schema', () => {
+test('omits a step count that exceeds the range of the schema', () => {
   expect(exportActivity({steps: 65_536}).Lap).not.toHaveProperty('Extensions');
 });

@@ -24,7 +24,7 @@ async function returnToForeground(app) {
 }
 
 describe('writing', () => {
-  it('writes nothing until the user enables the export', async () => {
+  test('writes nothing until the user enables the export', async () => {
     const app = await launchDataApp();
     await app.record(walk);
     await app.tasks.health.enable();
@@ -32,7 +32,7 @@ describe('writing', () => {
     expect(app.phone.health.writeCount).toBe(0);
   });
 
-  it('writes a walk on a pad once', async () => {
+  test('writes a walk on a pad once', async () => {
     const app = await launchEnabled();
     await app.pair();
     await app.walk(120_000);
@@ -46,13 +46,13 @@ describe('writing', () => {
     ]);
   });
 
-  it.each(['pet', 'burn'])('skips a workout with mode %s', async mode => {
+  test.each(['pet', 'burn'])('skips a workout with mode %s', async mode => {
     const app = await launchEnabled();
     await app.record(createSampleWorkout({mode}));
     expect(app.health.writeCount).toBe(0);
   });
 
-  it('does not write a walk again after a guest merge', async () => {
+  test('does not write a walk again after a guest merge', async () => {
     const app = await launchEnabled();
     await app.record(walk);
     await app.tasks.account.register(ANN);
@@ -61,7 +61,7 @@ describe('writing', () => {
     expect(app.health.writeCount).toBe(1);
   });
 
-  it('does not write a downloaded walk', async () => {
+  test('does not write a downloaded walk', async () => {
     const app = await launchEnabled();
     const other = await app.launchSecondPhone();
     await other.tasks.account.register(ANN);
@@ -74,7 +74,7 @@ describe('writing', () => {
 });
 
 describe('after a failure', () => {
-  it('stores exactly one walk with its steps and distance', async () => {
+  test('stores exactly one walk with its steps and distance', async () => {
     const app = await launchEnabled({pendingFailureCount: 1});
     await app.record(walk);
     await app.advance(3_600_000);
@@ -84,7 +84,7 @@ describe('after a failure', () => {
     ]);
   });
 
-  it('doubles the retry delay', async () => {
+  test('doubles the retry delay', async () => {
     const app = await launchEnabled({pendingFailureCount: 2});
     await app.record(walk);
     await app.advance(29_999);
@@ -93,20 +93,20 @@ describe('after a failure', () => {
     expect(app.health.writeCount).toBe(1);
   });
 
-  it('retries on a return to the foreground', async () => {
+  test('retries on a return to the foreground', async () => {
     const app = await launchEnabled({pendingFailureCount: 1});
     await app.record(walk);
     await returnToForeground(app);
     expect(app.health.writeCount).toBe(1);
   });
 
-  it('still writes the other walks', async () => {
+  test('still writes the other walks', async () => {
     const app = await launchEnabled({pendingFailureCount: 1});
     await app.record(earlierWalk, walk);
     expect([...app.health.walks.keys()]).toEqual([walk.id]);
   });
 
-  it('writes at the next launch when the process ends right after the save', async () => {
+  test('writes at the next launch when the process ends right after the save', async () => {
     const app = await launchEnabled();
     let nextPhone;
     const unsubscribe = app.workouts.onChange(() => {
@@ -121,14 +121,14 @@ describe('after a failure', () => {
 });
 
 describe('deletion', () => {
-  it('removes the walk', async () => {
+  test('removes the walk', async () => {
     const app = await launchEnabled();
     await app.record(earlierWalk, walk);
     await app.remove(walk);
     expect([...app.health.walks.keys()]).toEqual([earlierWalk.id]);
   });
 
-  it('removes a walk that is deleted while it is being written', async () => {
+  test('removes a walk that is deleted while it is being written', async () => {
     const app = await launchEnabled();
     const writeWalk = app.health.writeWalk.bind(app.health);
     app.health.writeWalk = async written => {
@@ -139,7 +139,7 @@ describe('deletion', () => {
     expect(app.health.walks.size).toBe(0);
   });
 
-  it('removes a walk that another phone deleted', async () => {
+  test('removes a walk that another phone deleted', async () => {
     const app = await launchEnabled();
     const other = await app.launchSecondPhone();
     await app.tasks.account.register(ANN);
@@ -160,7 +160,7 @@ describe('while the permission is denied', () => {
     await returnToForeground(app);
   }
 
-  it('keeps a walk through a guest merge and writes it once access is granted', async () => {
+  test('keeps a walk through a guest merge and writes it once access is granted', async () => {
     const app = await launchDenied();
     await app.record(walk);
     await app.tasks.account.register(ANN);
@@ -169,14 +169,14 @@ describe('while the permission is denied', () => {
     expect(app.health.writeCount).toBe(1);
   });
 
-  it("erases the pending walks with the guest's data", async () => {
+  test("erases the pending walks with the guest's data", async () => {
     const app = await launchDenied();
     await app.record(walk);
     await app.tasks.account.eraseGuestData();
     expect([...app.phone.storage.values].join()).not.toContain(walk.id);
   });
 
-  it('keeps only the latest walks beyond the queue limit', async () => {
+  test('keeps only the latest walks beyond the queue limit', async () => {
     const app = await launchDenied();
     const walks = createSampleHistory({
       workoutCount: MAX_HEALTH_JOB_COUNT + 1,
@@ -205,20 +205,20 @@ describe('while the export is disabled', () => {
     await app.advance(0);
   }
 
-  it('runs no pending job', async () => {
+  test('runs no pending job', async () => {
     const app = await launchWithPendingWrite();
     await app.advance(3_600_000);
     expect(app.health.writeCount).toBe(0);
   });
 
-  it('keeps a pending write, and queues no new one', async () => {
+  test('keeps a pending write, and queues no new one', async () => {
     const app = await launchWithPendingWrite();
     await app.record(earlierWalk);
     await enableExport(app);
     expect([...app.health.walks.keys()]).toEqual([walk.id]);
   });
 
-  it('keeps a pending removal', async () => {
+  test('keeps a pending removal', async () => {
     const app = await launchEnabled();
     await app.record(walk);
     app.health.pendingFailureCount = 1;
@@ -228,14 +228,14 @@ describe('while the export is disabled', () => {
     expect(app.health.walks.size).toBe(0);
   });
 
-  it('cancels the pending write of a deleted walk', async () => {
+  test('cancels the pending write of a deleted walk', async () => {
     const app = await launchWithPendingWrite();
     await app.remove(walk);
     await enableExport(app);
     expect(app.health.writeCount).toBe(0);
   });
 
-  it("erases a pending write with the guest's data", async () => {
+  test("erases a pending write with the guest's data", async () => {
     const app = await launchWithPendingWrite();
     await app.tasks.account.eraseGuestData();
     expect([...app.phone.storage.values].join()).not.toContain(walk.id);
