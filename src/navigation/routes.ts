@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {LocalDate} from '../domain/localDate';
+import type {PeriodKind} from '../domain/periods';
 import type {AuthParamList} from './authRoutes';
 import type {CommunityParamList} from './communityRoutes';
 import type {DeviceParamList} from './deviceRoutes';
@@ -14,8 +15,8 @@ import type {ProgramParamList} from './programRoutes';
 
 export type TabParamList = {
   Home: undefined;
-  /** With `date`, History opens on that day. */
-  History: {date: LocalDate} | undefined;
+  /** Opens on the `period` that contains `date`. The default period is the day. */
+  History: {date: LocalDate; period?: PeriodKind} | undefined;
   Community: undefined;
   Rewards: undefined;
 };

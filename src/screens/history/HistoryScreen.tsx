@@ -24,16 +24,16 @@ export function HistoryScreen({
   const profile = useAppSelector(selectProfile);
   const today = useToday();
   const [selection, setSelection] = useState<Selection>({kind: 'week'});
-  const requestedDate = route.params?.date;
+  const {date: requestedDate, period = 'day'} = route.params ?? {};
   useEffect(() => {
     if (requestedDate) {
       setSelection({
-        kind: 'day',
+        kind: period,
         date: requestedDate === today ? undefined : requestedDate,
       });
-      navigation.setParams({date: undefined});
+      navigation.setParams({date: undefined, period: undefined});
     }
-  }, [navigation, requestedDate, today]);
+  }, [navigation, period, requestedDate, today]);
 
   const recordsButton = (
     <Button

@@ -143,11 +143,11 @@ it('shows a streak that ended yesterday', async () => {
   expect(screen.getByLabelText('3-day streak')).toBeOnTheScreen();
 });
 
-it('opens History on the day that is tapped in the month grid', async () => {
+it('opens History on the month when the month grid is tapped', async () => {
   const app = await renderGuestApp();
   await storeWorkouts(app, [createSampleWorkout({localDate: '2027-06-03'})]);
-  await app.tap('Thursday, 3 June, 4,500 steps');
-  expect(screen.getByRole('tab', {name: 'Day'})).toBeSelected();
+  await app.tap('June. Goal met on 0 days');
+  expect(screen.getByRole('tab', {name: 'Month'})).toBeSelected();
   expect(screen.getByText('Walk · 45:00')).toBeOnTheScreen();
 });
 

@@ -12,21 +12,19 @@ import {
 } from '../../domain/activity';
 import {formatCount} from '../../domain/format';
 import type {LocalDate} from '../../domain/localDate';
-import {describeDay, getPeriod, WEEKDAY_INITIALS} from '../../domain/periods';
+import {getPeriod, WEEKDAY_INITIALS} from '../../domain/periods';
 import {
   useGetWorkoutCountsQuery,
   useListActivityQuery,
 } from '../../store/historyApi';
 import type {ColorName} from '../../theme/colors';
-import {radius, sizes, spacing} from '../../theme/tokens';
+import {radius, spacing} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
 
 /** Slightly under a seventh, so that rounding never wraps Sunday to the next row. */
 const COLUMN_WIDTH_PERCENT = 14.28;
 /** Five rows fit above the tab bar in a 390 x 844 window. */
 const ROW_HEIGHT = 34;
-/** Downwards only: the next row has priority, so no cell takes another's tap. */
-const CELL_HIT_SLOP = {bottom: sizes.touchTarget - ROW_HEIGHT};
 
 const LEVEL_COLORS: Record<ActivityLevel, {fill: ColorName; text: ColorName}> =
   {
@@ -42,8 +40,12 @@ interface Props {
   today: LocalDate;
 }
 
-/** The current month, shaded by activity. It appears with the first workout. */
+/**
+ * The current month, shaded by activity. It appears with the first workout. The
+ * whole card is one button, because a day is too small for a finger.
+ */
 export function MonthGrid({userId, today}: Props): ReactElement | null {
+  const navigation = useNavigation();
   const {from, to} = getPeriod('month', today);
   const {currentData: days} = useListActivityQuery({userId, from, to});
   const {currentData: counts} = useGetWorkoutCountsQuery({userId});
@@ -51,40 +53,47 @@ export function MonthGrid({userId, today}: Props): ReactElement | null {
     return null;
   }
   const firstDay = parseISO(from);
+  const monthName = format(firstDay, 'MMMM');
+  const goalDayCount = days.filter(day => day.goalMet).length;
+  const goalText = `Goal met on ${formatCount(goalDayCount, 'day')}`;
+  const openMonth = (): void =>
+    navigation.navigate('Tabs', {
+      screen: 'History',
+      params: {date: today, period: 'month'},
+    });
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="section">
-          {format(firstDay, 'MMMM')}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          Goal met on{' '}
-          {formatCount(days.filter(day => day.goalMet).length, 'day')}
-        </AppText>
-      </View>
-      <View aria-hidden style={styles.grid}>
-        {WEEKDAY_INITIALS.map((initial, index) => (
-          <AppText
-            key={index}
-            isCentered
-            variant="caption"
-            color="textSecondary"
-            style={styles.column}>
-            {initial}
+    <Touchable aria-label={`${monthName}. ${goalText}`} onPress={openMonth}>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <AppText variant="section">{monthName}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {goalText}
           </AppText>
-        ))}
-      </View>
-      <View style={styles.grid}>
-        <View
-          style={{
-            width: `${(getISODay(firstDay) - 1) * COLUMN_WIDTH_PERCENT}%`,
-          }}
-        />
-        {days.map(day => (
-          <DayCell key={day.date} day={day} today={today} />
-        ))}
-      </View>
-    </Card>
+        </View>
+        <View style={styles.grid}>
+          {WEEKDAY_INITIALS.map((initial, index) => (
+            <AppText
+              key={index}
+              isCentered
+              variant="caption"
+              color="textSecondary"
+              style={styles.column}>
+              {initial}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.grid}>
+          <View
+            style={{
+              width: `${(getISODay(firstDay) - 1) * COLUMN_WIDTH_PERCENT}%`,
+            }}
+          />
+          {days.map(day => (
+            <DayCell key={day.date} day={day} today={today} />
+          ))}
+        </View>
+      </Card>
+    </Touchable>
   );
 }
 
@@ -95,19 +104,12 @@ function DayCell({
   day: DailyActivity;
   today: LocalDate;
 }): ReactElement {
-  const navigation = useNavigation();
   const colors = useColors();
   const {date} = day;
   const {fill, text} = LEVEL_COLORS[getActivityLevel(day)];
   const isFuture = date > today;
   return (
-    <Touchable
-      aria-label={describeDay(day, today)}
-      disabled={isFuture}
-      hitSlop={CELL_HIT_SLOP}
-      onPress={() =>
-        navigation.navigate('Tabs', {screen: 'History', params: {date}})
-      }
+    <View
       style={[
         styles.column,
         styles.cell,
@@ -125,7 +127,7 @@ function DayCell({
           {parseISO(date).getDate()}
         </AppText>
       </View>
-    </Touchable>
+    </View>
   );
 }
 
