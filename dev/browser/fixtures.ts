@@ -18,7 +18,6 @@ interface WorkerFixtures {
 /** A test fails when a phone logs an error or a warning. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => {
       const server = await startServer(
         new URL(String(process.env.PREVIEW_URL)).origin,

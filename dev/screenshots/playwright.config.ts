@@ -1,4 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import {browserConfig} from '../browser/browserConfig';
 
-export default defineConfig(browserConfig, {testMatch: '*.scenes.ts'});
+export default defineConfig(browserConfig, {
+  testMatch: '*.scenes.ts',
+  workers: '50%',
+});
