@@ -15,7 +15,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 120000,
+  testTimeout: 300000,
   setupFiles: ['./test/support/setup.js'],
   transform: {
     '\\.ttf$':

@@ -34,26 +34,26 @@ async function enterInterval(app, text) {
   await app.tap('Save');
 }
 
-it('shows the hours and the distance since the last lubrication', async () => {
+test('shows the hours and the distance since the last lubrication', async () => {
   await openDevice(2);
   for (const label of ['20 hours used', '84.00 km', '30 hours left']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });
 
-it('accepts an interval with a decimal comma and spaces', async () => {
+test('accepts an interval with a decimal comma and spaces', async () => {
   await enterInterval(await openDevice(2), ' 22,5 ');
   expect(screen.getByLabelText('2.5 hours left')).toBeOnTheScreen();
 });
 
-it('shows the limits for an interval outside them', async () => {
+test('shows the limits for an interval outside them', async () => {
   await enterInterval(await openDevice(0), '0');
   expect(
     screen.getByText('Enter a number from 5 to 500 hours.'),
   ).toBeOnTheScreen();
 });
 
-it('keeps the totals and shows the failure when Mark as done is not saved', async () => {
+test('keeps the totals and shows the failure when Mark as done is not saved', async () => {
   const app = await openDevice(2);
   app.phone.storage.shouldFailWrites = true;
   await app.tap('Mark as done');
@@ -64,12 +64,12 @@ it('keeps the totals and shows the failure when Mark as done is not saved', asyn
 });
 
 describe('the notice on Home', () => {
-  it('is absent before 50 hours', async () => {
+  test('is absent before 50 hours', async () => {
     await renderWithUse(4);
     expect(screen.queryByText('Belt care is due')).toBeNull();
   });
 
-  it('shows from 50 hours until the care is marked as done', async () => {
+  test('shows from 50 hours until the care is marked as done', async () => {
     const app = await renderWithUse(5);
     expect(screen.getByText(/It has run 50 hours/)).toBeOnTheScreen();
     await app.tap('Mark as done');

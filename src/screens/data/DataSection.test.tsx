@@ -21,7 +21,7 @@ const getHealthSwitch = () =>
   screen.getByRole('switch', {name: 'Health Connect'});
 
 describe('Health', () => {
-  it('is off until the user switches it on', async () => {
+  test('is off until the user switches it on', async () => {
     const app = await openProfile();
     expect(getHealthSwitch()).not.toBeChecked();
     await app.tap('Health Connect');
@@ -29,7 +29,7 @@ describe('Health', () => {
     expect(app.phone.health.permission).toBe('granted');
   });
 
-  it('offers the settings while access is denied', async () => {
+  test('offers the settings while access is denied', async () => {
     const app = await openProfile({promptResult: 'denied'});
     await app.tap('Health Connect');
     expect(screen.getByText('Access is off')).toBeOnTheScreen();
@@ -37,20 +37,20 @@ describe('Health', () => {
     expect(app.phone.health.openSettingsCount).toBe(1);
   });
 
-  it('offers the installation when the store is missing', async () => {
+  test('offers the installation when the store is missing', async () => {
     const app = await openProfile({availability: 'needsInstall'});
     await app.tap('Health Connect');
     await app.tap('Install');
     expect(app.phone.health.openSettingsCount).toBe(1);
   });
 
-  it('cannot be switched on where the phone has no store', async () => {
+  test('cannot be switched on where the phone has no store', async () => {
     await openProfile({availability: 'unsupported'});
     expect(screen.getByText('Not available on this phone')).toBeOnTheScreen();
     expect(getHealthSwitch()).toBeDisabled();
   });
 
-  it('shows a failed write until Retry succeeds', async () => {
+  test('shows a failed write until Retry succeeds', async () => {
     const app = await openProfile({pendingFailureCount: 1});
     await app.tap('Health Connect');
     await storeWorkouts(app, [walk]);
@@ -61,14 +61,14 @@ describe('Health', () => {
 });
 
 describe('files', () => {
-  it('shares no spreadsheet without a workout', async () => {
+  test('shares no spreadsheet without a workout', async () => {
     const app = await openProfile();
     await app.tap(/^Export a spreadsheet/);
     expect(screen.getByText(/after your first workout/)).toBeOnTheScreen();
     expect(app.phone.files.sharedFiles).toEqual([]);
   });
 
-  it('offers no export and no restore during a workout', async () => {
+  test('offers no export and no restore during a workout', async () => {
     const {app} = await renderControlScreen();
     await startSession(app);
     await app.tap('Back');
@@ -79,14 +79,14 @@ describe('files', () => {
     ).toEqual([]);
   });
 
-  it('shows a failed export', async () => {
+  test('shows a failed export', async () => {
     const app = await openProfile();
     app.phone.files.shouldFail = true;
     await app.tap(/^Back up to a file/);
     expect(screen.getByText('Couldn’t create the file')).toBeOnTheScreen();
   });
 
-  it('says how many workouts a restore added', async () => {
+  test('says how many workouts a restore added', async () => {
     const app = await openProfile();
     await storeWorkouts(app, [walk]);
     await app.tap(/^Back up to a file/);
@@ -99,7 +99,7 @@ describe('files', () => {
     expect(screen.getByText('1 workout added to History.')).toBeOnTheScreen();
   });
 
-  it('names the cause of a refusal', async () => {
+  test('names the cause of a refusal', async () => {
     const app = await openProfile();
     const text = '{"format":"treadle-backup","version":2}';
     app.phone.files.fileToPick = {name: 'backup.json', text};
@@ -109,13 +109,13 @@ describe('files', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows nothing when the picker is cancelled', async () => {
+  test('shows nothing when the picker is cancelled', async () => {
     const app = await openProfile();
     await app.tap(/^Restore a backup/);
     expect(screen.queryByRole('button', {name: 'OK'})).toBeNull();
   });
 
-  it("shares one workout as TCX from the workout's screen", async () => {
+  test("shares one workout as TCX from the workout's screen", async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [walk]);
     await app.tap('History');

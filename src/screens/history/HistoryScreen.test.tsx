@@ -22,17 +22,17 @@ async function openHistory(workouts: Workout[]) {
   return app;
 }
 
-it('reads "No workouts yet" without workouts', async () => {
+test('reads "No workouts yet" without workouts', async () => {
   await openHistory([]);
   expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
 });
 
-it('says that only this week is empty when earlier workouts exist', async () => {
+test('says that only this week is empty when earlier workouts exist', async () => {
   await openHistory([lastWeekWalk]);
   expect(screen.getByText('No workouts in this week')).toBeOnTheScreen();
 });
 
-it('loads on Retry after a failed read', async () => {
+test('loads on Retry after a failed read', async () => {
   const app = await openHistory([lastWeekWalk]);
   app.phone.storage.shouldFailReads = true;
   await app.tap('Previous week');
@@ -41,7 +41,7 @@ it('loads on Retry after a failed read', async () => {
   expect(screen.getByText('Walk · 30:00')).toBeOnTheScreen();
 });
 
-it('pages past a period that cannot be read', async () => {
+test('pages past a period that cannot be read', async () => {
   const app = await openHistory([lastWeekWalk]);
   app.phone.storage.shouldFailReads = true;
   await app.tap('Day');
@@ -51,7 +51,7 @@ it('pages past a period that cannot be read', async () => {
 });
 
 describe('the list', () => {
-  it.each([
+  test.each([
     ['manual', '9:02 · 3.15 km · 4,500 steps'],
     ['pet', '9:02 · 1.35 km'],
     ['burn', '9:02 · Intensity 7 · 131 kcal'],
@@ -60,7 +60,7 @@ describe('the list', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('puts the latest day first', async () => {
+  test('puts the latest day first', async () => {
     await openHistory([createSampleWorkout({localDate: '2027-06-14'}), walk]);
     const headings = screen.getAllByRole('heading', {name: /day, \d+ June/});
     expect(headings.map(heading => heading.props.children)).toEqual([
@@ -69,13 +69,13 @@ describe('the list', () => {
     ]);
   });
 
-  it('shows a workout that is saved while it is open', async () => {
+  test('shows a workout that is saved while it is open', async () => {
     const app = await openHistory([]);
     await storeWorkouts(app, [walk]);
     expect(screen.getByText('Walk · 45:00')).toBeOnTheScreen();
   });
 
-  it('uses miles when the user does', async () => {
+  test('uses miles when the user does', async () => {
     const app = await openHistory([walk]);
     await app.run(() => app.tasks.account.updateProfile({units: 'mi'}));
     expect(screen.getByText('9:02 · 1.96 mi · 4,500 steps')).toBeOnTheScreen();
@@ -83,32 +83,32 @@ describe('the list', () => {
 });
 
 describe('periods', () => {
-  it('page back to the previous week', async () => {
+  test('page back to the previous week', async () => {
     const app = await openHistory([walk, lastWeekWalk]);
     await app.tap('Previous week');
     expect(screen.getByText('7 – 13 June')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Walk · /)).toHaveLength(1);
   });
 
-  it('do not page into the future', async () => {
+  test('do not page into the future', async () => {
     await openHistory([walk]);
     expect(screen.getByRole('button', {name: 'Next week'})).toBeDisabled();
   });
 
-  it('total the steps of a month', async () => {
+  test('total the steps of a month', async () => {
     const app = await openHistory([walk, lastWeekWalk]);
     await app.tap('Month');
     expect(screen.getByText('11,500')).toBeOnTheScreen();
   });
 
-  it('compare the daily average with the period before', async () => {
+  test('compare the daily average with the period before', async () => {
     await openHistory([walk, lastWeekWalk]);
     expect(
       screen.getByText('13% more a day than the week before'),
     ).toBeOnTheScreen();
   });
 
-  it('follow today into the next week', async () => {
+  test('follow today into the next week', async () => {
     const app = await openHistory([walk]);
     await app.advance(4 * 24 * 3_600_000);
     expect(screen.getByText('21 – 27 June')).toBeOnTheScreen();
@@ -116,7 +116,7 @@ describe('periods', () => {
 });
 
 describe('the chart', () => {
-  it("draws each date's steps and the goal line", async () => {
+  test("draws each date's steps and the goal line", async () => {
     const app = await openHistory([walk]);
     const layout = {nativeEvent: {layout: {width: 320}}};
     await app.run(() =>
@@ -133,7 +133,7 @@ describe('the chart', () => {
     expect(referenceLine1Position).toBe(6000);
   });
 
-  it('opens the day of a tapped bar', async () => {
+  test('opens the day of a tapped bar', async () => {
     const app = await openHistory([walk]);
     await app.tap(/^Tuesday, 15 June/);
     expect(screen.getByText('No workouts on this day')).toBeOnTheScreen();
@@ -141,7 +141,7 @@ describe('the chart', () => {
 });
 
 describe('personal records', () => {
-  it('show the longest streak with its dates', async () => {
+  test('show the longest streak with its dates', async () => {
     const app = await openHistory(
       createSampleHistory({workoutCount: 12, lastDate: '2027-06-10'}),
     );
@@ -150,14 +150,14 @@ describe('personal records', () => {
     expect(screen.getByText('8 – 10 June')).toBeOnTheScreen();
   });
 
-  it('open the day of a record', async () => {
+  test('open the day of a record', async () => {
     const app = await openHistory([walk, lastWeekWalk]);
     await app.tap('Records');
     await app.tap(/^Most steps/);
     expect(screen.getByText('Walk · 30:00')).toBeOnTheScreen();
   });
 
-  it('are not set by a pet walk', async () => {
+  test('are not set by a pet walk', async () => {
     const app = await openHistory([createSampleWorkout({mode: 'pet'})]);
     await app.tap('Records');
     expect(screen.getByText('No records yet')).toBeOnTheScreen();

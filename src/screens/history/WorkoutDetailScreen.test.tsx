@@ -27,7 +27,7 @@ async function renderSignedInApp() {
   return app;
 }
 
-it('shows the totals and the speed chart', async () => {
+test('shows the totals and the speed chart', async () => {
   await openDetail(await renderGuestApp());
   expect(screen.getByLabelText('4.2 avg km/h')).toBeOnTheScreen();
   expect(
@@ -35,7 +35,7 @@ it('shows the totals and the speed chart', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows speeds in mph when the user uses miles', async () => {
+test('shows speeds in mph when the user uses miles', async () => {
   const app = await openDetail(await renderGuestApp());
   await app.run(() => app.tasks.account.updateProfile({units: 'mi'}));
   expect(screen.getByLabelText('2.6 avg mph')).toBeOnTheScreen();
@@ -44,20 +44,20 @@ it('shows speeds in mph when the user uses miles', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says that a partial workout ended early', async () => {
+test('says that a partial workout ended early', async () => {
   await openDetail(await renderGuestApp(), {...walk, isPartial: true});
   expect(screen.getByText('Recording ended early')).toBeOnTheScreen();
 });
 
 describe('Delete', () => {
-  it('removes the workout after confirmation and returns to History', async () => {
+  test('removes the workout after confirmation and returns to History', async () => {
     const app = await openDetail(await renderGuestApp());
     await app.tap('Delete');
     await app.tap('Delete workout');
     expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
   });
 
-  it('keeps the workout on Cancel', async () => {
+  test('keeps the workout on Cancel', async () => {
     const app = await openDetail(await renderGuestApp());
     await app.tap('Delete');
     await app.tap('Cancel');
@@ -65,7 +65,7 @@ describe('Delete', () => {
     expect(screen.getByText('Walk · 45:00')).toBeOnTheScreen();
   });
 
-  it('shows a failed write in the dialog', async () => {
+  test('shows a failed write in the dialog', async () => {
     const app = await openDetail(await renderGuestApp());
     app.phone.storage.shouldFailWrites = true;
     await app.tap('Delete');
@@ -77,7 +77,7 @@ describe('Delete', () => {
 });
 
 describe('for a signed-in user', () => {
-  it('History marks a workout as waiting until the phone is online', async () => {
+  test('History marks a workout as waiting until the phone is online', async () => {
     const app = await renderSignedInApp();
     await app.run(() => app.phone.network.setOnline(false));
     await storeWorkouts(app, [walk]);
@@ -88,7 +88,7 @@ describe('for a signed-in user', () => {
     expect(screen.getByLabelText('Backed up')).toBeOnTheScreen();
   });
 
-  it('History offers Retry after a failed upload', async () => {
+  test('History offers Retry after a failed upload', async () => {
     const app = await renderSignedInApp();
     app.phone.server.isOffline = true;
     await storeWorkouts(app, [walk]);
@@ -98,19 +98,19 @@ describe('for a signed-in user', () => {
     expect(screen.getByLabelText('Backed up')).toBeOnTheScreen();
   });
 
-  it('says when the server refused the workout', async () => {
+  test('says when the server refused the workout', async () => {
     await openDetail(await renderSignedInApp(), {...walk, steps: 90_000});
     expect(screen.getByText('Saved on this phone only')).toBeOnTheScreen();
   });
 
-  it('says why an overlapping workout earned nothing', async () => {
+  test('says why an overlapping workout earned nothing', async () => {
     const app = await renderSignedInApp();
     await storeWorkouts(app, [createSampleWorkout({mode: 'flow'})]);
     await openDetail(app);
     expect(screen.getByText('No points for this workout')).toBeOnTheScreen();
   });
 
-  it('says when another phone deleted the open workout', async () => {
+  test('says when another phone deleted the open workout', async () => {
     const app = await openDetail(await renderSignedInApp());
     const userId = app.store.getState().account.profile!.id;
     await app.run(() =>

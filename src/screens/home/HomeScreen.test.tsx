@@ -16,7 +16,7 @@ import {selectActiveDevice} from '../../store/devicesSlice';
 const walk = createSampleWorkout();
 
 describe("today's totals", () => {
-  it('add up the workouts of today only', async () => {
+  test('add up the workouts of today only', async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [
       walk,
@@ -27,7 +27,7 @@ describe("today's totals", () => {
     expect(screen.getByLabelText('55 of 60 active min')).toBeOnTheScreen();
   });
 
-  it('show that the goal is reached by minutes alone', async () => {
+  test('show that the goal is reached by minutes alone', async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [
       createSampleWorkout({durationSec: 3600, steps: 100}),
@@ -35,21 +35,21 @@ describe("today's totals", () => {
     expect(screen.getByText('Goal reached')).toBeOnTheScreen();
   });
 
-  it('keep the goal of the first workout when the profile changes', async () => {
+  test('keep the goal of the first workout when the profile changes', async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [walk]);
     await app.run(() => app.tasks.account.updateProfile({goalSteps: 1000}));
     expect(screen.getByLabelText('4,500 of 6,000 steps')).toBeOnTheScreen();
   });
 
-  it('use miles when the user does', async () => {
+  test('use miles when the user does', async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [walk]);
     await app.run(() => app.tasks.account.updateProfile({units: 'mi'}));
     expect(screen.getByLabelText('1.96 mi')).toBeOnTheScreen();
   });
 
-  it('load on Retry after a failed read', async () => {
+  test('load on Retry after a failed read', async () => {
     const app = await renderGuestApp();
     app.workouts.onChange(() => (app.phone.storage.shouldFailReads = true));
     await storeWorkouts(app, [walk]);
@@ -66,14 +66,14 @@ describe('a session', () => {
     await app.advance(150_000);
   }
 
-  it('counts while it runs', async () => {
+  test('counts while it runs', async () => {
     const app = await renderGuestApp();
     await storeWorkouts(app, [walk]);
     await startWalk(app, 'manual');
     expect(screen.getByLabelText('47 of 60 active min')).toBeOnTheScreen();
   });
 
-  it('counts once after it is saved', async () => {
+  test('counts once after it is saved', async () => {
     const app = await renderGuestApp();
     await startWalk(app, 'manual');
     await app.tap('Stop');
@@ -83,7 +83,7 @@ describe('a session', () => {
     expect(screen.getByLabelText('2 of 60 active min')).toBeOnTheScreen();
   });
 
-  it('no longer counts after its workout is deleted', async () => {
+  test('no longer counts after its workout is deleted', async () => {
     const app = await renderGuestApp();
     await startWalk(app, 'manual');
     await app.tap('Stop');
@@ -96,7 +96,7 @@ describe('a session', () => {
     expect(screen.getByLabelText('0 of 60 active min')).toBeOnTheScreen();
   });
 
-  it('does not count in Pet Mode', async () => {
+  test('does not count in Pet Mode', async () => {
     const app = await renderGuestApp();
     await startWalk(app, 'pet');
     expect(screen.getByLabelText('0 of 60 active min')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ describe('a session', () => {
 });
 
 describe('the date', () => {
-  it('rolls over at midnight', async () => {
+  test('rolls over at midnight', async () => {
     const app = await renderGuestApp(
       createTestPhone(createTestClock(new Date(2027, 5, 17, 23, 59))),
     );
@@ -114,7 +114,7 @@ describe('the date', () => {
     expect(screen.getByLabelText('0 of 6,000 steps')).toBeOnTheScreen();
   });
 
-  it('rolls over on foreground when no timer has run', async () => {
+  test('rolls over on foreground when no timer has run', async () => {
     const app = await renderGuestApp();
     await app.run(() => app.phone.lifecycle.setForeground(false));
     jest
@@ -125,7 +125,7 @@ describe('the date', () => {
   });
 });
 
-it('greets by first name and time of day', async () => {
+test('greets by first name and time of day', async () => {
   const app = await renderGuestApp();
   await app.run(() =>
     app.tasks.account.updateProfile({displayName: 'Sam Lee'}),
@@ -134,7 +134,7 @@ it('greets by first name and time of day', async () => {
   expect(screen.getByText('Good afternoon, Sam')).toBeOnTheScreen();
 });
 
-it('shows a streak that ended yesterday', async () => {
+test('shows a streak that ended yesterday', async () => {
   const app = await renderGuestApp();
   await storeWorkouts(
     app,
@@ -143,7 +143,7 @@ it('shows a streak that ended yesterday', async () => {
   expect(screen.getByLabelText('3-day streak')).toBeOnTheScreen();
 });
 
-it('opens History on the month when the month grid is tapped', async () => {
+test('opens History on the month when the month grid is tapped', async () => {
   const app = await renderGuestApp();
   await storeWorkouts(app, [createSampleWorkout({localDate: '2027-06-03'})]);
   await app.tap('June. Goal met on 0 days');
@@ -152,21 +152,21 @@ it('opens History on the month when the month grid is tapped', async () => {
 });
 
 describe('the device card', () => {
-  it('shows the type and the connection state', async () => {
+  test('shows the type and the connection state', async () => {
     const app = await renderGuestApp();
     await app.addDevice();
     expect(screen.getByText('Walking pad')).toBeOnTheScreen();
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
-  it('says when Bluetooth is off', async () => {
+  test('says when Bluetooth is off', async () => {
     const app = await renderGuestApp();
     await app.addDevice();
     await app.run(() => app.phone.connector.setBluetoothState('off'));
     expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
   });
 
-  it('opens the controls with Start and moves nothing', async () => {
+  test('opens the controls with Start and moves nothing', async () => {
     const app = await renderGuestApp();
     const pad = await app.addDevice();
     await app.tap('Start');
@@ -174,14 +174,14 @@ describe('the device card', () => {
     expect(pad.commands).toEqual([]);
   });
 
-  it('opens the vibration controls of a pad that vibrates', async () => {
+  test('opens the vibration controls of a pad that vibrates', async () => {
     const app = await renderGuestApp();
     await app.addDevice({capabilities: ['speed', 'flow', 'burn']});
     await app.tap(/^Vibration/);
     expect(screen.getByRole('tab', {name: 'Vibrate'})).toBeSelected();
   });
 
-  it('switches to another saved device', async () => {
+  test('switches to another saved device', async () => {
     const app = await renderGuestApp();
     await app.addDevice(FAKE_PLATE);
     await app.addDevice();
