@@ -40,22 +40,22 @@ func (s *Server) writeError(c *echo.Context, err error) {
 		return
 	}
 	ctx := c.Request().Context()
-	refusal := classifyError(err)
-	if refusal.Code == apperror.Internal && ctx.Err() == nil {
+	appError := classifyError(err)
+	if appError.Code == apperror.Internal && ctx.Err() == nil {
 		s.Logger.ErrorContext(ctx, "request failed", "method", c.Request().Method, "route", c.Path(), "error", err)
 	}
-	if refusal.RetryAfter > 0 {
-		c.Response().Header().Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
+	if appError.RetryAfter > 0 {
+		c.Response().Header().Set(echo.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
 	}
-	if err := c.JSON(statusByCode[refusal.Code], encodeError(refusal)); err != nil {
+	if err := c.JSON(statusByCode[appError.Code], encodeError(appError)); err != nil {
 		s.Logger.DebugContext(ctx, "error response not written", "error", err)
 	}
 }
 
-// classifyError returns the refusal for err. The text of an unexpected error is never exposed.
+// classifyError returns the client-facing form of err. The text of an unexpected error is never exposed.
 func classifyError(err error) *apperror.Error {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return refusal
+	if appError, isAppError := errors.AsType[*apperror.Error](err); isAppError {
+		return appError
 	}
 	switch status := echo.StatusCode(err); {
 	case status == http.StatusNotFound:
@@ -82,6 +82,6 @@ func describeDecodingError(err error) string {
 	return err.Error()
 }
 
-func encodeError(refusal *apperror.Error) contract.APIError {
-	return contract.APIError{Code: string(refusal.Code), Message: refusal.Message, Field: omitIfEmpty(refusal.Field)}
+func encodeError(appError *apperror.Error) contract.APIError {
+	return contract.APIError{Code: string(appError.Code), Message: appError.Message, Field: omitIfEmpty(appError.Field)}
 }

@@ -15,20 +15,20 @@ import (
 
 // streamEvents handles GET /events. The generated interface cannot express a WebSocket.
 func (s *Server) streamEvents(c *echo.Context) error {
-	refusal := apperror.New(apperror.InvalidRequest, "")
+	appError := apperror.New(apperror.InvalidRequest, "")
 	upgrader := websocket.Upgrader{
 		CheckOrigin: s.isOriginAllowed,
 		// Recording the failure leaves the response to writeError.
 		Error: func(_ http.ResponseWriter, _ *http.Request, status int, _ error) {
 			if status == http.StatusForbidden {
-				refusal.Code = apperror.Forbidden
+				appError.Code = apperror.Forbidden
 			}
 		},
 	}
 	socket, err := upgrader.Upgrade(c.Response(), c.Request(), nil)
 	if err != nil {
-		refusal.Message = err.Error()
-		return refusal
+		appError.Message = err.Error()
+		return appError
 	}
 	s.Hub.ServeSocket(socket, func(ctx context.Context, token string) (string, error) {
 		session, err := s.Accounts.Authenticate(ctx, token)

@@ -1,9 +1,9 @@
-// Package apperror defines the refusals that the API reports to its clients.
+// Package apperror defines the errors that the API reports to its clients.
 package apperror
 
 import "time"
 
-// Code is the stable, machine-readable identifier of a refusal.
+// Code is the stable, machine-readable identifier of an Error.
 type Code string
 
 // The codes that openapi.yaml lists under ApiError.
@@ -42,12 +42,12 @@ type Error struct {
 // ErrAccountDeleted reports a user ID that has no row.
 var ErrAccountDeleted = New(AccountDeleted, "This account has been deleted.")
 
-// New returns a refusal that concerns the request as a whole.
+// New returns an Error that concerns the request as a whole.
 func New(code Code, message string) *Error {
 	return &Error{Code: code, Message: message}
 }
 
-// NewInvalidField returns an InvalidRequest refusal for one field.
+// NewInvalidField returns an InvalidRequest Error for one field.
 func NewInvalidField(field, message string) *Error {
 	return &Error{Code: InvalidRequest, Message: message, Field: field}
 }

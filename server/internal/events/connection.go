@@ -85,8 +85,8 @@ func (c *connection) readToken() error {
 // checkToken closes the socket unless the token is valid.
 func (c *connection) checkToken(ctx context.Context) (userID string, isValid bool) {
 	userID, err := c.authenticate(ctx, c.token)
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		c.closeSocket(CloseUnauthorized, refusal.Message)
+	if appError, isAppError := errors.AsType[*apperror.Error](err); isAppError {
+		c.closeSocket(CloseUnauthorized, appError.Message)
 	} else if err != nil && ctx.Err() == nil {
 		c.hub.logger.ErrorContext(ctx, "WebSocket token not checked", "error", err)
 		c.closeSocket(websocket.CloseInternalServerErr, "the token could not be checked")

@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	// s3Timeout is below the phone's 10 s request timeout, so that the phone receives the refusal.
+	// s3Timeout is below the app's 10 s request timeout, so that the app receives the 503.
 	s3Timeout      = 6 * time.Second
 	s3AttemptCount = 2
 )
