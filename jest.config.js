@@ -16,6 +16,8 @@ module.exports = {
   roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 300000,
+  // Each screen suite loads React Native again, and Jest does not release it.
+  workerIdleMemoryLimit: '1500MB',
   setupFiles: ['./test/support/setup.js'],
   transform: {
     '\\.ttf$':
