@@ -5,7 +5,7 @@ import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {waitUntilServerIsReady} from '../waitUntilServerIsReady';
+import {waitUntilUrlResponds} from '../waitUntilUrlResponds';
 
 export interface RunningServer {
   url: string;
@@ -47,7 +47,7 @@ export async function startServer(
     exit.abort(`the server exited with code ${code}`),
   );
   const url = `http://127.0.0.1:${port}`;
-  await waitUntilServerIsReady(url, exit.signal);
+  await waitUntilUrlResponds(`${url}/readyz`, exit.signal);
   return {
     url,
     async stop() {

@@ -2,13 +2,13 @@ import {setTimeout} from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 200;
 
-/** Polls `/readyz`. Rejects when `signal` aborts. */
-export async function waitUntilServerIsReady(
-  serverUrl: string,
+/** Polls `url` until it responds with a 2xx status. Rejects when `signal` aborts. */
+export async function waitUntilUrlResponds(
+  url: string,
   signal: AbortSignal,
 ): Promise<void> {
   const isReady = (): Promise<boolean> =>
-    fetch(`${serverUrl}/readyz`, {signal}).then(
+    fetch(url, {signal}).then(
       response => response.ok,
       () => false,
     );
