@@ -1,19 +1,18 @@
-import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {DEMO_LOGINS} from '../../demo/demoLogins';
+import type {Preview} from '../Preview';
+import {ClockSection} from './ClockSection';
 import {DeviceSection} from './DeviceSection';
 import {NotificationSection} from './NotificationSection';
 import {PhoneSection} from './PhoneSection';
 
-const SKIPS = [
-  {label: '+10 s', durationMs: 10_000},
-  {label: '+1 min', durationMs: 60_000},
-  {label: '+5 min', durationMs: 300_000},
-  {label: '+30 min', durationMs: 1_800_000},
-];
+interface Props {
+  phoneWindow: Window;
+  /** Read before the render, because a relaunch clears `phoneWindow.preview`. */
+  preview: Preview;
+}
 
-export function Panel({phoneWindow}: {phoneWindow: Window}): ReactElement {
-  const {preview} = phoneWindow;
+export function Panel({phoneWindow, preview}: Props): ReactElement {
   const relaunchApp = (): void => phoneWindow.location.reload();
   const erasePhone = (): void => {
     phoneWindow.localStorage.clear();
@@ -22,16 +21,7 @@ export function Panel({phoneWindow}: {phoneWindow: Window}): ReactElement {
   return (
     <>
       <DeviceSection bluetooth={preview.bluetooth} />
-      <section>
-        <h2>Clock: {format(preview.clock.now(), 'EEE d MMM, HH:mm:ss')}</h2>
-        <div className="row">
-          {SKIPS.map(({label, durationMs}) => (
-            <button key={label} onClick={() => preview.clock.skip(durationMs)}>
-              {label}
-            </button>
-          ))}
-        </div>
-      </section>
+      <ClockSection {...preview} />
       <PhoneSection {...preview} />
       <NotificationSection {...preview} />
       <section>

@@ -10,6 +10,8 @@ const root = createRoot(document.getElementById('panel')!);
 setInterval(() => {
   const phoneWindow = document.querySelector('iframe')?.contentWindow;
   if (phoneWindow?.preview) {
-    root.render(<Panel phoneWindow={phoneWindow} />);
+    root.render(
+      <Panel phoneWindow={phoneWindow} preview={phoneWindow.preview} />,
+    );
   }
 }, REFRESH_INTERVAL_MS);

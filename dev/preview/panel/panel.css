@@ -89,3 +89,8 @@ button:active {
 code {
   user-select: all;
 }
+
+button:disabled {
+  cursor: progress;
+  opacity: 0.5;
+}
