@@ -1,14 +1,15 @@
-import type {PlaywrightTestConfig} from '@playwright/test';
-import {execFileSync} from 'node:child_process';
+import type {LaunchOptions, PlaywrightTestConfig} from '@playwright/test';
+import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim()
-  );
+/** Selects `CHROMIUM_PATH`, then `chromium` on `PATH`, then Google Chrome. */
+function selectBrowser(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    spawnSync('which', ['chromium'], {encoding: 'utf8'}).stdout?.trim();
+  return executablePath ? {executablePath} : {channel: 'chrome'};
 }
 
 /** The Playwright settings that the browser tests and the screenshots share. */
@@ -24,6 +25,6 @@ export const browserConfig: PlaywrightTestConfig = {
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: selectBrowser(),
   },
 };
