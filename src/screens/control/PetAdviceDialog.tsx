@@ -36,7 +36,7 @@ export function PetAdviceDialog({
     settings
       .update({hasSeenPetAdvice: true})
       .catch(() =>
-        dispatch(showToast('We couldn’t save that. Please try again.')),
+        dispatch(showToast('Couldn’t save that. Please try again.')),
       );
   }
   return (

@@ -54,7 +54,7 @@ export function PresetSpeeds({device}: {device: Device}): ReactElement {
       await devices.storePreset(device.id, index, targetKmh);
       haptics.success();
     } catch {
-      dispatch(showToast('We couldn’t save that preset. Please try again.'));
+      dispatch(showToast('Couldn’t save that preset. Please try again.'));
     }
   }
 

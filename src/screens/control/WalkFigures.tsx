@@ -39,7 +39,10 @@ export function WalkFigures({isCompact}: Props): ReactElement {
       <View style={styles.figures}>
         {isCompact && <Figure value={time} label="time" />}
         <Figure value={formatDistance(totals.distanceM, units)} label={units} />
-        <Figure value={formatInteger(totals.steps)} label="steps" />
+        <Figure
+          value={formatInteger(totals.steps)}
+          label={totals.steps === 1 ? 'step' : 'steps'}
+        />
         <Figure value={formatInteger(totals.calories)} label="kcal" />
       </View>
       {profile && <GoalProgress profile={profile} />}

@@ -38,7 +38,7 @@ test('a failed share is reported to the user', async () => {
 
   await app.tap('Share connection log');
 
-  expect(screen.getByText(/couldn’t share the log/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t share the log/)).toBeOnTheScreen();
 });
 
 test('a removed device leads to Add Device', async () => {

@@ -72,7 +72,7 @@ function ShareLogButton({device}: {device: Device}): ReactElement {
       });
     } catch (error) {
       crashReporter.recordError('service', error);
-      dispatch(showToast('We couldn’t share the log. Please try again.'));
+      dispatch(showToast('Couldn’t share the log. Please try again.'));
     }
   }
   return (

@@ -25,7 +25,7 @@ export function DeviceSection(): ReactElement {
         ))}
         <AddRow
           title="Add a device"
-          disabledReason={isLocked ? 'Finish your workout first.' : undefined}
+          disabledReason={isLocked ? 'Finish your workout first' : undefined}
           onPress={() => navigation.navigate('AddDevice')}
         />
       </ListGroup>

@@ -38,7 +38,7 @@ export function ReminderSection(): ReactElement {
         <AddRow
           title="Add a reminder"
           disabledReason={
-            isFull ? `You can have up to ${MAX_REMINDER_COUNT}.` : undefined
+            isFull ? `You can have up to ${MAX_REMINDER_COUNT}` : undefined
           }
           onPress={() => navigation.navigate('Reminder')}
         />

@@ -27,7 +27,7 @@ export function PointsCard({workoutKey, profile}: Props): ReactElement | null {
     return isError ? (
       <Banner
         tone="error"
-        message="We couldn’t show your points."
+        message="Couldn’t load your points."
         action={{label: 'Retry', onPress: refetch}}
       />
     ) : null;

@@ -46,8 +46,8 @@ function SummaryContent({workoutKey, profile}: ContentProps): ReactElement {
   if (workout === undefined) {
     return isError ? (
       <ErrorState
-        title="We couldn’t show this workout"
-        message="It has been saved. Please try again."
+        title="Couldn’t load this workout"
+        message="It is still saved on this phone."
         onRetry={refetch}
       />
     ) : (
