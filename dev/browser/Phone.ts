@@ -87,8 +87,11 @@ export class Phone {
     );
   }
 
-  /** Saves out/screenshots/<scheme>-<width>/<name>.png for each scheme and size. */
-  async capture(name: string): Promise<void> {
+  /**
+   * Saves out/screenshots/<scheme>-<width>/<name>.png for each scheme and size.
+   * `scrollTarget` is scrolled to the centre of the viewport at each size.
+   */
+  async capture(name: string, scrollTarget?: Locator): Promise<void> {
     // A phone has no hover state.
     await this.page.mouse.move(0, 0);
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
@@ -97,6 +100,9 @@ export class Phone {
       for (const colorScheme of ['light', 'dark'] as const) {
         await this.page.emulateMedia({colorScheme});
         await this.waitForRender();
+        await scrollTarget?.evaluate(element =>
+          element.scrollIntoView({block: 'center'}),
+        );
         await this.page.screenshot({
           path: `out/screenshots/${colorScheme}-${viewport.width}/${name}.png`,
         });

@@ -61,15 +61,22 @@ test('Add Device without Bluetooth', async ({phone}) => {
   await phone.capture('add-device-unsupported-phone');
 });
 
-test('Add Device after a failed scan', async ({phone}) => {
-  await phone.tap('Add a device');
-  await phone.getText(/Stride S1/).waitFor();
-  await phone.page.evaluate(() =>
-    window.preview.runtime.store.dispatch({
-      type: 'devices/setScanPhase',
-      payload: 'failed',
-    }),
-  );
-  await phone.getControl('Retry').waitFor();
-  await phone.capture('add-device-scan-failed');
-});
+for (const [phase, name] of [
+  ['failed', 'add-device-scan-failed'],
+  ['locationOff', 'add-device-location-off'],
+] as const) {
+  test(`Add Device in the scan phase ${phase}`, async ({phone}) => {
+    await phone.tap('Add a device');
+    await phone.getText(/Stride S1/).waitFor();
+    await phone.page.evaluate(
+      payload =>
+        window.preview.runtime.store.dispatch({
+          type: 'devices/setScanPhase',
+          payload,
+        }),
+      phase,
+    );
+    await phone.getControl('Retry').waitFor();
+    await phone.capture(name);
+  });
+}

@@ -4,7 +4,7 @@ import {
   startSession,
   tapRepeatedly,
 } from '../browser/deviceSteps';
-import {test} from '../browser/fixtures';
+import {expect, test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {createSampleWorkout} from '../sampleWorkouts';
 import {addWorkouts, overrideProfile, SCENE_TIME} from './historyData';
@@ -41,7 +41,7 @@ test('a walk on a pad with every function', async ({phone}) => {
   await startSession(phone);
   await phone.tap(/Preset 2/);
   await phone.skip(2 * MINUTE_MS);
-  await phone.capture('control-incline');
+  await phone.capture('control-incline', phone.getText('Incline'));
   await phone.tap('Back');
   await phone.tap('History');
   await phone.capture('session-bar');
@@ -85,6 +85,7 @@ test('a pad that counts down and does not stop', async ({phone}) => {
   );
   await phone.tap('Stop');
   await phone.skip(4000);
+  await expect(phone.getControl('Dismiss')).toBeHidden();
   await phone.capture('control-stop-warning');
 });
 
@@ -163,6 +164,7 @@ test('a pet walk', async ({phone}) => {
   await phone.tap('Pet');
   await phone.capture('pet-advice');
   await phone.tap('I understand');
+  await expect(phone.getControl('Start')).toBeEnabled();
   await phone.capture('pet-ready');
   await startSession(phone);
   await tapRepeatedly(phone, 'Faster', 13);

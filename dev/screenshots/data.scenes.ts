@@ -133,7 +133,7 @@ test('belt care', async ({phone}) => {
   await phone.capture('belt-care-due');
   await phone.tap('Back');
   await phone.tap('Back');
-  await phone.capture('belt-care-notice');
+  await phone.capture('belt-care-notice', phone.getText('Belt care is due'));
   await phone.tap('Mark as done');
   await phone.capture('belt-care-confirm');
   await phone.tap('Yes, it’s done');

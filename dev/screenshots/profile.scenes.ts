@@ -4,8 +4,8 @@ import {test} from '../browser/fixtures';
 import type {Phone} from '../browser/Phone';
 import {overrideProfile, SCENE_TIME} from './historyData';
 
-const PHOTO_PATH =
-  'ios/Treadle/Images.xcassets/AppIcon.appiconset/icon.png';
+const PHOTO_PATH = 'ios/Treadle/Images.xcassets/AppIcon.appiconset/icon.png';
+const VERSION_TEXT = /^Treadle \d/;
 const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh';
 
 async function overrideSyncStatus(
@@ -18,10 +18,6 @@ async function overrideSyncStatus(
       payload,
     });
   }, status);
-}
-
-async function scrollTo(phone: Phone, text: string | RegExp): Promise<void> {
-  await phone.getText(text).evaluate(element => element.scrollIntoView());
 }
 
 async function captureDialog(
@@ -71,8 +67,7 @@ test('Profile of a guest', async ({phone}) => {
   await phone.fill('Steps', '500');
   await captureDialog(phone, 'Save', 'profile-goal-error');
   await captureDialog(phone, /^Units/, 'profile-units');
-  await scrollTo(phone, /^Treadle \d/);
-  await phone.capture('profile-guest-end');
+  await phone.capture('profile-guest-end', phone.getText(VERSION_TEXT));
   await captureDialog(phone, 'Erase my data', 'profile-erase');
 });
 
@@ -83,8 +78,7 @@ test('Profile of a signed-in user', async ({phone}) => {
   await phone.tap('Edit profile');
   await addPhoto(phone);
   await captureDialog(phone, 'Save', 'profile-edit-error');
-  await scrollTo(phone, /^Treadle \d/);
-  await phone.capture('profile-end');
+  await phone.capture('profile-end', phone.getText(VERSION_TEXT));
   await overrideSyncStatus(phone, {isOnline: false, pendingCount: 2});
   await captureDialog(phone, 'Sign out', 'profile-sign-out');
   await captureDialog(phone, 'Delete account', 'profile-delete');
@@ -121,8 +115,7 @@ test('Profile with long names, a failed backup and a session', async ({
   await phone.capture('profile-long');
   await overrideSyncStatus(phone, {isOnline: false});
   await phone.capture('profile-offline');
-  await scrollTo(phone, /^Treadle \d/);
-  await phone.capture('profile-end-session');
+  await phone.capture('profile-end-session', phone.getText(VERSION_TEXT));
 });
 
 test('Reminders', async ({phone}) => {
@@ -131,7 +124,9 @@ test('Reminders', async ({phone}) => {
   });
   await phone.tap('Profile');
   await phone.tap('Time to move at 11:00');
-  await scrollTo(phone, 'Reminders');
+  await phone
+    .getText('Reminders')
+    .evaluate(element => element.scrollIntoView());
   await phone.capture('profile-reminders-off');
   await phone.tap(/^Time to move 11:00/);
   await phone.capture('profile-reminder');
@@ -141,7 +136,7 @@ test('Reminders', async ({phone}) => {
 });
 
 test('Setup', async ({phone}) => {
-  await phone.capture('setup-offer');
+  await phone.capture('setup-offer', phone.getText('Make it yours'));
   await phone.tap('Set up');
   await phone.tap('Miles');
   await phone.capture('setup-units');
