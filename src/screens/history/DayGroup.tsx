@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {ListGroup} from '../../components/ListGroup';
@@ -33,35 +33,44 @@ export function DayGroup({
   profile,
   today,
 }: Props): ReactElement {
-  const navigation = useNavigation();
   return (
     <View style={styles.group}>
       <SectionTitle>{formatWeekdayDate(date, today)}</SectionTitle>
       <ListGroup>
         {workouts.map(workout => (
-          <ListRow
-            key={workout.id}
-            icon={MODE_APPEARANCE[workout.mode].icon}
-            title={`${MODE_APPEARANCE[workout.mode].label} · ${formatDuration(workout.durationSec)}`}
-            subtitle={[
-              formatTimeOfDay(workout.startedAt),
-              ...listFigures(workout, profile.units),
-            ].join(' · ')}
-            trailing={
-              profile.isGuest ? undefined : <SyncIcon workout={workout} />
-            }
-            onPress={() =>
-              navigation.navigate('WorkoutDetail', {
-                id: workout.id,
-                localDate: date,
-              })
-            }
-          />
+          <WorkoutRow key={workout.id} workout={workout} profile={profile} />
         ))}
       </ListGroup>
     </View>
   );
 }
+
+interface WorkoutRowProps {
+  workout: Workout;
+  profile: UserProfile;
+}
+
+/** Memoised: History stays mounted, and each save or sync reads the period again. */
+const WorkoutRow = memo(function WorkoutRowContent({
+  workout,
+  profile,
+}: WorkoutRowProps): ReactElement {
+  const navigation = useNavigation();
+  const {id, localDate} = workout;
+  const {icon, label} = MODE_APPEARANCE[workout.mode];
+  return (
+    <ListRow
+      icon={icon}
+      title={`${label} · ${formatDuration(workout.durationSec)}`}
+      subtitle={[
+        formatTimeOfDay(workout.startedAt),
+        ...listFigures(workout, profile.units),
+      ].join(' · ')}
+      trailing={profile.isGuest ? undefined : <SyncIcon workout={workout} />}
+      onPress={() => navigation.navigate('WorkoutDetail', {id, localDate})}
+    />
+  );
+});
 
 function SyncIcon({workout}: {workout: Workout}): ReactElement {
   const {label, icon, color} = getSyncAppearance(workout);
