@@ -67,7 +67,12 @@ module.exports = {
             ],
           },
         ],
-        'no-restricted-globals': ['error', 'document', 'localStorage', 'window'],
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'localStorage',
+          'window',
+        ],
         'no-restricted-syntax': [
           'error',
           {
