@@ -168,7 +168,7 @@ export class DeviceTask {
     }
   }
 
-  /** Returns to the active device, if the pairing got as far as leaving it. */
+  /** Reconnects to the active device if the pairing disabled its connection. */
   private restoreConnection(): void {
     if (!this.connection.isEnabled) {
       this.connection.restart();
